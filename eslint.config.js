@@ -1,0 +1,125 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+const importSort = require("eslint-plugin-simple-import-sort");
+const globals = require("globals");
+
+const TOOLING_FILES = ["__tests__/**", "test/**", "e2e/**", "scripts/**", "**/*.config.js"];
+const APP_DIRECTORIES = [
+  "api",
+  "app",
+  "components",
+  "constants",
+  "context",
+  "design",
+  "domain",
+  "hooks",
+  "notifications",
+  "services",
+  "storage",
+  "sync",
+];
+
+function forbidImports(target, from) {
+  return { target: target.map((name) => `./${name}`), from: from.map((name) => `./${name}`) };
+}
+
+const DEPENDENCY_ZONES = [
+  forbidImports([...APP_DIRECTORIES, "App.js", "index.js"], ["dev", "test", "e2e", "scripts"]),
+  forbidImports(
+    APP_DIRECTORIES.filter((name) => name !== "services"),
+    ["services"],
+  ),
+  forbidImports(["app", "components"], ["api", "storage", "sync", "notifications"]),
+  forbidImports(["hooks", "context"], ["app", "components"]),
+  forbidImports(
+    ["api", "notifications", "storage", "sync"],
+    ["app", "components", "context", "hooks"],
+  ),
+  forbidImports(["storage"], ["api", "notifications", "sync"]),
+  forbidImports(
+    ["domain"],
+    APP_DIRECTORIES.filter((name) => !["constants", "domain"].includes(name)),
+  ),
+];
+
+const BARREL_IMPORTS = ["date-fns", "es-toolkit", "lucide-react-native"].map((name) => ({
+  name,
+  message:
+    "Import from the subpath of the one export: Metro bundles everything that a barrel names.",
+}));
+
+const WRAPPED_COMPONENTS = {
+  name: "react-native",
+  importNames: ["Alert", "Text", "TextInput", "TouchableOpacity"],
+  message: "Use the primitive from components/ui.",
+};
+
+const NATIVE_MODULES = {
+  group: [
+    "expo-*",
+    "!expo-font",
+    "!expo-image",
+    "!expo-router",
+    "!expo-status-bar",
+    "react-native-keychain",
+    "@react-native-community/*",
+  ],
+  message: "Only services/ imports native modules; get the adapter from useServices().",
+};
+
+const MISSING_IN_HERMES = [
+  ...["toSorted", "toReversed", "toSpliced", "isWellFormed", "toWellFormed"].map((property) => ({
+    property,
+  })),
+  ...["RelativeTimeFormat", "PluralRules", "ListFormat", "Segmenter", "Locale"].map((property) => ({
+    object: "Intl",
+    property,
+  })),
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+  { object: "Array", property: "fromAsync" },
+  { object: "Promise", property: "withResolvers" },
+  { object: "crypto", property: "randomUUID" },
+  { object: "crypto", property: "subtle" },
+].map((restriction) => ({ ...restriction, message: "Hermes may lack it." }));
+
+module.exports = defineConfig([
+  globalIgnores([
+    "**/dist",
+    "**/.expo",
+    "android",
+    "ios",
+    "server",
+    "dev/public/sqlite",
+    "api/schema.d.ts",
+  ]),
+  expoConfig,
+  {
+    plugins: { "simple-import-sort": importSort },
+    rules: {
+      eqeqeq: "error",
+      "no-nested-ternary": "error",
+      "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+      "prefer-const": "error",
+      "react/no-unescaped-entities": "off",
+      "simple-import-sort/imports": "error",
+      "simple-import-sort/exports": "error",
+      "import/no-restricted-paths": ["error", { zones: DEPENDENCY_ZONES }],
+    },
+  },
+  {
+    files: APP_DIRECTORIES.map((name) => `${name}/**`),
+    rules: {
+      "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
+      "no-restricted-imports": [
+        "error",
+        { paths: [...BARREL_IMPORTS, WRAPPED_COMPONENTS], patterns: [NATIVE_MODULES] },
+      ],
+    },
+  },
+  {
+    files: ["services/**", "components/ui/Text.js", "components/ui/TextInput.js"],
+    rules: { "no-restricted-imports": ["error", { paths: BARREL_IMPORTS }] },
+  },
+  { files: TOOLING_FILES, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+]);
