@@ -1,0 +1,45 @@
+"""Signing and verification of session tokens."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+import jwt
+
+from heartwood.errors import UnauthorizedError
+from heartwood.settings import Settings
+
+ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class SessionClaims:
+    user_id: UUID
+    session_id: UUID
+    expires_at: datetime
+
+
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.session_secret.get_secret_value(), ALGORITHM)
+
+
+def encode_session_token(settings: Settings, user_id: UUID, session_id: UUID) -> str:
+    expires_at = datetime.now(UTC) + timedelta(days=settings.session_lifetime_days)
+    payload = {"sub": str(user_id), "sid": str(session_id), "exp": expires_at}
+    return jwt.encode(payload, load_signing_key(settings), ALGORITHM)
+
+
+def decode_session_token(settings: Settings, session_token: str) -> SessionClaims:
+    """Verify the signature only. The caller checks expiry, after the state of the account."""
+    try:
+        payload = jwt.decode(
+            session_token,
+            load_signing_key(settings),
+            [ALGORITHM],
+            options={"require": ["sub", "sid", "exp"], "verify_exp": False},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("The session token is invalid") from error
+    return SessionClaims(
+        UUID(payload["sub"]), UUID(payload["sid"]), datetime.fromtimestamp(payload["exp"], UTC)
+    )

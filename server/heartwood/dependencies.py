@@ -1,0 +1,26 @@
+"""Dependencies that give a route the objects built by `create_app`.
+
+They are `async` so that FastAPI resolves them without a worker thread.
+"""
+
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy import Engine
+
+from heartwood.settings import Settings
+
+
+async def get_settings(connection: HTTPConnection) -> Settings:
+    settings: Settings = connection.app.state.settings
+    return settings
+
+
+async def get_engine(connection: HTTPConnection) -> Engine:
+    engine: Engine = connection.app.state.engine
+    return engine
+
+
+SettingsDep = Annotated[Settings, Depends(get_settings)]
+EngineDep = Annotated[Engine, Depends(get_engine)]

@@ -1,0 +1,80 @@
+"""Domain errors, and the handlers that turn every failure into `{code, message}`."""
+
+import logging
+from collections.abc import Mapping, Sequence
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic_core import ErrorDetails
+from sqlalchemy.exc import OperationalError
+from starlette.exceptions import HTTPException
+
+from heartwood.schemas import WireModel
+
+MAX_REPORTED_ERRORS = 3
+
+logger = logging.getLogger(__name__)
+
+
+class ErrorResponse(WireModel):
+    code: str
+    message: str
+
+
+class ApiError(Exception):
+    """An expected failure. Each subclass sets its HTTP status and its error code."""
+
+    status: HTTPStatus
+    code: str
+    headers: Mapping[str, str] | None = None
+
+
+class UnauthorizedError(ApiError):
+    status = HTTPStatus.UNAUTHORIZED
+    code = "unauthorized"
+
+
+class ServiceUnavailableError(ApiError):
+    status = HTTPStatus.SERVICE_UNAVAILABLE
+    code = "service_unavailable"
+
+
+def format_validation_errors(errors: Sequence[ErrorDetails]) -> str:
+    """Name each invalid field and its fault. Input values are omitted: they are user content."""
+    return "; ".join(
+        f"{'.'.join(map(str, error['loc'])) or 'record'}: {error['msg']}"
+        for error in errors[:MAX_REPORTED_ERRORS]
+    )
+
+
+def build_error_response(
+    status: int, code: str, message: str, headers: Mapping[str, str] | None = None
+) -> JSONResponse:
+    return JSONResponse({"code": code, "message": message}, status, headers)
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        return build_error_response(error.status, error.code, str(error), error.headers)
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+        code = HTTPStatus(error.status_code).name.lower()
+        return build_error_response(error.status_code, code, error.detail, error.headers)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_invalid_request(
+        _request: Request, error: RequestValidationError
+    ) -> JSONResponse:
+        message = format_validation_errors(error.errors())
+        return build_error_response(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", message)
+
+    @app.exception_handler(OperationalError)
+    async def handle_database_error(request: Request, error: OperationalError) -> JSONResponse:
+        logger.error("The database is unavailable: %s", type(error.orig).__name__)
+        return await handle_api_error(
+            request, ServiceUnavailableError("The database is unavailable")
+        )

@@ -1,0 +1,33 @@
+"""Checks that end the process with one line when it is misconfigured."""
+
+from typing import TypeVar
+
+from pydantic import ValidationError
+from sqlalchemy.exc import ArgumentError, OperationalError
+
+from heartwood.database import check_connection, create_database_engine
+from heartwood.settings import DatabaseSettings
+
+SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    try:
+        return settings_class()
+    except ValidationError as error:
+        faults = [f"{str(fault['loc'][0]).upper()}: {fault['msg']}" for fault in error.errors()]
+        raise SystemExit(f"Invalid settings. {'; '.join(faults)}") from None
+
+
+def require_database(database_url: str) -> None:
+    try:
+        engine = create_database_engine(database_url)
+    except (ArgumentError, ValueError):
+        raise SystemExit("DATABASE_URL must have the form postgresql://USER@HOST/NAME") from None
+    try:
+        check_connection(engine)
+    except OperationalError as error:
+        reason = str(error.orig).splitlines()[0]
+        raise SystemExit(f"Cannot reach PostgreSQL; check DATABASE_URL ({reason})") from None
+    finally:
+        engine.dispose()

@@ -1,0 +1,98 @@
+"""Applies a validated push (docs/sync.md, S1 to S4)."""
+
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlalchemy import Connection, select, update
+
+from heartwood.auth.models import User
+from heartwood.errors import UnauthorizedError
+from heartwood.records.collections import CONFLICT_COPIES, Collection
+from heartwood.records.repository import RecordRepository, Version
+from heartwood.records.schemas import Record, Tombstone
+from heartwood.sync.conflicts import build_conflict_copy, is_concurrent, is_retry, is_winner
+from heartwood.sync.schemas import PushResponse, RecordSet
+from heartwood.sync.validation import ValidatedPush
+
+
+@dataclass
+class Resolution:
+    """The outcome of comparing one collection's pushed versions with the stored ones."""
+
+    pushed_winners: dict[UUID, Version] = field(default_factory=dict)
+    stored_winners: dict[UUID, Version] = field(default_factory=dict)
+    conflict_copies: dict[UUID, Version] = field(default_factory=dict)
+
+
+def resolve_versions(
+    collection: Collection, pushed_versions: list[Version], stored_versions: dict[UUID, Version]
+) -> Resolution:
+    resolution = Resolution()
+    for pushed in pushed_versions:
+        # A push can hold one id twice; the second is compared with the outcome of the first.
+        stored = resolution.pushed_winners.get(pushed.id) or stored_versions.get(pushed.id)
+        if stored is None:
+            resolution.pushed_winners[pushed.id] = pushed
+            continue
+
+        winner, loser = (pushed, stored) if is_winner(pushed, stored) else (stored, pushed)
+        if winner is pushed:
+            resolution.pushed_winners[pushed.id] = pushed
+        elif not is_retry(pushed, stored):
+            resolution.stored_winners[pushed.id] = stored
+        if is_concurrent(pushed, stored) and (
+            copy := build_conflict_copy(collection, winner, loser)
+        ):
+            resolution.conflict_copies[copy.id] = copy
+    return resolution
+
+
+def store_new_conflict_copies(repository: RecordRepository, copies: dict[UUID, Version]) -> None:
+    existing = repository.load_versions(CONFLICT_COPIES, copies)
+    if new_copies := [copy for copy in copies.values() if copy.id not in existing]:
+        repository.store_versions(CONFLICT_COPIES, new_copies, replaced=[])
+
+
+def push_collection(
+    repository: RecordRepository, collection: Collection, versions: list[Version]
+) -> list[Version]:
+    """Store the `versions` that win, and return the stored winners of those that lose."""
+    stored_versions = repository.load_versions(collection, [version.id for version in versions])
+    resolution = resolve_versions(collection, versions, stored_versions)
+    if winners := resolution.pushed_winners:
+        replaced = [stored for stored in stored_versions.values() if stored.id in winners]
+        repository.store_versions(collection, list(winners.values()), replaced)
+    if resolution.conflict_copies:
+        store_new_conflict_copies(repository, resolution.conflict_copies)
+    return list(resolution.stored_winners.values())
+
+
+def apply_push(connection: Connection, user_id: UUID, push: ValidatedPush) -> PushResponse:
+    # The lock makes one user's pushes commit in the order of their `server_updated_at` values.
+    last_change_at = connection.scalar(
+        select(User.last_change_at).where(User.id == user_id).with_for_update(key_share=True)
+    )
+    if last_change_at is None:
+        raise UnauthorizedError("The session token belongs to an unknown user")
+    repository = RecordRepository(connection, user_id, last_change_at)
+
+    records: dict[str, list[Record]] = {}
+    tombstones: list[Tombstone] = []
+    for collection, versions in push.versions.items():
+        winners = push_collection(repository, collection, versions)
+        records[collection.name] = [winner.record for winner in winners if winner.record]
+        tombstones += [
+            Tombstone(collection=collection.name, id=winner.id, updated_at=winner.updated_at)
+            for winner in winners
+            if winner.record is None
+        ]
+
+    if repository.last_change_at != last_change_at:
+        connection.execute(
+            update(User).where(User.id == user_id).values(last_change_at=repository.last_change_at)
+        )
+    return PushResponse(
+        rejected_records=push.rejected_records,
+        records=RecordSet.model_validate(records),
+        tombstones=tombstones,
+    )
