@@ -1,0 +1,18 @@
+import Bell from "lucide-react-native/icons/bell";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Droplets from "lucide-react-native/icons/droplets";
+import Inbox from "lucide-react-native/icons/inbox";
+import Leaf from "lucide-react-native/icons/leaf";
+import NotebookText from "lucide-react-native/icons/notebook-text";
+import TreeDeciduous from "lucide-react-native/icons/tree-deciduous";
+
+/** The icon of each key of `ITEM_TYPES`. */
+export const ITEM_ICONS = {
+  note: NotebookText,
+  project: TreeDeciduous,
+  task: Leaf,
+  capture: Inbox,
+  habit: Droplets,
+  reminder: Bell,
+  calendarBlock: CalendarDays,
+};

@@ -1,0 +1,42 @@
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+
+import { countDaysBetween } from "./dates";
+
+const RELATIVE_DAY_NAMES = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" };
+
+/** `pattern` is a date-fns format string. */
+export function formatLocalDate(localDate, pattern) {
+  return format(parseISO(localDate), pattern);
+}
+
+/** Returns, for example, "Tuesday, 12 January". */
+export function formatLongDate(localDate) {
+  return formatLocalDate(localDate, "EEEE, d MMMM");
+}
+
+/** Returns, for example, "4 Jan", or "4 Jan 2026" in another year than that of `today`. */
+export function formatShortDate(localDate, today) {
+  const isCurrentYear = localDate.slice(0, 4) === today.slice(0, 4);
+  return formatLocalDate(localDate, isCurrentYear ? "d MMM" : "d MMM yyyy");
+}
+
+/** Returns "Yesterday", "Today", "Tomorrow", a weekday within the next week, or a short date. */
+export function formatRelativeDate(localDate, today) {
+  const dayOffset = countDaysBetween(today, localDate);
+  if (dayOffset in RELATIVE_DAY_NAMES) return RELATIVE_DAY_NAMES[dayOffset];
+  if (dayOffset > 1 && dayOffset < 7) return formatLocalDate(localDate, "EEE");
+  return formatShortDate(localDate, today);
+}
+
+export function formatLocalTime(localTime, uses24HourClock) {
+  return format(parseISO(`2000-01-01T${localTime}`), uses24HourClock ? "H:mm" : "h:mm a");
+}
+
+/** Returns, for example, "45m", "2h" or "7h 20m". */
+export function formatMinutes(totalMinutes) {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return `${minutes}m`;
+  return minutes === 0 ? `${hours}h` : `${hours}h ${minutes}m`;
+}

@@ -1,0 +1,46 @@
+// Three string types are used throughout: an instant (ISO 8601 in UTC), a local date (YYYY-MM-DD)
+// and a local time (HH:mm). Hermes caches the system time zone, so the zone is always a parameter.
+import { TZDate, tzOffset } from "@date-fns/tz";
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+
+function toWallClockString(instant, timeZone) {
+  const date = new Date(instant);
+  return new Date(date.getTime() + tzOffset(timeZone, date) * millisecondsInMinute).toISOString();
+}
+
+export function toLocalDate(instant, timeZone) {
+  return toWallClockString(instant, timeZone).slice(0, 10);
+}
+
+export function toLocalTime(instant, timeZone) {
+  return toWallClockString(instant, timeZone).slice(11, 16);
+}
+
+/** A `localTime` that a daylight saving change skips moves forward by the length of the gap. */
+export function toInstant(localDate, localTime, timeZone) {
+  const [year, month, day] = localDate.split("-").map(Number);
+  const [hour, minute] = localTime.split(":").map(Number);
+  return new Date(new TZDate(year, month - 1, day, hour, minute, timeZone).getTime()).toISOString();
+}
+
+export function addLocalDays(localDate, dayCount) {
+  return new Date(Date.parse(localDate) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+/** The result is negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate, endDate) {
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+}
+
+/** Weekday 0 is Sunday. */
+export function getWeekday(localDate) {
+  return new Date(localDate).getUTCDay();
+}
+
+export function getWeekStart(localDate, firstWeekday) {
+  return addLocalDays(localDate, -((getWeekday(localDate) - firstWeekday + 7) % 7));
+}
+
+export function listLocalDates(startDate, dayCount) {
+  return Array.from({ length: dayCount }, (_, index) => addLocalDays(startDate, index));
+}

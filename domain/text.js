@@ -1,0 +1,31 @@
+const ELLIPSIS = "…";
+
+export function countCodePoints(text) {
+  return Array.from(text).length;
+}
+
+export function countUtf8Bytes(text) {
+  return new TextEncoder().encode(text).length;
+}
+
+/** Shortens `text` to at most `maxLength` code points, ending a shortened text with an ellipsis. */
+export function truncateText(text, maxLength) {
+  const codePoints = Array.from(text);
+  if (codePoints.length <= maxLength) return text;
+  return (
+    codePoints
+      .slice(0, maxLength - 1)
+      .join("")
+      .trimEnd() + ELLIPSIS
+  );
+}
+
+/** Returns, for example, "1 leaf" or "1,200 leaves". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count.toLocaleString("en")} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the non-empty `parts` of a caption with a middle dot. */
+export function joinCaption(parts) {
+  return parts.filter(Boolean).join(" · ");
+}

@@ -1,0 +1,96 @@
+import { applyMigrations } from "./migrations";
+
+/**
+ * @typedef {object} SqlDriver One SQLite connection, from `services.sqlite.openDriver`.
+ * @property {(sql: string) => Promise<void>} executeScript
+ * @property {(sql: string, parameters: unknown[]) => Promise<void>} runStatement
+ * @property {(sql: string, parameters: unknown[]) => Promise<object[]>} selectRows
+ * @property {() => Promise<void>} close
+ */
+
+/**
+ * @typedef {object} CommitEvent
+ * @property {Set<string>} tables The names of the changed tables.
+ * @property {boolean} hasLocalChanges Whether the commit added changes that must be pushed.
+ */
+
+function createReader(driver) {
+  return {
+    selectRows: (sql, parameters = []) => driver.selectRows(sql, parameters),
+    selectRow: async (sql, parameters = []) =>
+      (await driver.selectRows(sql, parameters))[0] ?? null,
+  };
+}
+
+function createTransaction(driver, now) {
+  return {
+    ...createReader(driver),
+    runStatement: (sql, parameters = []) => driver.runStatement(sql, parameters),
+    now,
+    changedTables: new Set(),
+    /** `{collection, before, after}` for each record that the write path changed. */
+    localChanges: [],
+  };
+}
+
+/**
+ * Migrates the database behind `driver` and returns the only interface to it.
+ *
+ * `read(callback)` passes a reader and `write(callback)` a transaction, which is a reader too.
+ * Calls run one at a time, so a callback must not await another `read` or `write`.
+ *
+ * @param {SqlDriver} driver
+ * @param {{migrations: string[], getNow?: () => Date}} options
+ */
+export async function openDatabase(driver, { migrations, getNow = () => new Date() }) {
+  await driver.executeScript("PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL;");
+
+  const reader = createReader(driver);
+  const commitListeners = new Set();
+  let queueTail = Promise.resolve();
+
+  function enqueueOperation(operation) {
+    const result = queueTail.then(operation);
+    queueTail = result.catch(() => {});
+    return result;
+  }
+
+  async function runInTransaction(callback) {
+    await driver.executeScript("BEGIN IMMEDIATE");
+    try {
+      const result = await callback();
+      await driver.executeScript("COMMIT");
+      return result;
+    } catch (error) {
+      // After some errors, such as a full disk, SQLite has already rolled back.
+      await driver.executeScript("ROLLBACK").catch(() => {});
+      throw error;
+    }
+  }
+
+  async function runWrite(callback) {
+    const transaction = createTransaction(driver, getNow().toISOString());
+    const result = await runInTransaction(() => callback(transaction));
+    if (transaction.changedTables.size > 0) {
+      const event = {
+        tables: transaction.changedTables,
+        hasLocalChanges: transaction.localChanges.length > 0,
+      };
+      commitListeners.forEach((listener) => listener(event));
+    }
+    return result;
+  }
+
+  await runInTransaction(() => applyMigrations(driver, migrations));
+
+  return {
+    read: (callback) => enqueueOperation(() => callback(reader)),
+    write: (callback) => enqueueOperation(() => runWrite(callback)),
+    close: () => enqueueOperation(() => driver.close()),
+    /** @param {(event: CommitEvent) => void} listener */
+    subscribeToCommits(listener) {
+      commitListeners.add(listener);
+      return () => commitListeners.delete(listener);
+    },
+  };
+}

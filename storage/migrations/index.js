@@ -1,0 +1,24 @@
+import { CREATE_DEVICE_STATE_TABLE } from "./createDeviceStateTable";
+import { CREATE_RECORD_TABLES } from "./createRecordTables";
+import { CREATE_SYNC_TABLES } from "./createSyncTables";
+
+// A database's `user_version` is the number of scripts that it has run.
+// Append to these lists; never edit, remove or reorder a released script.
+export const INSTALLATION_MIGRATIONS = [CREATE_DEVICE_STATE_TABLE];
+
+export const USER_MIGRATIONS = [
+  CREATE_DEVICE_STATE_TABLE,
+  CREATE_RECORD_TABLES,
+  CREATE_SYNC_TABLES,
+];
+
+export async function applyMigrations(driver, migrations) {
+  const [{ user_version: version }] = await driver.selectRows("PRAGMA user_version", []);
+  if (version > migrations.length) {
+    throw new Error(`user_version must be at most ${migrations.length}, got ${version}`);
+  }
+  if (version === migrations.length) return;
+
+  for (const script of migrations.slice(version)) await driver.executeScript(script);
+  await driver.executeScript(`PRAGMA user_version = ${migrations.length}`);
+}

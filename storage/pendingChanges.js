@@ -1,0 +1,97 @@
+// The queue of local changes that the server has not stored yet.
+import { groupBy } from "es-toolkit/array/groupBy";
+
+import { findRecords, JSON_LIST } from "./recordTables";
+
+/**
+ * @typedef {object} PendingChange
+ * @property {number} sequence
+ * @property {string} collection
+ * @property {string} id
+ * @property {string} updatedAt
+ * @property {string | null} baseUpdatedAt
+ * @property {object | null} record Null for a delete.
+ */
+
+/**
+ * Queues `versions`. A version that was synced until now is the server's, so its time in
+ * `previousTimes` becomes the base; one that is already pending keeps its base (docs/sync.md, A2).
+ */
+export async function markPending(transaction, collection, versions, previousTimes) {
+  if (versions.length === 0) return;
+  const rows = versions.map(({ id, updatedAt }) => [id, updatedAt, previousTimes.get(id) ?? null]);
+  await transaction.runStatement(
+    `INSERT INTO pendingChanges (collection, id, updatedAt, baseUpdatedAt)
+     SELECT ?, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?) WHERE true
+     ON CONFLICT (collection, id) DO UPDATE SET updatedAt = excluded.updatedAt, rejectionMessage = NULL`,
+    [collection, JSON.stringify(rows)],
+  );
+  transaction.changedTables.add("pendingChanges");
+}
+
+/** Returns the `updatedAt` of the pending changes with these `ids`, by id. */
+export async function findPendingTimes(reader, collection, ids) {
+  const rows = await reader.selectRows(
+    `SELECT id, updatedAt FROM pendingChanges WHERE collection = ? AND id IN ${JSON_LIST}`,
+    [collection, JSON.stringify(ids)],
+  );
+  return new Map(rows.map((row) => [row.id, row.updatedAt]));
+}
+
+/** @returns {Promise<PendingChange[]>} Up to `limit` changes after `afterSequence` that are not rejected. */
+export async function listPendingChanges(reader, { afterSequence, limit }) {
+  const changes = await reader.selectRows(
+    `SELECT sequence, collection, id, updatedAt, baseUpdatedAt FROM pendingChanges
+     WHERE sequence > ? AND rejectionMessage IS NULL ORDER BY sequence LIMIT ?`,
+    [afterSequence, limit],
+  );
+  for (const [collection, group] of Object.entries(
+    groupBy(changes, (change) => change.collection),
+  )) {
+    const records = await findRecords(
+      reader,
+      collection,
+      group.map((change) => change.id),
+    );
+    const recordsById = new Map(records.map((record) => [record.id, record]));
+    for (const change of group) change.record = recordsById.get(change.id) ?? null;
+  }
+  return changes;
+}
+
+export function countPendingChanges(reader) {
+  return reader.selectRow(
+    `SELECT count(*) - count(rejectionMessage) AS pendingCount, count(rejectionMessage) AS rejectedCount
+     FROM pendingChanges`,
+  );
+}
+
+export async function markSynced(transaction, changes) {
+  await transaction.runStatement(`DELETE FROM pendingChanges WHERE sequence IN ${JSON_LIST}`, [
+    JSON.stringify(changes.map((change) => change.sequence)),
+  ]);
+  transaction.changedTables.add("pendingChanges");
+}
+
+/** Records that the server holds `change`, while a later edit of the same record is pending. */
+export function advanceBase(transaction, change) {
+  return transaction.runStatement(
+    "UPDATE pendingChanges SET baseUpdatedAt = ? WHERE sequence = ?",
+    [change.updatedAt, change.sequence],
+  );
+}
+
+export async function markRejected(transaction, change, message) {
+  await transaction.runStatement(
+    "UPDATE pendingChanges SET rejectionMessage = ? WHERE sequence = ?",
+    [message, change.sequence],
+  );
+  transaction.changedTables.add("pendingChanges");
+}
+
+export async function clearRejections(transaction) {
+  await transaction.runStatement(
+    "UPDATE pendingChanges SET rejectionMessage = NULL WHERE rejectionMessage IS NOT NULL",
+  );
+  transaction.changedTables.add("pendingChanges");
+}

@@ -1,0 +1,107 @@
+// The one path of every local change: validate, stamp, store, mark pending (docs/sync.md, A1 and A6).
+import { omit } from "es-toolkit/object/omit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
+import { v4 as createUuid } from "uuid";
+
+import { MAX_RECORD_BYTES } from "../constants/limits";
+import { RuleError } from "../domain/errors";
+import { RECORD_SCHEMAS } from "../domain/recordSchemas";
+import { countUtf8Bytes } from "../domain/text";
+import { markPending } from "./pendingChanges";
+import {
+  findRecord,
+  findRecords,
+  findVersionTimes,
+  storeRecords,
+  storeTombstones,
+} from "./recordTables";
+
+/** An edit must beat the version that it started from, even if this device's clock is behind. */
+function getNextUpdatedAt(now, previousUpdatedAt) {
+  if (!previousUpdatedAt || now > previousUpdatedAt) return now;
+  return new Date(Date.parse(previousUpdatedAt) + 1).toISOString();
+}
+
+export function getRecordContent(record) {
+  return omit(record, ["id", "createdAt", "updatedAt"]);
+}
+
+function parseContent(collection, fields) {
+  const content = RECORD_SCHEMAS[collection].parse(fields);
+  // A conflict copy wraps a valid record; the server's limit leaves room for the wrapper.
+  if (collection === "conflictCopies") return content;
+
+  const byteCount = countUtf8Bytes(JSON.stringify(content));
+  if (byteCount > MAX_RECORD_BYTES) {
+    throw new RuleError(
+      `A record of ${collection} must be at most ${MAX_RECORD_BYTES} bytes, got ${byteCount}`,
+      "That's more text than one item can hold. Split it in two.",
+    );
+  }
+  return content;
+}
+
+/** Returns the record, or throws a `RuleError` if it does not exist. */
+export async function requireRecord(reader, collection, id) {
+  const record = await findRecord(reader, collection, id);
+  if (!record)
+    throw new RuleError(`${collection} has no record with id ${id}`, "This one is no longer here.");
+  return record;
+}
+
+/**
+ * Creates or replaces whole records, and returns them. A draft holds content fields, and may hold
+ * an `id` and a `createdAt`. Omitted content fields get their defaults.
+ */
+export async function saveRecords(transaction, collection, drafts) {
+  const ids = drafts.map((draft) => draft.id ?? createUuid());
+  const previousTimes = await findVersionTimes(transaction, collection, ids);
+  const storedRecords = await findRecords(transaction, collection, [...previousTimes.keys()]);
+  const storedById = new Map(storedRecords.map((record) => [record.id, record]));
+
+  const records = drafts.map((draft, index) => {
+    const id = ids[index];
+    const before = storedById.get(id) ?? null;
+    const after = {
+      id,
+      createdAt: before?.createdAt ?? draft.createdAt ?? transaction.now,
+      updatedAt: getNextUpdatedAt(transaction.now, previousTimes.get(id)),
+      ...parseContent(collection, draft),
+    };
+    transaction.localChanges.push({ collection, before, after });
+    return after;
+  });
+
+  await storeRecords(transaction, collection, records);
+  await markPending(transaction, collection, records, previousTimes);
+  return records;
+}
+
+export async function saveRecord(transaction, collection, draft) {
+  const [record] = await saveRecords(transaction, collection, [draft]);
+  return record;
+}
+
+/** Changes some fields of an existing record. A change to equal values writes nothing. */
+export async function updateRecord(transaction, collection, id, changes) {
+  const stored = await requireRecord(transaction, collection, id);
+  const draft = { ...stored, ...changes };
+  return isEqual(draft, stored) ? stored : saveRecord(transaction, collection, draft);
+}
+
+/** Deletes the records with these `ids`. An id without a record is ignored. */
+export async function deleteRecords(transaction, collection, ids) {
+  const records = await findRecords(transaction, collection, ids);
+  const previousTimes = new Map(records.map((record) => [record.id, record.updatedAt]));
+  const tombstones = records.map((record) => {
+    transaction.localChanges.push({ collection, before: record, after: null });
+    return { id: record.id, updatedAt: getNextUpdatedAt(transaction.now, record.updatedAt) };
+  });
+
+  await storeTombstones(transaction, collection, tombstones);
+  await markPending(transaction, collection, tombstones, previousTimes);
+}
+
+export function deleteRecord(transaction, collection, id) {
+  return deleteRecords(transaction, collection, [id]);
+}
