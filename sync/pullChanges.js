@@ -1,0 +1,21 @@
+import { sumBy } from "es-toolkit/math/sumBy";
+
+import { applyPulledPage } from "../storage/remoteChanges";
+import { getUser } from "../storage/users";
+
+/** Pulls every page after the stored cursor. The next page downloads while this one is stored. */
+export async function pullRemoteChanges({ database, apiClient, onProgress }) {
+  const { lastSyncAt } = await database.read(getUser);
+  let doneCount = 0;
+
+  let page = await apiClient.pullChanges(lastSyncAt);
+  while (page) {
+    const [nextPage] = await Promise.all([
+      page.hasMore ? apiClient.pullChanges(page.lastSyncAt) : null,
+      database.write((transaction) => applyPulledPage(transaction, page)),
+    ]);
+    doneCount += sumBy(Object.values(page.records ?? {}), (records) => records.length);
+    onProgress?.({ direction: "pull", doneCount, totalCount: null });
+    page = nextPage;
+  }
+}
