@@ -1,0 +1,52 @@
+import { useSegments } from "expo-router";
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { answerDialog } from "../../context/dialog";
+import { removeAllSheets, useSheetStore } from "../../context/sheets";
+import { hideToast } from "../../context/toast";
+import { spacing } from "../../design";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
+import { Dialog, Toast } from "../ui";
+import { SheetHost } from "./SheetHost";
+
+// The toast stays clear of a screen's footer, and on a tab also of the tab bar.
+const TOAST_OFFSET = 84;
+const TAB_TOAST_OFFSET = 148;
+
+function clearOverlays() {
+  removeAllSheets();
+  hideToast();
+  answerDialog(false);
+}
+
+/** Draws the sheets, the toast and the dialog over `children`, and clears them on sign-out. */
+export function OverlayHost({ children }) {
+  const insets = useSafeAreaInsets();
+  const { pagePadding } = usePageLayout();
+  const isOnTab = useSegments().includes("(tabs)");
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasSheet = useSheetStore((state) => state.sheets.some((sheet) => !sheet.isClosing));
+  const bottom = insets.bottom + (isOnTab ? TAB_TOAST_OFFSET : TOAST_OFFSET);
+  const toastPosition =
+    hasSheet || isKeyboardVisible ? { top: insets.top + spacing.md } : { bottom };
+
+  useEffect(() => clearOverlays, []);
+
+  return (
+    <View style={styles.fill}>
+      <View aria-hidden={hasSheet} collapsable={false} style={styles.fill}>
+        {children}
+      </View>
+      <SheetHost />
+      <View style={[styles.toast, toastPosition, { left: pagePadding, right: pagePadding }]}>
+        <Toast />
+      </View>
+      <Dialog />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, toast: { position: "absolute" } });

@@ -1,0 +1,75 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Droplets from "lucide-react-native/icons/droplets";
+import Inbox from "lucide-react-native/icons/inbox";
+import NotebookText from "lucide-react-native/icons/notebook-text";
+import Trees from "lucide-react-native/icons/trees";
+import { View } from "react-native";
+
+import { useServices } from "../../context/services";
+import { createThemedStyles } from "../../context/theme";
+import { layout, radius, spacing } from "../../design";
+import { Icon, Text, Touchable } from "../ui";
+
+export const TABS = [
+  { name: "index", label: "Forest", icon: Trees },
+  { name: "inbox", label: "Inbox", icon: Inbox },
+  { name: "notes", label: "Notes", icon: NotebookText },
+  { name: "habits", label: "Habits", icon: Droplets },
+  { name: "calendar", label: "Calendar", icon: CalendarDays },
+];
+
+export function TabBar({ state, navigation, insets }) {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const selectedName = state.routes[state.index].name;
+
+  function selectTab(name) {
+    haptics.playSelection();
+    navigation.navigate(name);
+  }
+
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ name, label, icon }) => {
+          const isSelected = name === selectedName;
+          const color = isSelected ? "text" : "textMuted";
+          return (
+            <Touchable
+              aria-selected={isSelected}
+              key={name}
+              label={label}
+              onPress={() => selectTab(name)}
+              role="tab"
+              style={styles.tab}
+            >
+              <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
+              <Icon color={color} icon={icon} size={23} />
+              <Text color={color} numberOfLines={1} variant="tab">
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    alignItems: "center",
+    backgroundColor: colors.background,
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+  },
+  tabs: {
+    flexDirection: "row",
+    maxWidth: layout.maxContentWidth,
+    paddingHorizontal: spacing.xs,
+    width: "100%",
+  },
+  tab: { alignItems: "center", flex: 1, gap: spacing.xs, minHeight: 54 },
+  indicator: { borderRadius: radius.pill, height: 2, marginBottom: spacing.xs, width: 18 },
+  selectedIndicator: { backgroundColor: colors.text },
+}));

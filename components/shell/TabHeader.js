@@ -1,0 +1,46 @@
+import { router } from "expo-router";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import Search from "lucide-react-native/icons/search";
+import { StyleSheet, View } from "react-native";
+
+import { useAccount } from "../../context/account";
+import { useIsOnline } from "../../context/connectivity";
+import { spacing } from "../../design";
+import { Banner, IconButton, Text, Touchable } from "../ui";
+import { Avatar } from "./Avatar";
+
+export function TabHeader({ title, subtitle, action }) {
+  const { user } = useAccount();
+  const isOnline = useIsOnline();
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text color="textMuted" variant="label">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <IconButton icon={Search} label="Search" onPress={() => router.navigate("/search")} />
+        {action}
+        <Touchable label="Profile" onPress={() => router.navigate("/profile")}>
+          <Avatar displayName={user.displayName} />
+        </Touchable>
+      </View>
+      {!isOnline && (
+        <Banner icon={CloudOff} message="Offline. Everything is saved on this phone." />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  row: { alignItems: "center", flexDirection: "row", gap: spacing.sm },
+  titles: { flex: 1, minHeight: 52 },
+});

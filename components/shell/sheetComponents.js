@@ -1,0 +1,11 @@
+import { PROJECT_SHEETS } from "../projects/sheets";
+import { TASK_SHEETS } from "../tasks/sheets";
+import { MenuSheet, PickerSheet } from "../ui";
+
+/** The sheets that `openSheet` can open, by name. */
+export const SHEET_COMPONENTS = {
+  menu: MenuSheet,
+  picker: PickerSheet,
+  ...PROJECT_SHEETS,
+  ...TASK_SHEETS,
+};

@@ -1,0 +1,86 @@
+import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+
+import { answerDialog, useDialogStore } from "../../context/dialog";
+import { useServices } from "../../context/services";
+import { createThemedStyles } from "../../context/theme";
+import { radius, spacing } from "../../design";
+import { Button } from "./Button";
+import { ButtonRow } from "./ButtonRow";
+import { Card } from "./Card";
+import { Text } from "./Text";
+
+/** Shows the dialog that `requestConfirmation` asked for. */
+export function Dialog() {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const dialog = useDialogStore((state) => state.dialog);
+  if (!dialog) return null;
+
+  function confirmDialog() {
+    if (dialog.isDestructive) haptics.playWarning();
+    answerDialog(true);
+  }
+
+  function cancelDialog() {
+    answerDialog(false);
+  }
+
+  return (
+    <Modal
+      animationType="fade"
+      aria-label={dialog.title}
+      navigationBarTranslucent
+      onRequestClose={cancelDialog}
+      statusBarTranslucent
+      transparent
+    >
+      <View style={styles.backdrop}>
+        <Pressable
+          accessible={false}
+          onPress={cancelDialog}
+          style={StyleSheet.absoluteFill}
+          tabIndex={-1}
+        />
+        <Card aria-label={dialog.title} role="alertdialog" style={styles.card}>
+          <ScrollView contentContainerStyle={styles.texts}>
+            <Text role="heading" variant="heading">
+              {dialog.title}
+            </Text>
+            {dialog.message ? <Text color="textSecondary">{dialog.message}</Text> : null}
+          </ScrollView>
+          <ButtonRow>
+            <Button
+              label={dialog.cancelLabel ?? "Cancel"}
+              onPress={cancelDialog}
+              variant="secondary"
+            />
+            <Button
+              label={dialog.confirmLabel}
+              onPress={confirmDialog}
+              variant={dialog.isDestructive ? "danger" : "primary"}
+            />
+          </ButtonRow>
+        </Card>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  backdrop: {
+    alignItems: "center",
+    backgroundColor: colors.backdrop,
+    flex: 1,
+    justifyContent: "center",
+    padding: spacing.xl,
+  },
+  card: {
+    borderRadius: radius.sheet,
+    gap: spacing.xl,
+    maxHeight: "85%",
+    maxWidth: 400,
+    padding: spacing.xl,
+    width: "100%",
+  },
+  texts: { gap: spacing.sm, padding: spacing.xs },
+}));

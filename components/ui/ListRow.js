@@ -1,0 +1,81 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { StyleSheet, View } from "react-native";
+
+import { layout, spacing } from "../../design";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+/** A row of a `ListGroup`. `trailing` is a separate control beside the row's own touch target. */
+export function ListRow({
+  icon,
+  label,
+  description,
+  value,
+  color = "text",
+  iconColor = color === "text" ? "textSecondary" : color,
+  trailing,
+  onPress,
+  hasChevron = Boolean(onPress) && !trailing,
+  ...touchableProps
+}) {
+  const content = (
+    <>
+      {icon && <Icon color={iconColor} icon={icon} />}
+      <View style={styles.texts}>
+        <Text color={color} numberOfLines={2}>
+          {label}
+        </Text>
+        {description ? (
+          <Text color="textMuted" numberOfLines={2} variant="caption">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text
+          align="right"
+          color="textSecondary"
+          numberOfLines={2}
+          style={styles.value}
+          variant="supporting"
+        >
+          {value}
+        </Text>
+      ) : null}
+      {hasChevron && <Icon color="textMuted" icon={ChevronRight} size={18} />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          label={[label, description, value].filter(Boolean).join(", ")}
+          {...touchableProps}
+          onPress={onPress}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: "center", flexDirection: "row", gap: spacing.xs },
+  content: {
+    alignItems: "center",
+    flex: 1,
+    flexDirection: "row",
+    gap: spacing.md,
+    minHeight: layout.rowHeight,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: "52%" },
+});

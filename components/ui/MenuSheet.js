@@ -1,0 +1,30 @@
+import { useCloseSheet } from "../../context/sheets";
+import { ListGroup } from "./ListGroup";
+import { ListRow } from "./ListRow";
+import { Sheet } from "./Sheet";
+
+export function MenuSheet({ title, actions }) {
+  const closeSheet = useCloseSheet();
+
+  function runAction(action) {
+    closeSheet();
+    action.onPress();
+  }
+
+  return (
+    <Sheet title={title}>
+      <ListGroup>
+        {actions.map((action) => (
+          <ListRow
+            color={action.isDestructive ? "danger" : "text"}
+            hasChevron={false}
+            icon={action.icon}
+            key={action.label}
+            label={action.label}
+            onPress={() => runAction(action)}
+          />
+        ))}
+      </ListGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,87 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { use, useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { requestConfirmation } from "../../context/dialog";
+import { SheetEntryContext, useCloseSheet } from "../../context/sheets";
+import { motion, spacing } from "../../design";
+import { useBackButton } from "../../hooks/common/useBackButton";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
+import {
+  SheetBackdrop,
+  SheetBackground,
+  SheetFooter,
+  SheetHeader,
+  SheetPartsContext,
+} from "./SheetParts";
+
+const ANIMATION_CONFIG = { duration: motion.durationMs.standard };
+const DISCARD_DIALOG = {
+  title: "Discard your changes?",
+  message: "They haven't been saved.",
+  confirmLabel: "Discard",
+  cancelLabel: "Keep editing",
+  isDestructive: true,
+};
+
+/**
+ * The frame of every sheet: a title, scrolling content and a fixed `footer`.
+ * Dismissing it asks first when `isDirty` is true or `onBeforeDismiss` resolves to false.
+ */
+export function Sheet({
+  title,
+  titleAccessory,
+  footer,
+  isDirty = false,
+  onBeforeDismiss,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const { pagePadding } = usePageLayout();
+  const { isClosing } = use(SheetEntryContext);
+  const closeSheet = useCloseSheet();
+  const sheetRef = useRef(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomSpace = footer ? Math.max(footerHeight - spacing.sm, 0) : insets.bottom + spacing.sm;
+
+  async function dismissSheet() {
+    const isSaved = onBeforeDismiss ? await onBeforeDismiss() : !isDirty;
+    if (isSaved || (await requestConfirmation(DISCARD_DIALOG))) closeSheet();
+  }
+
+  useBackButton(dismissSheet);
+  useEffect(() => {
+    if (isClosing) sheetRef.current?.forceClose();
+  }, [isClosing]);
+
+  return (
+    <SheetPartsContext value={{ title, titleAccessory, footer, dismissSheet, setFooterHeight }}>
+      <BottomSheet
+        accessibilityLabel={null}
+        accessibilityRole={null}
+        accessible={false}
+        animationConfigs={ANIMATION_CONFIG}
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        enablePanDownToClose={!isDirty}
+        footerComponent={footer ? SheetFooter : undefined}
+        handleComponent={SheetHeader}
+        keyboardBlurBehavior="restore"
+        onClose={closeSheet}
+        ref={sheetRef}
+        topInset={insets.top + spacing.md}
+      >
+        <BottomSheetScrollView
+          contentContainerStyle={[styles.content, { paddingHorizontal: pagePadding }]}
+          keyboardShouldPersistTaps="handled"
+        >
+          {children}
+          <View style={{ height: bottomSpace }} />
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </SheetPartsContext>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.md } });

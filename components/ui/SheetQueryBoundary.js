@@ -1,0 +1,25 @@
+import { useEffect, useEffectEvent, useState } from "react";
+
+import { useCloseSheet } from "../../context/sheets";
+import { showToast } from "../../context/toast";
+
+/**
+ * Renders the sheet `children(data)` from the first result of `query`, so a pull that changes or
+ * deletes the record does not discard what is being typed. Without a result it closes with a toast.
+ */
+export function SheetQueryBoundary({ query, children }) {
+  const closeSheet = useCloseSheet();
+  const [firstData, setFirstData] = useState(null);
+  if (!firstData && query.data) setFirstData(query.data);
+
+  const isUnavailable = !firstData && !query.data && !query.isPending;
+  const closeWithMessage = useEffectEvent(() => {
+    showToast({ message: query.isError ? "That didn't load." : "This one is no longer here." });
+    closeSheet();
+  });
+  useEffect(() => {
+    if (isUnavailable) closeWithMessage();
+  }, [isUnavailable]);
+
+  return firstData && children(firstData);
+}

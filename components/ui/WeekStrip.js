@@ -1,0 +1,67 @@
+import { View } from "react-native";
+
+import { useClock } from "../../context/clock";
+import { createThemedStyles } from "../../context/theme";
+import { layout, radius } from "../../design";
+import { formatLocalDate, formatLongDate } from "../../domain/dateFormat";
+import { getWeekStart, listLocalDates } from "../../domain/dates";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+// Seven columns leave no room for larger text.
+const MAX_FONT_SCALE = 1.35;
+
+/** The seven days of the week of `selectedDate`. Days after `maxDate` are disabled. */
+export function WeekStrip({ selectedDate, maxDate, onSelect }) {
+  const styles = useStyles();
+  const { today, firstWeekday } = useClock();
+
+  return (
+    <View aria-label="Day" role="radiogroup" style={styles.strip}>
+      {listLocalDates(getWeekStart(selectedDate, firstWeekday), 7).map((date) => {
+        const isSelected = date === selectedDate;
+        return (
+          <Touchable
+            aria-checked={isSelected}
+            isDisabled={Boolean(maxDate) && date > maxDate}
+            key={date}
+            label={formatLongDate(date)}
+            onPress={() => onSelect(date)}
+            role="radio"
+            style={[styles.day, date === today && styles.today, isSelected && styles.selectedDay]}
+          >
+            <Text
+              color={isSelected ? "onPrimary" : "textMuted"}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              variant="caption"
+            >
+              {formatLocalDate(date, "EEE")}
+            </Text>
+            <Text
+              color={isSelected ? "onPrimary" : "text"}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              variant="cardTitle"
+            >
+              {formatLocalDate(date, "d")}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  strip: { flexDirection: "row", gap: 2 },
+  day: {
+    alignItems: "center",
+    borderColor: "transparent",
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    flex: 1,
+    justifyContent: "center",
+    minHeight: layout.rowHeight + 2,
+  },
+  today: { borderColor: colors.controlBorder },
+  selectedDay: { backgroundColor: colors.primary, borderColor: colors.primary },
+}));

@@ -1,0 +1,12 @@
+export const layout = {
+  touchTarget: 44,
+  buttonHeight: 52,
+  rowHeight: 52,
+  pagePadding: 20,
+  compactPagePadding: 16,
+  compactBreakpoint: 380,
+  tabletBreakpoint: 768,
+  maxContentWidth: 720,
+  /** The bottom padding that lets a list scroll clear of the floating buttons. */
+  floatingButtonClearance: 96,
+};

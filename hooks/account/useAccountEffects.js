@@ -1,0 +1,6 @@
+import { useSyncTriggers } from "./useSyncTriggers";
+
+/** Runs the work that belongs to no screen, for as long as a user is signed in. */
+export function useAccountEffects() {
+  useSyncTriggers();
+}

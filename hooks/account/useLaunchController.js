@@ -1,0 +1,31 @@
+import { useFonts } from "expo-font";
+import { SplashScreen } from "expo-router";
+import { useEffect } from "react";
+
+import { useSessionManager, useSessionState } from "../../context/session";
+import { fontAssets } from "../../design/fontAssets";
+
+SplashScreen.preventAutoHideAsync();
+
+/** Keeps the splash screen up until the fonts and the cached session are loaded. */
+export function useLaunchController() {
+  const sessionManager = useSessionManager();
+  const { status } = useSessionState();
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isReady = (areFontsLoaded || Boolean(fontError)) && status !== "loading";
+
+  useEffect(() => {
+    if (status === "loading") sessionManager.restoreSession();
+  }, [sessionManager, status]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hideAsync();
+  }, [isReady]);
+
+  return {
+    isReady,
+    hasFailed: status === "failed",
+    isSignedIn: status === "signedIn",
+    retryLaunch: sessionManager.restoreSession,
+  };
+}

@@ -1,0 +1,40 @@
+import { useState } from "react";
+
+import { useIsOnline } from "../../context/connectivity";
+import { useSessionManager, useSessionState } from "../../context/session";
+
+const OFFLINE_MESSAGE = "Connect once to sign in";
+const EXPIRED_MESSAGE = "Please sign in again. Your changes are safe on this phone.";
+
+function describeSignInError(error) {
+  if (error.code === "ERR_NETWORK") return OFFLINE_MESSAGE;
+  if (error.code === "ERR_CANCELED") return "That took too long. Please try again.";
+  return "Signing in didn't work. Please try again.";
+}
+
+export function useSignInController() {
+  const sessionManager = useSessionManager();
+  const { signOutReason } = useSessionState();
+  const isOnline = useIsOnline();
+  const [isSigningIn, setIsSigningIn] = useState(false);
+  const [errorMessage, setErrorMessage] = useState(null);
+
+  async function signIn() {
+    setIsSigningIn(true);
+    setErrorMessage(null);
+    try {
+      await sessionManager.signIn();
+    } catch (error) {
+      setErrorMessage(describeSignInError(error));
+    }
+    setIsSigningIn(false);
+  }
+
+  function getMessage() {
+    if (!isOnline) return OFFLINE_MESSAGE;
+    if (errorMessage) return errorMessage;
+    return signOutReason === "expired" ? EXPIRED_MESSAGE : null;
+  }
+
+  return { isSigningIn, isOnline, message: getMessage(), signIn };
+}

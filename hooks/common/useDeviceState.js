@@ -1,0 +1,16 @@
+import { getDeviceState, getDeviceStateTable, setDeviceState } from "../../storage/deviceState";
+import { useDatabaseAction } from "./useDatabaseMutation";
+import { useDatabaseQuery } from "./useDatabaseQuery";
+
+/** Reads and writes one device-local value, such as a preference or a draft. */
+export function useDeviceState(key, defaultValue = null) {
+  const query = useDatabaseQuery({
+    queryKey: ["deviceState", key],
+    tables: [getDeviceStateTable(key)],
+    read: (reader) => getDeviceState(reader, key),
+  });
+  const setValue = useDatabaseAction((transaction, value) =>
+    setDeviceState(transaction, key, value),
+  );
+  return { value: query.data ?? defaultValue, isLoaded: query.isSuccess, setValue };
+}
