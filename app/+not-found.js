@@ -1,0 +1,22 @@
+import {
+  NavigationHeader,
+  Screen,
+  ScreenScrollView,
+  StateMessage,
+  StumpIllustration,
+} from "../components/ui";
+import { navigateBack } from "../hooks/common/navigation";
+
+export default function NotFoundScreen() {
+  return (
+    <Screen header={<NavigationHeader />}>
+      <ScreenScrollView>
+        <StateMessage
+          action={{ label: "Go back", onPress: navigateBack }}
+          illustration={<StumpIllustration />}
+          title="That link leads nowhere."
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

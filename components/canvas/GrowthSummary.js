@@ -1,0 +1,29 @@
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../design";
+import { getStageProgress } from "../../domain/growth";
+import { describeNextStage, STAGE_LABELS } from "../../domain/projectText";
+import { STAGE_ICONS } from "../tree";
+import { Badge, ProgressBar, Text } from "../ui";
+
+export function GrowthSummary({ project }) {
+  const { stage, growthScore } = project;
+  return (
+    <View style={styles.summary}>
+      <View style={styles.row}>
+        <Badge icon={STAGE_ICONS[stage]} label={STAGE_LABELS[stage]} />
+        <Text color="textMuted" style={styles.nextStage} variant="label">
+          {describeNextStage(growthScore)}
+        </Text>
+        <Text variant="section">{growthScore}</Text>
+      </View>
+      <ProgressBar label="Growth" ratio={getStageProgress(growthScore).ratio} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm },
+  row: { alignItems: "center", flexDirection: "row", gap: spacing.md },
+  nextStage: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import Link from "lucide-react-native/icons/link";
+import Plus from "lucide-react-native/icons/plus";
+
+import { formatDisplayUrl } from "../../domain/urls";
+import { ListGroup, ListRow, MenuButton } from "../ui";
+
+export function ResourcesSection({ resources, actions, isReadOnly }) {
+  const links = resources.filter((resource) => resource.kind === "link" && resource.url);
+  if (isReadOnly && links.length === 0) return null;
+
+  return (
+    <ListGroup title="Resources">
+      {links.map((resource) => {
+        const displayUrl = formatDisplayUrl(resource.url);
+        const label = resource.label || displayUrl;
+        return (
+          <ListRow
+            description={resource.label ? displayUrl : null}
+            icon={Link}
+            key={resource.id}
+            label={label}
+            onPress={() => actions.openLink(resource)}
+            role="link"
+            trailing={
+              !isReadOnly && (
+                <MenuButton itemName={label} onPress={() => actions.openLinkMenu(resource)} />
+              )
+            }
+          />
+        );
+      })}
+      {!isReadOnly && (
+        <ListRow
+          color="growth"
+          hasChevron={false}
+          icon={Plus}
+          label="Add a link"
+          onPress={actions.addLink}
+        />
+      )}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,2 @@
+export { CanvasFooter } from "./CanvasFooter";
+export { ProjectCanvas } from "./ProjectCanvas";

@@ -1,0 +1,21 @@
+import TreeDeciduous from "lucide-react-native/icons/tree-deciduous";
+
+import { useProjectOptions } from "../../hooks/projects/projectQueries";
+import { PickerRow } from "../ui";
+
+const NO_PROJECT_OPTION = { value: null, label: "No project" };
+
+/** A `ListGroup` row that picks an unharvested project, or none. */
+export function ProjectPickerRow({ label = "Project", value, onChange }) {
+  const options = [NO_PROJECT_OPTION, ...useProjectOptions(value)];
+  return (
+    <PickerRow
+      icon={TreeDeciduous}
+      label={label}
+      onChange={onChange}
+      options={options}
+      placeholder={NO_PROJECT_OPTION.label}
+      value={value}
+    />
+  );
+}

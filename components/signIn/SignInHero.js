@@ -1,0 +1,39 @@
+import { StyleSheet, useWindowDimensions } from "react-native";
+
+import { spacing } from "../../design";
+import { W5H1_QUESTIONS } from "../../domain/recordSchemas";
+import { ProjectTree } from "../tree";
+import { ScreenScrollView, Text } from "../ui";
+
+const EMBLEM_PROJECT = {
+  id: "heartwood",
+  growthScore: 650,
+  stage: "tree",
+  answeredQuestions: W5H1_QUESTIONS,
+  branches: [7, 7, 5, 5, 5].map((doneTaskCount, index) => ({
+    id: index,
+    doneTaskCount,
+    openTaskCount: 0,
+  })),
+};
+
+export function SignInHero() {
+  const { width, height } = useWindowDimensions();
+  const treeSize = Math.min(width, height * 0.46);
+  return (
+    <ScreenScrollView contentContainerStyle={styles.hero}>
+      <ProjectTree height={treeSize} project={EMBLEM_PROJECT} width={treeSize} />
+      <Text role="heading" variant="wordmark">
+        Heartwood
+      </Text>
+      <Text align="center" color="textSecondary" style={styles.tagline}>
+        Ideas, projects, habits and your day, growing in one place.
+      </Text>
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: "center", gap: spacing.sm, justifyContent: "center" },
+  tagline: { fontSize: 16, lineHeight: 24, maxWidth: 290 },
+});

@@ -1,0 +1,2 @@
+export { GoogleMark } from "./GoogleMark";
+export { SignInHero } from "./SignInHero";

@@ -1,0 +1,58 @@
+import Leaf from "lucide-react-native/icons/leaf";
+import Plus from "lucide-react-native/icons/plus";
+
+import { MAX_LENGTH } from "../../constants/limits";
+import { useBranchOptions } from "../../hooks/projects/projectQueries";
+import { useAddTaskForm } from "../../hooks/tasks/taskForms";
+import { Badge, Chip, ChipRow, FormSheet, FormTextField } from "../ui";
+import { NO_BRANCH_OPTION } from "./TaskLocationRows";
+
+export function AddTaskSheet({ projectId, branchId: initialBranchId = null }) {
+  const { form, branchId, addedTitles, selectBranch } = useAddTaskForm({
+    projectId,
+    initialBranchId,
+  });
+  const branchOptions = useBranchOptions(projectId);
+  const allOptions = [NO_BRANCH_OPTION, ...branchOptions];
+  const isInitialOption = (option) => option.value === initialBranchId;
+  const orderedOptions = [
+    ...allOptions.filter(isInitialOption),
+    ...allOptions.filter((option) => !isInitialOption(option)),
+  ];
+
+  return (
+    <FormSheet
+      form={form}
+      submitIcon={Plus}
+      submitLabel="Add"
+      title="Add a leaf"
+      titleAccessory={
+        addedTitles.length > 0 && <Badge icon={Leaf} label={`${addedTitles.length} added`} />
+      }
+    >
+      <FormTextField
+        autoFocus
+        form={form}
+        label="Leaf"
+        lengthLimit={MAX_LENGTH.taskTitle}
+        name="title"
+        onSubmitEditing={form.submitForm}
+        placeholder={addedTitles.length > 0 ? "And after that?" : "What's the next small step?"}
+        returnKeyType="next"
+        submitBehavior="submit"
+      />
+      {branchOptions.length > 0 && (
+        <ChipRow>
+          {orderedOptions.map(({ value, label }) => (
+            <Chip
+              isSelected={value === branchId}
+              key={String(value)}
+              label={label}
+              onPress={() => selectBranch(value)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </FormSheet>
+  );
+}

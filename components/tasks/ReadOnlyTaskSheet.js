@@ -1,0 +1,27 @@
+import Lock from "lucide-react-native/icons/lock";
+
+import { useClock } from "../../context/clock";
+import { describeDue } from "../../domain/taskDue";
+import { Banner, Sheet, Text } from "../ui";
+
+export function ReadOnlyTaskSheet({ task }) {
+  const due = describeDue(task, useClock());
+  return (
+    <Sheet title="Leaf">
+      <Text selectable variant="cardTitle">
+        {task.title}
+      </Text>
+      {task.description ? (
+        <Text color="textSecondary" selectable>
+          {task.description}
+        </Text>
+      ) : null}
+      {due && (
+        <Text color="textMuted" variant="label">
+          Due: {due.label}
+        </Text>
+      )}
+      <Banner icon={Lock} message="Harvested. Reopen to make changes." />
+    </Sheet>
+  );
+}

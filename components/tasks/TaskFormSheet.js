@@ -1,0 +1,29 @@
+import { MAX_LENGTH } from "../../constants/limits";
+import { useTaskForm } from "../../hooks/tasks/taskForms";
+import { FormSheet, FormTextField, ListGroup } from "../ui";
+import { TaskDueRows } from "./TaskDueRows";
+
+export function TaskFormSheet({ task }) {
+  const form = useTaskForm(task);
+  return (
+    <FormSheet form={form} submitLabel="Save" title="Edit leaf">
+      <FormTextField
+        form={form}
+        label="Title"
+        lengthLimit={MAX_LENGTH.taskTitle}
+        name="title"
+        onSubmitEditing={form.submitForm}
+      />
+      <FormTextField
+        form={form}
+        label="Description"
+        multiline
+        name="description"
+        placeholder="Anything worth remembering"
+      />
+      <ListGroup>
+        <TaskDueRows form={form} />
+      </ListGroup>
+    </FormSheet>
+  );
+}

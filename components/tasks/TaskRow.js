@@ -1,0 +1,74 @@
+import AlignLeft from "lucide-react-native/icons/text-align-start";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useClock } from "../../context/clock";
+import { layout, spacing } from "../../design";
+import { POINTS_PER_TASK } from "../../domain/growth";
+import { describeDue } from "../../domain/taskDue";
+import { Checkbox, Icon, MenuButton, Text, Touchable } from "../ui";
+
+/** `actions` comes from `useTaskActions`. `caption` is a second line, such as the project's title. */
+export const TaskRow = memo(function TaskRow({ task, caption, actions, isReadOnly = false }) {
+  const clock = useClock();
+  const due = task.done ? null : describeDue(task, clock);
+
+  return (
+    <View style={styles.row}>
+      <Checkbox
+        isChecked={task.done}
+        label={task.title}
+        onChange={isReadOnly ? undefined : (done) => actions.setDone(task, done)}
+        style={styles.checkbox}
+      />
+      <Touchable
+        label={due ? `${task.title}, due ${due.label}` : task.title}
+        onPress={() => actions.openTask(task)}
+        style={styles.body}
+      >
+        <View style={styles.texts}>
+          <Text color={task.done ? "textMuted" : "text"} numberOfLines={2}>
+            {task.title}
+          </Text>
+          {Boolean(due || caption || task.description) && (
+            <View style={styles.details}>
+              {due && (
+                <Text color={due.isOverdue ? "danger" : "textMuted"} variant="caption">
+                  {due.label}
+                </Text>
+              )}
+              {caption ? (
+                <Text color="textMuted" numberOfLines={1} style={styles.caption} variant="caption">
+                  {caption}
+                </Text>
+              ) : null}
+              {task.description ? <Icon color="textMuted" icon={AlignLeft} size={13} /> : null}
+            </View>
+          )}
+        </View>
+        {task.done && task.projectId ? (
+          <Text color="growth" variant="label">
+            +{POINTS_PER_TASK}
+          </Text>
+        ) : null}
+      </Touchable>
+      {!isReadOnly && <MenuButton itemName={task.title} onPress={() => actions.openMenu(task)} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { alignItems: "center", flexDirection: "row" },
+  checkbox: { marginLeft: -10 },
+  body: {
+    alignItems: "center",
+    flex: 1,
+    flexDirection: "row",
+    gap: spacing.sm,
+    minHeight: layout.rowHeight - 2,
+    paddingVertical: 6,
+  },
+  texts: { flex: 1 },
+  details: { alignItems: "center", columnGap: spacing.sm, flexDirection: "row", flexWrap: "wrap" },
+  caption: { flexShrink: 1 },
+});

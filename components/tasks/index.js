@@ -1,0 +1,3 @@
+export { TaskDueRows } from "./TaskDueRows";
+export { TaskLocationRows } from "./TaskLocationRows";
+export { TaskRow } from "./TaskRow";

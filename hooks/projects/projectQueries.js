@@ -1,0 +1,61 @@
+import { keepPreviousData } from "@tanstack/react-query";
+
+import { listBranches } from "../../storage/branches";
+import { findProjectDetail } from "../../storage/projectDetail";
+import { listProjectTitles } from "../../storage/projects";
+import { findProjectSummary, listProjectPage } from "../../storage/projectSummaries";
+import { useDatabaseQuery } from "../common/useDatabaseQuery";
+
+export const PROJECT_SUMMARY_TABLES = ["projects", "branches", "tasks", "focusSessions"];
+
+export function useProjectPageQuery(options) {
+  return useDatabaseQuery({
+    queryKey: ["projects", "page", options],
+    tables: PROJECT_SUMMARY_TABLES,
+    read: (reader) => listProjectPage(reader, options),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useProjectSummaryQuery(projectId) {
+  return useDatabaseQuery({
+    queryKey: ["projects", "summary", projectId],
+    tables: PROJECT_SUMMARY_TABLES,
+    read: (reader) => findProjectSummary(reader, projectId),
+  });
+}
+
+export function useProjectDetailQuery(projectId) {
+  return useDatabaseQuery({
+    queryKey: ["projects", "detail", projectId],
+    tables: [...PROJECT_SUMMARY_TABLES, "resources"],
+    read: (reader) => findProjectDetail(reader, projectId),
+    // Cached data from an earlier visit would replay the animations of every change since then.
+    gcTime: 0,
+  });
+}
+
+/** Returns picker options for the unharvested projects, and for `selectedId` even if harvested. */
+export function useProjectOptions(selectedId) {
+  const { data: projects = [] } = useDatabaseQuery({
+    queryKey: ["projects", "titles"],
+    tables: ["projects"],
+    read: listProjectTitles,
+  });
+  return projects
+    .filter((project) => !project.harvestedAt || project.id === selectedId)
+    .map((project) => ({
+      value: project.id,
+      label: project.title,
+      description: project.archivedAt ? "Resting" : undefined,
+    }));
+}
+
+export function useBranchOptions(projectId) {
+  const { data: branches = [] } = useDatabaseQuery({
+    queryKey: ["branches", projectId],
+    tables: ["branches"],
+    read: (reader) => listBranches(reader, projectId),
+  });
+  return branches.map((branch) => ({ value: branch.id, label: branch.name }));
+}

@@ -1,0 +1,82 @@
+import Moon from "lucide-react-native/icons/moon";
+import Pencil from "lucide-react-native/icons/pencil";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import Sun from "lucide-react-native/icons/sun";
+import Trash2 from "lucide-react-native/icons/trash-2";
+
+import { requestConfirmation } from "../../context/dialog";
+import { openMenu, openSheet } from "../../context/sheets";
+import { formatBranchCount, formatTaskCount } from "../../domain/projectText";
+import { formatCount } from "../../domain/text";
+import {
+  archiveProject,
+  deleteProject,
+  reopenProject,
+  unarchiveProject,
+} from "../../storage/projects";
+import { navigateBack } from "../common/navigation";
+import { useDatabaseAction } from "../common/useDatabaseMutation";
+
+function confirmDeletion(project) {
+  const branchCount = project.branches.filter((branch) => branch.id).length;
+  const taskCount = project.doneTaskCount + project.openTaskCount;
+  const resourceCount = project.resources.length;
+  if (branchCount + taskCount + resourceCount === 0) return true;
+
+  return requestConfirmation({
+    title: `Delete “${project.title}”?`,
+    message: `Its ${formatBranchCount(branchCount)}, ${formatTaskCount(taskCount)} and ${formatCount(resourceCount, "resource")} go with it. Notes, habits and reminders stay.`,
+    confirmLabel: "Delete",
+    isDestructive: true,
+  });
+}
+
+/** The actions on a whole project, given its detail. */
+export function useProjectActions(project) {
+  const runArchive = useDatabaseAction(archiveProject, { undoMessage: "Project is resting" });
+  const runUnarchive = useDatabaseAction(unarchiveProject);
+  const runReopen = useDatabaseAction(reopenProject, { undoMessage: "Project reopened" });
+  const runDelete = useDatabaseAction(deleteProject, { undoMessage: "Project deleted" });
+
+  async function confirmAndDelete() {
+    if (!(await confirmDeletion(project))) return;
+    navigateBack();
+    await runDelete(project.id);
+  }
+
+  function openProjectMenu() {
+    const isEditable = !project.harvestedAt;
+    openMenu({
+      title: project.title,
+      actions: [
+        isEditable && {
+          label: "Rename",
+          icon: Pencil,
+          onPress: () => openSheet("projectForm", { project }),
+        },
+        isEditable &&
+          !project.archivedAt && {
+            label: "Let it rest",
+            icon: Moon,
+            onPress: () => runArchive(project.id),
+          },
+        project.archivedAt && {
+          label: "Wake it up",
+          icon: Sun,
+          onPress: () => runUnarchive(project.id),
+        },
+        !isEditable && { label: "Reopen", icon: RotateCcw, onPress: () => runReopen(project.id) },
+        { label: "Delete", icon: Trash2, isDestructive: true, onPress: confirmAndDelete },
+      ],
+    });
+  }
+
+  return {
+    openMenu: openProjectMenu,
+    editAnswer: (question) => openSheet("projectAnswers", { project, initialQuestion: question }),
+    editStrategy: () => openSheet("projectStrategy", { project }),
+    openHarvestForm: () => openSheet("harvestForm", { project }),
+    reopenProject: () => runReopen(project.id),
+    unarchiveProject: () => runUnarchive(project.id),
+  };
+}

@@ -1,0 +1,75 @@
+// The controllers of the task sheets.
+import { useState } from "react";
+
+import { useClock } from "../../context/clock";
+import { useServices } from "../../context/services";
+import { useCloseSheet } from "../../context/sheets";
+import { allowNull, localTime } from "../../domain/fieldSchemas";
+import { taskSchema } from "../../domain/recordSchemas";
+import { getLocalDue, toDueFields } from "../../domain/taskDue";
+import { createTask, editTask, moveTask } from "../../storage/tasks";
+import { useDatabaseMutation } from "../common/useDatabaseMutation";
+import { useRecordForm } from "../common/useRecordForm";
+import { useSaveForm } from "../common/useSaveForm";
+
+const titleFormSchema = taskSchema.pick({ title: true });
+const locationFormSchema = taskSchema.pick({ projectId: true, branchId: true });
+const taskFormSchema = taskSchema
+  .pick({ title: true, description: true, dueDate: true })
+  .extend({ dueTime: allowNull(localTime) });
+
+/** Stays open after each save, ready for the next task. */
+export function useAddTaskForm({ projectId, initialBranchId }) {
+  const { haptics } = useServices();
+  const runCreate = useDatabaseMutation(createTask);
+  const [branchId, setBranchId] = useState(initialBranchId);
+  const [addedTitles, setAddedTitles] = useState([]);
+
+  const form = useSaveForm({
+    schema: titleFormSchema,
+    defaultValues: { title: "" },
+    async onSave({ title }) {
+      const submittedText = form.getValues("title");
+      await runCreate({ projectId, branchId, title });
+      haptics.playSelection();
+      setAddedTitles((titles) => [...titles, title]);
+      // Characters typed during the save start the next title.
+      form.setValue("title", form.getValues("title").replace(submittedText, ""), {
+        shouldDirty: true,
+      });
+      form.setFocus("title");
+    },
+  });
+  return { form, branchId, addedTitles, selectBranch: setBranchId };
+}
+
+export function useTaskForm(task) {
+  const { timeZone } = useClock();
+  return useRecordForm({
+    schema: taskFormSchema,
+    recordId: task.id,
+    defaultValues: {
+      title: task.title,
+      description: task.description,
+      ...getLocalDue(task, timeZone),
+    },
+    toFields: ({ dueDate, dueTime, ...fields }) => ({
+      ...fields,
+      ...toDueFields({ dueDate, dueTime }, timeZone),
+    }),
+    editRecord: editTask,
+  });
+}
+
+export function useMoveTaskForm(task) {
+  const closeSheet = useCloseSheet();
+  const runMove = useDatabaseMutation(moveTask, { undoMessage: "Leaf moved" });
+  return useSaveForm({
+    schema: locationFormSchema,
+    defaultValues: { projectId: task.projectId, branchId: task.branchId },
+    async onSave(location) {
+      await runMove({ id: task.id, ...location });
+      closeSheet();
+    },
+  });
+}
