@@ -1,0 +1,23 @@
+import { TextInput } from "react-native";
+
+import { createConnectivity } from "./connectivity";
+import { DatePicker } from "./DatePicker";
+import { locale } from "./locale";
+import { applyNativeLayoutBehavior } from "./nativeLayout";
+import { secretStore } from "./secretStore";
+import { createSqlite } from "./sqlite";
+
+/** Stand-ins for what a browser lacks, in the shape of `createDeviceServices`. */
+export function createBrowserServices(apiUrl) {
+  applyNativeLayoutBehavior();
+  return {
+    apiUrl,
+    connectivity: createConnectivity(apiUrl),
+    DatePicker,
+    haptics: { playSelection() {}, playSuccess() {}, playWarning() {} },
+    locale,
+    secretStore,
+    SheetTextInput: TextInput,
+    sqlite: createSqlite(),
+  };
+}

@@ -1,0 +1,19 @@
+import "@expo/metro-runtime";
+import "react-native-get-random-values";
+
+import { registerRootComponent } from "expo";
+
+import { App } from "../App";
+import { createSessionManager } from "../sync/sessionManager";
+import { createDevServices } from "./createDevServices";
+import { AccountChooser } from "./signIn/AccountChooser";
+
+const services = createDevServices();
+const sessionManager = createSessionManager(services);
+
+registerRootComponent(() => (
+  <>
+    <App services={services} sessionManager={sessionManager} />
+    <AccountChooser />
+  </>
+));
