@@ -1,0 +1,107 @@
+import { screen } from "expo-router/testing-library";
+
+import { createProjectWithTasks } from "../../test/factories";
+import { advanceTime, createTestApp, fillField, pressControl } from "../../test/renderApp";
+
+describe("the project form", () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await createTestApp();
+    await app.renderAt("/");
+    await pressControl("New project");
+  });
+
+  test.each([
+    ["   ", "Give your seed a name."],
+    ["a".repeat(132), "12 characters over"],
+  ])("keeps the invalid title %j and says why", async (title, expectedMessage) => {
+    await fillField("Title", title);
+
+    await pressControl("Plant");
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Title")).toHaveProp("value", title);
+  });
+
+  test("keeps the title when the save fails", async () => {
+    jest.spyOn(app.account.database, "write").mockRejectedValue(new Error("disk full"));
+    await fillField("Title", "Garden");
+
+    await pressControl("Plant");
+
+    expect(screen.getByText("Couldn't save. Your words are still here.")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Garden");
+  });
+
+  test("asks before discarding typed text", async () => {
+    await fillField("Title", "Garden");
+
+    await pressControl("Close");
+
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+  });
+});
+
+describe("the canvas", () => {
+  let database;
+  let project;
+
+  beforeEach(async () => {
+    const app = await createTestApp();
+    database = app.database;
+    ({ project } = await createProjectWithTasks(database, { openCount: 2 }));
+    await app.renderAt(`/projects/${project.id}`);
+  });
+
+  test("says what is left before a harvest", async () => {
+    expect(await screen.findByText("Finish 2 more leaves to harvest.")).toBeOnTheScreen();
+  });
+
+  test("collapses a task shortly after it is done", async () => {
+    await pressControl("Task 1", "checkbox");
+
+    await advanceTime(3000);
+
+    expect(screen.getByRole("button", { name: "1 done" })).toBeCollapsed();
+  });
+
+  test("restores a deleted task with Undo", async () => {
+    await pressControl("Menu for Task 1");
+    await pressControl("Delete");
+
+    await pressControl("Undo");
+
+    expect(await database.listRecords("tasks")).toHaveLength(2);
+  });
+
+  test("autosaves the strategy", async () => {
+    await pressControl("Trunk", "tab");
+    await pressControl(/^Strategy/);
+
+    await fillField("Strategy", "One bed at a time");
+    await advanceTime(500);
+
+    expect((await database.findRecord("projects", project.id)).strategy).toBe("One bed at a time");
+  });
+
+  test("shows a task's due date and time", async () => {
+    await pressControl("Task 1");
+    await pressControl("Due, None");
+    await fillField("Due picker", "2027-01-13");
+    await pressControl("Time, None");
+    await fillField("Time picker", "14:30");
+
+    await pressControl("Save");
+
+    expect(await screen.findByText("Tomorrow 14:30")).toBeOnTheScreen();
+  });
+});
+
+test("a link to a missing project says that it is gone", async () => {
+  const { renderAt } = await createTestApp();
+
+  await renderAt("/projects/unknown");
+
+  expect(await screen.findByText("This one is no longer here.")).toBeOnTheScreen();
+});

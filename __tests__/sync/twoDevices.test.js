@@ -1,0 +1,36 @@
+import { countPendingChanges } from "../../storage/pendingChanges";
+import { deleteRecord, saveRecords } from "../../storage/writePath";
+import { createSyncDevices, syncInOrder } from "../../test/syncDevices";
+
+test("records of several batches and pages reach the second device", async () => {
+  const [deviceA, deviceB] = await createSyncDevices(2);
+  await deviceA.runWrite(
+    saveRecords,
+    "tasks",
+    Array.from({ length: 2500 }, (_, index) => ({ title: `Task ${index}` })),
+  );
+
+  await syncInOrder(deviceA, deviceB);
+
+  expect(await deviceB.listRecords("tasks")).toEqual(await deviceA.listRecords("tasks"));
+});
+
+test("a sync leaves nothing pending", async () => {
+  const [device] = await createSyncDevices(1);
+  await device.saveRecord("projects", { title: "Garden" });
+
+  await device.syncChanges();
+
+  expect(await device.read(countPendingChanges)).toEqual({ pendingCount: 0, rejectedCount: 0 });
+});
+
+test("a delete reaches the second device", async () => {
+  const [deviceA, deviceB] = await createSyncDevices(2);
+  const task = await deviceA.saveRecord("tasks", { title: "Dig" });
+  await syncInOrder(deviceA, deviceB);
+
+  await deviceA.runWrite(deleteRecord, "tasks", task.id);
+  await syncInOrder(deviceA, deviceB);
+
+  expect(await deviceB.listRecords("tasks")).toEqual([]);
+});

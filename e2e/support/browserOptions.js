@@ -1,0 +1,26 @@
+const { existsSync } = require("node:fs");
+const path = require("node:path");
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+/** Returns undefined if none is on PATH; Playwright then uses its own download. */
+function findChromium() {
+  const directories = process.env.PATH.split(path.delimiter);
+  return EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  ).find(existsSync);
+}
+
+const LAUNCH_OPTIONS = {
+  executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+  args: [
+    "--disable-gpu",
+    "--disable-quic",
+    "--use-fake-device-for-media-stream",
+    "--use-fake-ui-for-media-stream",
+  ],
+};
+
+const PHONE_OPTIONS = { viewport: { width: 390, height: 844 }, locale: "en-GB", timezoneId: "UTC" };
+
+module.exports = { LAUNCH_OPTIONS, PHONE_OPTIONS };

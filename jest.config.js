@@ -1,0 +1,36 @@
+const expoPreset = require("jest-expo/jest-preset");
+
+const ESM_PACKAGES = ["uuid", "lucide-react-native", "@shopify/flash-list", "react-error-boundary"];
+const [nodeModulesPattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
+const babelTransform = expoPreset.transform["\\.[jt]sx?$"];
+const transformIgnorePatterns = [
+  nodeModulesPattern.replace("(?!(", `(?!(${ESM_PACKAGES.join("|")}|`),
+  ...otherPatterns,
+];
+
+module.exports = {
+  globalSetup: "<rootDir>/test/globalSetup.js",
+  globalTeardown: "<rootDir>/test/globalTeardown.js",
+  // The first screen test of a run compiles every route.
+  testTimeout: 180_000,
+  projects: [
+    {
+      displayName: "logic",
+      testEnvironment: "node",
+      testMatch: [
+        "<rootDir>/__tests__/{api,design,domain,notifications,storage,sync}/**/*.test.js",
+      ],
+      transform: { "\\.m?js$": babelTransform },
+      transformIgnorePatterns,
+    },
+    {
+      displayName: "native",
+      preset: "jest-expo",
+      testMatch: ["<rootDir>/__tests__/{app,components,hooks,services}/**/*.test.js"],
+      resolver: "react-native-worklets/jest/resolver.js",
+      setupFilesAfterEnv: ["<rootDir>/test/setupNative.js"],
+      transform: { "\\.mjs$": babelTransform },
+      transformIgnorePatterns,
+    },
+  ],
+};

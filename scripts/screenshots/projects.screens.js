@@ -1,0 +1,82 @@
+import { test } from "../../e2e/support/fixtures";
+import {
+  addTasks,
+  completeTasks,
+  createProject,
+  openProject,
+} from "../../e2e/support/projectSteps";
+import { fillField, pressControl, signIn } from "../../e2e/support/steps";
+import { openDemoAccount, saveScreenshot } from "./support";
+
+test("sign-in and the first pull", { tag: "@main" }, async ({ openDevice }) => {
+  const page = await openDevice({ isSignedIn: false });
+  await saveScreenshot(page, "sign-in");
+  await page.context().setOffline(true);
+  await saveScreenshot(page, "sign-in-offline");
+  await page.context().setOffline(false);
+  await page.route("**/sync/pull*", () => {});
+  await signIn(page);
+  await saveScreenshot(page, "projects-first-pull");
+});
+
+test("the project list and the canvas", { tag: "@main" }, async ({ openDevice }) => {
+  const page = await openDemoAccount(openDevice);
+  await saveScreenshot(page, "projects");
+  await openProject(page, "Thesis draft");
+  await saveScreenshot(page, "canvas");
+  await pressControl(page, "Back");
+  await pressControl(page, "Harvest", "radio");
+  await openProject(page, "Kitchen remodel");
+  await saveScreenshot(page, "canvas-harvested");
+});
+
+test("the canvas's sections and sheets", async ({ openDevice }) => {
+  const page = await openDemoAccount(openDevice);
+  await openProject(page, "Thesis draft");
+  await pressControl(page, /^Draft the methods chapter, due/);
+  await saveScreenshot(page, "canvas-task-form");
+  await pressControl(page, "Close");
+  await pressControl(page, "Add leaf");
+  await saveScreenshot(page, "canvas-add-task");
+  await pressControl(page, "Close");
+  await pressControl(page, "Trunk", "tab");
+  await saveScreenshot(page, "canvas-strategy");
+  await pressControl(page, /^Edit Roots/);
+  await saveScreenshot(page, "canvas-answers-editor");
+  await pressControl(page, "Done");
+  await page.getByText("Add a link").scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "canvas-answers");
+  await pressControl(page, "Project menu");
+  await saveScreenshot(page, "canvas-menu");
+  await pressControl(page, "Delete");
+  await saveScreenshot(page, "canvas-delete-dialog");
+  await pressControl(page, "Delete");
+  await saveScreenshot(page, "projects-undo");
+});
+
+test("a first project, from empty to harvest", async ({ page }) => {
+  await page.context().setOffline(true);
+  await saveScreenshot(page, "projects-empty-offline");
+  await pressControl(page, "Plant a seed");
+  await pressControl(page, "Plant");
+  await saveScreenshot(page, "projects-form-error");
+  await pressControl(page, "Close");
+  await page.context().setOffline(false);
+  await createProject(page, "Garden");
+  await pressControl(page, "Sapling", "radio");
+  await saveScreenshot(page, "projects-filtered-empty");
+  await pressControl(page, "All", "radio");
+  await openProject(page, "Garden");
+  await saveScreenshot(page, "canvas-empty");
+  await addTasks(page, ["Dig the bed", "Sow the beans"]);
+  await completeTasks(page, ["Dig the bed", "Sow the beans"]);
+  await saveScreenshot(page, "canvas-task-done");
+  await pressControl(page, "Harvest");
+  await fillField(page, "What did I gain?", "Beans are easier than I thought.");
+  await saveScreenshot(page, "canvas-harvest-form");
+  await pressControl(page, "Harvest and seal");
+  await saveScreenshot(page, "canvas-harvest-celebration");
+  await page.goto("/projects/unknown");
+  await page.getByText("Go back").waitFor();
+  await saveScreenshot(page, "canvas-not-found");
+});

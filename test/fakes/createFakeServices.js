@@ -1,0 +1,28 @@
+import { TextInput } from "react-native";
+import { createStore } from "zustand/vanilla";
+
+import { createNodeSqlite } from "../nodeSqlite";
+import { createFakeSecretStore } from "./secretStore";
+
+/** Starts offline, so a screen test makes no request. */
+function createFakeConnectivity() {
+  const store = createStore(() => false);
+  return { isOnline: store.getState, subscribe: store.subscribe, setIsOnline: store.setState };
+}
+
+/** Fakes in the shape of `createDeviceServices`. */
+export function createFakeServices() {
+  return {
+    apiUrl: process.env.TEST_API_URL,
+    connectivity: createFakeConnectivity(),
+    DatePicker: ({ label, onChange }) => (
+      <TextInput aria-label={`${label} picker`} onChangeText={onChange} />
+    ),
+    googleSignIn: { requestIdToken: jest.fn() },
+    haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playWarning: jest.fn() },
+    locale: { getSettings: () => ({ timeZone: "UTC", uses24HourClock: true, firstWeekday: 1 }) },
+    secretStore: createFakeSecretStore(),
+    SheetTextInput: TextInput,
+    sqlite: createNodeSqlite(),
+  };
+}

@@ -1,0 +1,3 @@
+export default async function tearDownTestRun() {
+  await globalThis.apiServer.dispose();
+}
