@@ -1,0 +1,28 @@
+import { JPEG_QUALITY, MAX_IMAGE_SIDE_PX } from "../../domain/images";
+
+function pickImage() {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement("input"), {
+      type: "file",
+      accept: "image/*",
+      onchange: () => resolve({ uri: URL.createObjectURL(input.files[0]) }),
+      oncancel: () => resolve(null),
+    });
+    input.click();
+  });
+}
+
+async function reduceImage(uri) {
+  const response = await fetch(uri);
+  const bitmap = await createImageBitmap(await response.blob());
+  const scale = Math.min(1, MAX_IMAGE_SIDE_PX / Math.max(bitmap.width, bitmap.height));
+  const canvas = new OffscreenCanvas(
+    Math.round(bitmap.width * scale),
+    Math.round(bitmap.height * scale),
+  );
+  canvas.getContext("2d").drawImage(bitmap, 0, 0, canvas.width, canvas.height);
+  const blob = await canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY });
+  return { uri: URL.createObjectURL(blob) };
+}
+
+export const images = { pickImage, reduceImage };

@@ -1,0 +1,28 @@
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { launchImageLibraryAsync } from "expo-image-picker";
+
+import { getResizeTarget, JPEG_QUALITY } from "../domain/images";
+
+/** Opens the system's photo picker, which needs no permission. Resolves to null on cancel. */
+async function pickImage() {
+  const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ["images"] });
+  return canceled ? null : { uri: assets[0].uri };
+}
+
+/** Writes a JPEG without EXIF data to the cache directory. */
+async function reduceImage(uri) {
+  const context = ImageManipulator.manipulate(uri);
+  // The picker can report a size of 0, so the decoded image is measured.
+  let image = await context.renderAsync();
+  try {
+    const resizeTarget = getResizeTarget(image);
+    if (resizeTarget) image = await context.resize(resizeTarget).renderAsync();
+    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return { uri: result.uri };
+  } finally {
+    context.release();
+    image.release();
+  }
+}
+
+export const images = { pickImage, reduceImage };
