@@ -4,6 +4,7 @@ import { createConnectivity } from "./connectivity";
 import { DatePicker } from "./DatePicker";
 import { googleSignIn } from "./googleSignIn";
 import { haptics } from "./haptics";
+import { images } from "./images";
 import { locale } from "./locale";
 import { secretStore } from "./secretStore";
 import { sqlite } from "./sqlite";
@@ -16,6 +17,7 @@ export function createDeviceServices(apiUrl) {
     DatePicker,
     googleSignIn,
     haptics,
+    images,
     locale,
     secretStore,
     SheetTextInput: BottomSheetTextInput,

@@ -2,6 +2,7 @@ import { TextInput } from "react-native";
 
 import { createConnectivity } from "./connectivity";
 import { DatePicker } from "./DatePicker";
+import { images } from "./images";
 import { locale } from "./locale";
 import { applyNativeLayoutBehavior } from "./nativeLayout";
 import { secretStore } from "./secretStore";
@@ -15,6 +16,7 @@ export function createBrowserServices(apiUrl) {
     connectivity: createConnectivity(apiUrl),
     DatePicker,
     haptics: { playSelection() {}, playSuccess() {}, playWarning() {} },
+    images,
     locale,
     secretStore,
     SheetTextInput: TextInput,

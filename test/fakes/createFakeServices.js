@@ -2,6 +2,7 @@ import { TextInput } from "react-native";
 import { createStore } from "zustand/vanilla";
 
 import { createNodeSqlite } from "../nodeSqlite";
+import { createFakeImages } from "./images";
 import { createFakeSecretStore } from "./secretStore";
 
 /** Starts offline, so a screen test makes no request. */
@@ -20,6 +21,7 @@ export function createFakeServices() {
     ),
     googleSignIn: { requestIdToken: jest.fn() },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playWarning: jest.fn() },
+    images: createFakeImages(),
     locale: { getSettings: () => ({ timeZone: "UTC", uses24HourClock: true, firstWeekday: 1 }) },
     secretStore: createFakeSecretStore(),
     SheetTextInput: TextInput,
