@@ -2,11 +2,14 @@ import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 
 import { createConnectivity } from "./connectivity";
 import { DatePicker } from "./DatePicker";
+import { exportFiles } from "./exportFiles";
 import { googleSignIn } from "./googleSignIn";
 import { haptics } from "./haptics";
 import { images } from "./images";
 import { locale } from "./locale";
+import { mediaFiles } from "./mediaFiles";
 import { secretStore } from "./secretStore";
+import { sharing } from "./sharing";
 import { sqlite } from "./sqlite";
 
 /** Builds the app's interface to the phone. `dev/` and `test/` build objects of the same shape. */
@@ -15,11 +18,14 @@ export function createDeviceServices(apiUrl) {
     apiUrl,
     connectivity: createConnectivity(apiUrl),
     DatePicker,
+    exportFiles,
     googleSignIn,
     haptics,
     images,
     locale,
+    mediaFiles,
     secretStore,
+    sharing,
     SheetTextInput: BottomSheetTextInput,
     sqlite,
   };

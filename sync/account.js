@@ -1,5 +1,6 @@
 import { createApiClient } from "../api/apiClient";
 import { openUserDatabase } from "../storage/users";
+import { createMediaStore } from "./mediaStore";
 import { createSyncEngine } from "./syncEngine";
 
 /** Opens everything that belongs to one signed-in user: the database, the API client and sync. */
@@ -14,6 +15,7 @@ export async function openAccount({ services, session, onUnauthorized }) {
     database,
     apiClient,
     syncEngine,
+    mediaStore: createMediaStore({ database, mediaFiles: services.mediaFiles, userId: user.id }),
     async close() {
       syncEngine.stop();
       await database.close();

@@ -2,10 +2,13 @@ import { TextInput } from "react-native";
 
 import { createConnectivity } from "./connectivity";
 import { DatePicker } from "./DatePicker";
+import { exportFiles } from "./exportFiles";
 import { images } from "./images";
 import { locale } from "./locale";
+import { mediaFiles } from "./mediaFiles";
 import { applyNativeLayoutBehavior } from "./nativeLayout";
 import { secretStore } from "./secretStore";
+import { sharing } from "./sharing";
 import { createSqlite } from "./sqlite";
 
 /** Stand-ins for what a browser lacks, in the shape of `createDeviceServices`. */
@@ -15,10 +18,13 @@ export function createBrowserServices(apiUrl) {
     apiUrl,
     connectivity: createConnectivity(apiUrl),
     DatePicker,
+    exportFiles,
     haptics: { playSelection() {}, playSuccess() {}, playWarning() {} },
     images,
     locale,
+    mediaFiles,
     secretStore,
+    sharing,
     SheetTextInput: TextInput,
     sqlite: createSqlite(),
   };

@@ -1,4 +1,5 @@
 import { CREATE_DEVICE_STATE_TABLE } from "./createDeviceStateTable";
+import { CREATE_MEDIA_FILES_TABLE } from "./createMediaFilesTable";
 import { CREATE_RECORD_TABLES } from "./createRecordTables";
 import { CREATE_SYNC_TABLES } from "./createSyncTables";
 
@@ -10,6 +11,7 @@ export const USER_MIGRATIONS = [
   CREATE_DEVICE_STATE_TABLE,
   CREATE_RECORD_TABLES,
   CREATE_SYNC_TABLES,
+  CREATE_MEDIA_FILES_TABLE,
 ];
 
 export async function applyMigrations(driver, migrations) {

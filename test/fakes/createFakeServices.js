@@ -2,7 +2,9 @@ import { TextInput } from "react-native";
 import { createStore } from "zustand/vanilla";
 
 import { createNodeSqlite } from "../nodeSqlite";
+import { createFakeExportFiles } from "./exportFiles";
 import { createFakeImages } from "./images";
+import { createFakeMediaFiles } from "./mediaFiles";
 import { createFakeSecretStore } from "./secretStore";
 
 /** Starts offline, so a screen test makes no request. */
@@ -19,11 +21,14 @@ export function createFakeServices() {
     DatePicker: ({ label, onChange }) => (
       <TextInput aria-label={`${label} picker`} onChangeText={onChange} />
     ),
+    exportFiles: createFakeExportFiles(),
     googleSignIn: { requestIdToken: jest.fn() },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playWarning: jest.fn() },
     images: createFakeImages(),
     locale: { getSettings: () => ({ timeZone: "UTC", uses24HourClock: true, firstWeekday: 1 }) },
+    mediaFiles: createFakeMediaFiles(),
     secretStore: createFakeSecretStore(),
+    sharing: { shareFile: jest.fn(async () => {}) },
     SheetTextInput: TextInput,
     sqlite: createNodeSqlite(),
   };

@@ -1,0 +1,44 @@
+import { v4 as createUuid } from "uuid";
+
+import { RuleError } from "../domain/errors";
+import { MAX_MEDIA_BYTES, MEDIA_MIME_TYPES } from "../domain/media";
+import { queueUpload } from "../storage/mediaFiles";
+
+export function getUserDirectory(userId) {
+  return `users/${userId}`;
+}
+
+/** One user's media files on this device, addressed by `mediaPath`. */
+export function createMediaStore({ database, mediaFiles, userId }) {
+  function getFilePath(mediaPath) {
+    return `${getUserDirectory(userId)}/${mediaPath}`;
+  }
+
+  return {
+    getFilePath,
+
+    /** Resolves to null unless the file is on this device. */
+    findFileUri: (mediaPath) => mediaFiles.findFileUri(getFilePath(mediaPath)),
+
+    /** Copies the file at `uri`, queues its upload and resolves to its `mediaPath`. */
+    async saveFile({ uri, extension }) {
+      if (!Object.hasOwn(MEDIA_MIME_TYPES, extension)) {
+        throw new RuleError(
+          `extension must be one of ${Object.keys(MEDIA_MIME_TYPES)}, got ${extension}`,
+          "Only photos and recordings can be added.",
+        );
+      }
+      const mediaPath = `media/${createUuid()}.${extension}`;
+      const byteCount = await mediaFiles.copyFile(uri, getFilePath(mediaPath));
+      if (byteCount > MAX_MEDIA_BYTES) {
+        await mediaFiles.deleteFile(getFilePath(mediaPath));
+        throw new RuleError(
+          `A media file must be at most ${MAX_MEDIA_BYTES} bytes, got ${byteCount}`,
+          "That file is larger than 25 MB.",
+        );
+      }
+      await database.write((transaction) => queueUpload(transaction, mediaPath));
+      return mediaPath;
+    },
+  };
+}
