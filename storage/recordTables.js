@@ -1,6 +1,7 @@
 // Converts between records and rows. Local and remote changes both end in `storeRecords` and
 // `storeTombstones`; repositories read through this module and write through `writePath.js`.
 import { RECORD_SCHEMAS } from "../domain/recordSchemas";
+import { indexNotes, unindexNotes } from "./noteIndex";
 
 const BOOLEAN_COLUMNS = new Set([
   "archived",
@@ -100,6 +101,7 @@ export async function storeRecords(transaction, collection, records) {
     `DELETE FROM tombstones WHERE collection = ? AND id IN ${JSON_LIST}`,
     [collection, serializeIds(records)],
   );
+  if (collection === "notes") await indexNotes(transaction, records);
   transaction.changedTables.add(collection);
 }
 
@@ -115,5 +117,7 @@ export async function storeTombstones(transaction, collection, tombstones) {
      SELECT ?, value ->> 'id', value ->> 'updatedAt' FROM json_each(?)`,
     [collection, JSON.stringify(tombstones)],
   );
+  const ids = tombstones.map((tombstone) => tombstone.id);
+  if (collection === "notes") await unindexNotes(transaction, ids);
   transaction.changedTables.add(collection);
 }

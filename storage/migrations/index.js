@@ -1,5 +1,6 @@
 import { CREATE_DEVICE_STATE_TABLE } from "./createDeviceStateTable";
 import { CREATE_MEDIA_FILES_TABLE } from "./createMediaFilesTable";
+import { CREATE_NOTE_INDEX_TABLES } from "./createNoteIndexTables";
 import { CREATE_RECORD_TABLES } from "./createRecordTables";
 import { CREATE_SYNC_TABLES } from "./createSyncTables";
 
@@ -12,6 +13,7 @@ export const USER_MIGRATIONS = [
   CREATE_RECORD_TABLES,
   CREATE_SYNC_TABLES,
   CREATE_MEDIA_FILES_TABLE,
+  CREATE_NOTE_INDEX_TABLES,
 ];
 
 export async function applyMigrations(driver, migrations) {

@@ -1,0 +1,20 @@
+// These tables are derived from `notes` by `storage/noteIndex.js`, and never sync.
+export const CREATE_NOTE_INDEX_TABLES = `
+CREATE INDEX notesByUpdatedAt ON notes (updatedAt);
+CREATE INDEX notesByCategory ON notes (category, updatedAt) WHERE category IS NOT NULL;
+CREATE INDEX notesByProject ON notes (projectId) WHERE projectId IS NOT NULL;
+CREATE INDEX resourcesByNote ON resources (noteId) WHERE noteId IS NOT NULL;
+
+CREATE TABLE noteSummaries (id TEXT PRIMARY KEY, titleKey TEXT NOT NULL, excerpt TEXT NOT NULL);
+CREATE INDEX noteSummariesByTitleKey ON noteSummaries (titleKey, id);
+
+CREATE TABLE noteLinks (
+  fromNoteId TEXT NOT NULL,
+  titleKey TEXT NOT NULL,
+  toNoteId TEXT,
+  PRIMARY KEY (fromNoteId, titleKey)
+) WITHOUT ROWID;
+CREATE INDEX noteLinksByTarget ON noteLinks (toNoteId);
+CREATE INDEX noteLinksByTitleKey ON noteLinks (titleKey, toNoteId);
+CREATE INDEX noteLinksByFormerTitle ON noteLinks (titleKey, toNoteId) WHERE fromNoteId = toNoteId;
+`;
