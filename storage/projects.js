@@ -6,7 +6,7 @@ import { overwritesUnseenValue, saveConflictCopy, saveEditedFields } from "./edi
 import { findProjectSummary } from "./projectSummaries";
 import { deleteRecord, deleteRecords, requireRecord, saveRecord, updateRecord } from "./writePath";
 
-const CHILD_COLLECTIONS = ["branches", "tasks", "resources"];
+export const CHILD_COLLECTIONS = ["branches", "tasks", "resources"];
 
 /** Throws if the project is harvested. A null or unknown `projectId` counts as no project. */
 export async function assertProjectEditable(reader, projectId) {

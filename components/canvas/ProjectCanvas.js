@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../design";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { useGrowthEvents } from "../../hooks/projects/useGrowthEvents";
+import { ConflictNotice } from "../conflicts";
 import { InteractiveTree, StageCelebration } from "../tree";
 import { Banner, SegmentedControl } from "../ui";
 import { BranchCard } from "./BranchCard";
@@ -47,6 +48,10 @@ export function ProjectCanvas({ project, section, actions, onSelectSection, onPr
             message="This project is resting."
           />
         )}
+        <ConflictNotice
+          childIds={[...namedBranches, ...project.resources].map((child) => child.id)}
+          recordId={project.id}
+        />
         <SegmentedControl onChange={onSelectSection} options={SECTION_OPTIONS} value={section} />
         <CanvasSection
           actions={actions}

@@ -1,3 +1,4 @@
+import { CONFLICT_SHEETS } from "../conflicts/sheets";
 import { PROJECT_SHEETS } from "../projects/sheets";
 import { TASK_SHEETS } from "../tasks/sheets";
 import { MenuSheet, PickerSheet } from "../ui";
@@ -6,6 +7,7 @@ import { MenuSheet, PickerSheet } from "../ui";
 export const SHEET_COMPONENTS = {
   menu: MenuSheet,
   picker: PickerSheet,
+  ...CONFLICT_SHEETS,
   ...PROJECT_SHEETS,
   ...TASK_SHEETS,
 };

@@ -2,6 +2,7 @@ import Lock from "lucide-react-native/icons/lock";
 
 import { useClock } from "../../context/clock";
 import { describeDue } from "../../domain/taskDue";
+import { ConflictNotice } from "../conflicts";
 import { Banner, Sheet, Text } from "../ui";
 
 export function ReadOnlyTaskSheet({ task }) {
@@ -21,6 +22,7 @@ export function ReadOnlyTaskSheet({ task }) {
           Due: {due.label}
         </Text>
       )}
+      <ConflictNotice recordId={task.id} />
       <Banner icon={Lock} message="Harvested. Reopen to make changes." />
     </Sheet>
   );

@@ -1,12 +1,16 @@
 import { MAX_LENGTH } from "../../constants/limits";
+import { useCloseSheet } from "../../context/sheets";
 import { useTaskForm } from "../../hooks/tasks/taskForms";
+import { ConflictNotice } from "../conflicts";
 import { FormSheet, FormTextField, ListGroup } from "../ui";
 import { TaskDueRows } from "./TaskDueRows";
 
 export function TaskFormSheet({ task }) {
   const form = useTaskForm(task);
+  const closeSheet = useCloseSheet();
   return (
     <FormSheet form={form} submitLabel="Save" title="Edit leaf">
+      <ConflictNotice onRestored={form.isDirty ? undefined : closeSheet} recordId={task.id} />
       <FormTextField
         form={form}
         label="Title"

@@ -1,0 +1,3 @@
+import { ConflictSheet } from "./ConflictSheet";
+
+export const CONFLICT_SHEETS = { conflict: ConflictSheet };
