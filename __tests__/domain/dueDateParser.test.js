@@ -1,0 +1,40 @@
+import { parseDueDate } from "../../domain/dueDateParser";
+
+const TUESDAY = { now: "2027-01-12T10:00:00.000Z", timeZone: "UTC" };
+
+test.each([
+  ["Ask the library by Friday", "2027-01-15", null, "Ask the library"],
+  ["Call the vet tomorrow 9am", "2027-01-13", "09:00", "Call the vet"],
+  ["Tomorrow, water the beds", "2027-01-13", null, "water the beds"],
+  ["Send it on 3 March to the printer", "2027-03-03", null, "Send it to the printer"],
+  ["Book the hall Monday", "2027-01-18", null, "Book the hall"],
+  ["Pay rent by Sat", "2027-01-16", null, "Pay rent"],
+  ["Stretch at 5pm", "2027-01-12", "17:00", "Stretch"],
+  ["Renew it in 2 weeks", "2027-01-26", null, "Renew it"],
+])("finds the date in %j", (text, dueDate, dueTime, remainingText) => {
+  expect(parseDueDate(text, TUESDAY)).toMatchObject({ dueDate, dueTime, remainingText });
+});
+
+test.each([
+  "Buy twine",
+  "The basil needs more sun",
+  "I sat by the lake",
+  "It works now",
+  "Soak the beans for 2 hours",
+  "Add 1/2 cup of grit",
+  "Read the 1970s survey",
+  "We may march on",
+  "Get a second opinion",
+  "Write a morning routine",
+])("finds no date in %j", (text) => {
+  expect(parseDueDate(text, TUESDAY)).toBeNull();
+});
+
+test.each([
+  ["Pacific/Auckland", "2027-01-14"],
+  ["America/Los_Angeles", "2027-01-13"],
+])("counts tomorrow from the local date in %s", (timeZone, expectedDate) => {
+  const due = parseDueDate("tomorrow 9am", { now: "2027-01-12T20:00:00.000Z", timeZone });
+
+  expect(due).toMatchObject({ dueDate: expectedDate, dueTime: "09:00" });
+});
