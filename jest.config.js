@@ -7,6 +7,8 @@ const transformIgnorePatterns = [
   nodeModulesPattern.replace("(?!(", `(?!(${ESM_PACKAGES.join("|")}|`),
   ...otherPatterns,
 ];
+// Jest's resolver picks the wrong one of chrono-node's wildcard exports, so Node resolves it.
+const moduleNameMapper = { "^chrono-node/en$": require.resolve("chrono-node/en") };
 
 module.exports = {
   globalSetup: "<rootDir>/test/globalSetup.js",
@@ -22,6 +24,7 @@ module.exports = {
       ],
       transform: { "\\.m?js$": babelTransform },
       transformIgnorePatterns,
+      moduleNameMapper,
     },
     {
       displayName: "native",
@@ -31,6 +34,7 @@ module.exports = {
       setupFilesAfterEnv: ["<rootDir>/test/setupNative.js"],
       transform: { "\\.mjs$": babelTransform },
       transformIgnorePatterns,
+      moduleNameMapper,
     },
   ],
 };
