@@ -37,6 +37,16 @@ export function getWeekday(localDate) {
   return new Date(localDate).getUTCDay();
 }
 
+/** A day number counts the days since 1970-01-01. Long histories use it to avoid parsing dates. */
+export function toDayNumber(localDate) {
+  return Date.parse(localDate) / millisecondsInDay;
+}
+
+export function getDayNumberWeekday(dayNumber) {
+  const epochWeekday = 4;
+  return (((dayNumber + epochWeekday) % 7) + 7) % 7;
+}
+
 export function getWeekStart(localDate, firstWeekday) {
   return addLocalDays(localDate, -((getWeekday(localDate) - firstWeekday + 7) % 7));
 }

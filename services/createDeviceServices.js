@@ -8,6 +8,7 @@ import { haptics } from "./haptics";
 import { images } from "./images";
 import { locale } from "./locale";
 import { mediaFiles } from "./mediaFiles";
+import { createNotifier } from "./notifier";
 import { secretStore } from "./secretStore";
 import { sharing } from "./sharing";
 import { sqlite } from "./sqlite";
@@ -23,6 +24,7 @@ export function createDeviceServices(apiUrl) {
     haptics,
     images,
     locale,
+    notifier: createNotifier(),
     mediaFiles,
     secretStore,
     sharing,

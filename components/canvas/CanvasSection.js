@@ -1,4 +1,5 @@
 import { AnswersSection } from "./AnswersSection";
+import { LinkedSection } from "./LinkedSection";
 import { ResourcesSection } from "./ResourcesSection";
 import { StrategySection } from "./StrategySection";
 
@@ -6,6 +7,7 @@ export const SECTION_OPTIONS = [
   { value: "answers", label: "Roots" },
   { value: "strategy", label: "Trunk" },
   { value: "branches", label: "Branches" },
+  { value: "links", label: "Linked" },
 ];
 
 /** The content of the selected section. Branches are the rows of `BranchList` instead. */
@@ -33,5 +35,6 @@ export function CanvasSection({ section, project, actions, isReadOnly }) {
       />
     );
   }
+  if (section === "links") return <LinkedSection isReadOnly={isReadOnly} project={project} />;
   return null;
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../design";
 import { getStageProgress } from "../../domain/growth";
 import { describeNextStage, STAGE_LABELS } from "../../domain/projectText";
+import { HabitDoneBadge } from "../projects";
 import { STAGE_ICONS } from "../tree";
 import { Badge, ProgressBar, Text } from "../ui";
 
@@ -15,6 +16,7 @@ export function GrowthSummary({ project }) {
         <Text color="textMuted" style={styles.nextStage} variant="label">
           {describeNextStage(growthScore)}
         </Text>
+        <HabitDoneBadge projectId={project.id} />
         <Text variant="section">{growthScore}</Text>
       </View>
       <ProgressBar label="Growth" ratio={getStageProgress(growthScore).ratio} />
@@ -24,6 +26,6 @@ export function GrowthSummary({ project }) {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
-  row: { alignItems: "center", flexDirection: "row", gap: spacing.md },
-  nextStage: { flex: 1 },
+  row: { alignItems: "center", flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  nextStage: { flexGrow: 1 },
 });

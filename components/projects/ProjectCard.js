@@ -7,6 +7,7 @@ import { describeOpenTasks, STAGE_LABELS } from "../../domain/projectText";
 import { formatCount } from "../../domain/text";
 import { ProjectTree, STAGE_ICONS } from "../tree";
 import { Card, Icon, ProgressBar, Text } from "../ui";
+import { HabitDoneBadge } from "./HabitDoneBadge";
 
 const TREE_HEIGHT = 132;
 
@@ -21,6 +22,7 @@ export const ProjectCard = memo(function ProjectCard({ project, width, onPress }
     <Card label={label} onPress={() => onPress(project)} style={[styles.card, { width }]}>
       <View style={project.archivedAt && styles.archivedTree}>
         <ProjectTree height={TREE_HEIGHT} project={project} width={width - 2} />
+        <HabitDoneBadge projectId={project.id} style={styles.habitBadge} />
       </View>
       <View aria-hidden style={styles.details}>
         <Text numberOfLines={2} style={styles.title} variant="bodyStrong">
@@ -48,6 +50,7 @@ export const ProjectCard = memo(function ProjectCard({ project, width, onPress }
 
 const styles = StyleSheet.create({
   card: { overflow: "hidden", padding: 0, paddingTop: spacing.sm },
+  habitBadge: { alignSelf: "center", bottom: 2, position: "absolute" },
   archivedTree: { opacity: 0.5 },
   details: { flexGrow: 1, gap: 6, paddingBottom: spacing.md, paddingHorizontal: 14 },
   title: { flexGrow: 1 },

@@ -1,3 +1,4 @@
+export { HabitDoneBadge } from "./HabitDoneBadge";
 export { ProjectGrid } from "./ProjectGrid";
 export { ProjectListEmptyState } from "./ProjectListEmptyState";
 export { ProjectPickerRow } from "./ProjectPickerRow";

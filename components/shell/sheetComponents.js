@@ -1,5 +1,7 @@
 import { CONFLICT_SHEETS } from "../conflicts/sheets";
+import { HABIT_SHEETS } from "../habits/sheets";
 import { PROJECT_SHEETS } from "../projects/sheets";
+import { REMINDER_SHEETS } from "../reminders/sheets";
 import { TASK_SHEETS } from "../tasks/sheets";
 import { MenuSheet, PickerSheet } from "../ui";
 
@@ -8,6 +10,8 @@ export const SHEET_COMPONENTS = {
   menu: MenuSheet,
   picker: PickerSheet,
   ...CONFLICT_SHEETS,
+  ...HABIT_SHEETS,
   ...PROJECT_SHEETS,
+  ...REMINDER_SHEETS,
   ...TASK_SHEETS,
 };

@@ -4,26 +4,26 @@ import { useClock } from "../../context/clock";
 import { createThemedStyles } from "../../context/theme";
 import { layout, radius } from "../../design";
 import { formatLocalDate, formatLongDate } from "../../domain/dateFormat";
-import { getWeekStart, listLocalDates } from "../../domain/dates";
+import { listLocalDates } from "../../domain/dates";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 // Seven columns leave no room for larger text.
 const MAX_FONT_SCALE = 1.35;
 
-/** The seven days of the week of `selectedDate`. Days after `maxDate` are disabled. */
-export function WeekStrip({ selectedDate, maxDate, onSelect }) {
+/** The seven days from `startDate`. */
+export function WeekStrip({ startDate, selectedDate, onSelect }) {
   const styles = useStyles();
-  const { today, firstWeekday } = useClock();
+  const { today } = useClock();
 
   return (
     <View aria-label="Day" role="radiogroup" style={styles.strip}>
-      {listLocalDates(getWeekStart(selectedDate, firstWeekday), 7).map((date) => {
+      {listLocalDates(startDate, 7).map((date) => {
         const isSelected = date === selectedDate;
         return (
           <Touchable
             aria-checked={isSelected}
-            isDisabled={Boolean(maxDate) && date > maxDate}
+
             key={date}
             label={formatLongDate(date)}
             onPress={() => onSelect(date)}

@@ -7,6 +7,7 @@ import { images } from "./images";
 import { locale } from "./locale";
 import { mediaFiles } from "./mediaFiles";
 import { applyNativeLayoutBehavior } from "./nativeLayout";
+import { createNotifier } from "./notifier";
 import { secretStore } from "./secretStore";
 import { sharing } from "./sharing";
 import { createSqlite } from "./sqlite";
@@ -22,6 +23,7 @@ export function createBrowserServices(apiUrl) {
     haptics: { playSelection() {}, playSuccess() {}, playWarning() {} },
     images,
     locale,
+    notifier: createNotifier(),
     mediaFiles,
     secretStore,
     sharing,

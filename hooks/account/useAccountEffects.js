@@ -1,6 +1,8 @@
+import { useNotificationEffects } from "../notifications/useNotificationEffects";
 import { useSyncTriggers } from "./useSyncTriggers";
 
 /** Runs the work that belongs to no screen, for as long as a user is signed in. */
 export function useAccountEffects() {
   useSyncTriggers();
+  useNotificationEffects();
 }

@@ -14,6 +14,7 @@ import {
   reopenProject,
   unarchiveProject,
 } from "../../storage/projects";
+import { buildRemindAction } from "../common/itemActions";
 import { navigateBack } from "../common/navigation";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
 
@@ -66,6 +67,7 @@ export function useProjectActions(project) {
           onPress: () => runUnarchive(project.id),
         },
         !isEditable && { label: "Reopen", icon: RotateCcw, onPress: () => runReopen(project.id) },
+        buildRemindAction({ type: "project", id: project.id, title: project.title }),
         { label: "Delete", icon: Trash2, isDestructive: true, onPress: confirmAndDelete },
       ],
     });

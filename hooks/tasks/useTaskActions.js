@@ -5,6 +5,7 @@ import { useMemo } from "react";
 
 import { openMenu, openSheet } from "../../context/sheets";
 import { deleteTask, setTaskDone } from "../../storage/tasks";
+import { buildRemindAction } from "../common/itemActions";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
 
 function openTask(task) {
@@ -23,6 +24,7 @@ export function useTaskActions() {
         actions: [
           { label: "Edit", icon: Pencil, onPress: () => openTask(task) },
           { label: "Move", icon: FolderInput, onPress: () => openSheet("moveTask", { task }) },
+          buildRemindAction({ type: "task", id: task.id, title: task.title }),
           { label: "Delete", icon: Trash2, isDestructive: true, onPress: () => runDelete(task.id) },
         ],
       });

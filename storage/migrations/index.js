@@ -1,4 +1,5 @@
 import { CREATE_DEVICE_STATE_TABLE } from "./createDeviceStateTable";
+import { CREATE_HABIT_AND_REMINDER_INDEXES } from "./createHabitAndReminderIndexes";
 import { CREATE_MEDIA_FILES_TABLE } from "./createMediaFilesTable";
 import { CREATE_NOTE_INDEX_TABLES } from "./createNoteIndexTables";
 import { CREATE_RECORD_TABLES } from "./createRecordTables";
@@ -14,6 +15,7 @@ export const USER_MIGRATIONS = [
   CREATE_SYNC_TABLES,
   CREATE_MEDIA_FILES_TABLE,
   CREATE_NOTE_INDEX_TABLES,
+  CREATE_HABIT_AND_REMINDER_INDEXES,
 ];
 
 export async function applyMigrations(driver, migrations) {

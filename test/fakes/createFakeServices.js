@@ -1,6 +1,7 @@
 import { TextInput } from "react-native";
 import { createStore } from "zustand/vanilla";
 
+import { createRecordingNotifier } from "../../dev/fakes/recordingNotifier";
 import { createNodeSqlite } from "../nodeSqlite";
 import { createFakeExportFiles } from "./exportFiles";
 import { createFakeImages } from "./images";
@@ -27,6 +28,7 @@ export function createFakeServices() {
     images: createFakeImages(),
     locale: { getSettings: () => ({ timeZone: "UTC", uses24HourClock: true, firstWeekday: 1 }) },
     mediaFiles: createFakeMediaFiles(),
+    notifier: createRecordingNotifier(),
     secretStore: createFakeSecretStore(),
     sharing: { shareFile: jest.fn(async () => {}) },
     SheetTextInput: TextInput,

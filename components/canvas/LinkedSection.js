@@ -1,0 +1,90 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Plus from "lucide-react-native/icons/plus";
+
+import { ITEM_ICONS } from "../../constants/itemIcons";
+import { ITEM_TYPES } from "../../constants/itemTypes";
+import { useClock } from "../../context/clock";
+import { openSheet } from "../../context/sheets";
+import { formatLocalDate, formatLocalTime, formatRelativeDate } from "../../domain/dateFormat";
+import { toLocalDate, toLocalTime } from "../../domain/dates";
+import { formatWeekdays } from "../../domain/habits/habitSchedule";
+import { buildRemindAction, openItem } from "../../hooks/common/itemActions";
+import { useProjectLinksQuery } from "../../hooks/projects/useProjectLinksQuery";
+import { ReminderRow } from "../reminders";
+import { Banner, ListGroup, ListRow } from "../ui";
+
+function describeBlockTime(block, { today, timeZone, uses24HourClock }) {
+  const date = toLocalDate(block.start, timeZone);
+  const day = block.repeatWeekly
+    ? `Every ${formatLocalDate(date, "EEEE")}`
+    : formatRelativeDate(date, today);
+  return `${day} at ${formatLocalTime(toLocalTime(block.start, timeZone), uses24HourClock)}`;
+}
+
+function renderItemRow(type, record, description) {
+  return (
+    <ListRow
+      description={description}
+      icon={ITEM_ICONS[type]}
+      key={record.id}
+      label={record[ITEM_TYPES[type].titleField]}
+      onPress={() => openItem({ type, id: record.id })}
+    />
+  );
+}
+
+function renderAddRow(label, onPress) {
+  return <ListRow color="growth" hasChevron={false} icon={Plus} label={label} onPress={onPress} />;
+}
+
+export function LinkedSection({ project, isReadOnly }) {
+  const clock = useClock();
+  const query = useProjectLinksQuery(project.id);
+  if (query.isError)
+    return (
+      <Banner
+        action={{ label: "Try again", onPress: query.refetch }}
+        icon={CircleAlert}
+        message="That didn't load."
+      />
+    );
+  if (query.isPending) return null;
+
+  const { habits, notes, reminders, calendarBlocks } = query.data;
+  const remindAction = buildRemindAction({ type: "project", id: project.id, title: project.title });
+  return (
+    <>
+      {(habits.length > 0 || !isReadOnly) && (
+        <ListGroup title="Habits that water it">
+          {habits.map((habit) =>
+            renderItemRow(
+              "habit",
+              habit,
+              habit.archived ? "Archived" : formatWeekdays(habit.weekdays, clock.firstWeekday),
+            ),
+          )}
+          {!isReadOnly &&
+            renderAddRow("Add a habit", () => openSheet("habitForm", { projectId: project.id }))}
+        </ListGroup>
+      )}
+      {notes.length > 0 && (
+        <ListGroup title="Notes">
+          {notes.map((note) => renderItemRow("note", note, note.category))}
+        </ListGroup>
+      )}
+      <ListGroup title="Reminders">
+        {reminders.map((reminder) => (
+          <ReminderRow key={reminder.id} parentItemId={project.id} reminder={reminder} />
+        ))}
+        {renderAddRow("Add a reminder", remindAction.onPress)}
+      </ListGroup>
+      {calendarBlocks.length > 0 && (
+        <ListGroup title="Time blocks">
+          {calendarBlocks.map((block) =>
+            renderItemRow("calendarBlock", block, describeBlockTime(block, clock)),
+          )}
+        </ListGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { FlashList } from "@shopify/flash-list";
+import { partition } from "es-toolkit/array/partition";
+import Archive from "lucide-react-native/icons/archive";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { layout, spacing } from "../../design";
+import { isScheduledState } from "../../domain/habits/habitHistory";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
+import { NotificationPermissionBanner } from "../reminders";
+import { DisclosureRow, Text, WeekStrip } from "../ui";
+import { DayProgressCard } from "./DayProgressCard";
+import { HabitRow } from "./HabitRow";
+
+const UNSCHEDULED_HEADER = { id: "unscheduledHeader" };
+const ARCHIVED_HEADER = { id: "archivedHeader" };
+
+export function HabitList({ habits, selectedDate, firstListedDate, onSelectDate, onSetDone }) {
+  const { pagePadding } = usePageLayout();
+  const [showsArchived, setShowsArchived] = useState(false);
+  const [archivedHabits, activeHabits] = partition(habits, (habit) => habit.archived);
+  const [scheduledHabits, unscheduledHabits] = partition(activeHabits, (habit) =>
+    isScheduledState(habit.recentStates[selectedDate]),
+  );
+
+  const rows = [...scheduledHabits];
+  if (unscheduledHabits.length > 0) rows.push(UNSCHEDULED_HEADER, ...unscheduledHabits);
+  if (archivedHabits.length > 0) rows.push(ARCHIVED_HEADER);
+  if (showsArchived) rows.push(...archivedHabits);
+
+  function renderRow({ item }) {
+    if (item === UNSCHEDULED_HEADER)
+      return (
+        <Text color="textMuted" role="heading" style={styles.sectionTitle} variant="label">
+          Other days
+        </Text>
+      );
+    if (item === ARCHIVED_HEADER) {
+      return (
+        <DisclosureRow
+          icon={Archive}
+          isExpanded={showsArchived}
+          label={`Archived · ${archivedHabits.length}`}
+          onToggle={() => setShowsArchived(!showsArchived)}
+        />
+      );
+    }
+    return (
+      <View style={styles.row}>
+        <HabitRow date={selectedDate} habit={item} onSetDone={onSetDone} />
+      </View>
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <WeekStrip onSelect={onSelectDate} selectedDate={selectedDate} startDate={firstListedDate} />
+      {activeHabits.some((habit) => habit.remindAt) && <NotificationPermissionBanner />}
+      <DayProgressCard date={selectedDate} habits={activeHabits} />
+    </View>
+  );
+  return (
+    <FlashList
+      contentContainerStyle={{
+        paddingBottom: layout.floatingButtonClearance,
+        paddingHorizontal: pagePadding,
+      }}
+      data={rows}
+      getItemType={(item) => (item.name ? "habit" : item.id)}
+      keyExtractor={(item) => item.id}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={renderRow}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  sectionTitle: { paddingVertical: spacing.sm },
+  row: { paddingBottom: spacing.md },
+});

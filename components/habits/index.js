@@ -1,0 +1,3 @@
+export { HabitDetail } from "./HabitDetail";
+export { HabitIllustration } from "./HabitIllustration";
+export { HabitList } from "./HabitList";

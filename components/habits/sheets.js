@@ -1,0 +1,3 @@
+import { HabitFormSheet } from "./HabitFormSheet";
+
+export const HABIT_SHEETS = { habitForm: HabitFormSheet };

@@ -1,0 +1,64 @@
+import { useState } from "react";
+
+import { ITEM_ICONS } from "../../constants/itemIcons";
+import { ITEM_TYPES } from "../../constants/itemTypes";
+import { useCloseSheet } from "../../context/sheets";
+import { useItemOptions } from "../../hooks/reminders/useItemOptions";
+import { Button, Chip, ChipRow, ListGroup, ListRow, SearchField, Sheet, Text } from "../ui";
+
+const LINKABLE_TYPES = ["project", "task", "note", "habit", "capture", "calendarBlock"];
+
+/** Picks an item of any type. `onSelect` gets `{type, id, title}`, or null to remove the link. */
+export function ItemPickerSheet({ selectedItem, onSelect }) {
+  const closeSheet = useCloseSheet();
+  const [type, setType] = useState(selectedItem?.type ?? LINKABLE_TYPES[0]);
+  const [searchText, setSearchText] = useState("");
+  const items = useItemOptions({ type, searchText });
+  const typeName = ITEM_TYPES[type].pluralLabel.toLowerCase();
+
+  function selectItem(item) {
+    closeSheet();
+    onSelect(item);
+  }
+
+  return (
+    <Sheet
+      footer={
+        selectedItem && (
+          <Button label="Remove link" onPress={() => selectItem(null)} variant="secondary" />
+        )
+      }
+      title="Link to"
+    >
+      <SearchField label={`Search ${typeName}`} onChangeText={setSearchText} value={searchText} />
+      <ChipRow>
+        {LINKABLE_TYPES.map((option) => (
+          <Chip
+            isSelected={option === type}
+            key={option}
+            label={ITEM_TYPES[option].pluralLabel}
+            onPress={() => setType(option)}
+          />
+        ))}
+      </ChipRow>
+      {items?.length === 0 && (
+        <Text align="center" color="textMuted">
+          {searchText ? `No ${typeName} match “${searchText}”.` : `No ${typeName} yet.`}
+        </Text>
+      )}
+      {items?.length > 0 && (
+        <ListGroup>
+          {items.map((item) => (
+            <ListRow
+              hasChevron={false}
+              icon={ITEM_ICONS[item.type]}
+              key={item.id}
+              label={item.title}
+              onPress={() => selectItem(item)}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </Sheet>
+  );
+}

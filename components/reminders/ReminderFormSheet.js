@@ -1,0 +1,84 @@
+import Calendar from "lucide-react-native/icons/calendar";
+import Clock from "lucide-react-native/icons/clock";
+import Link from "lucide-react-native/icons/link";
+import { useController } from "react-hook-form";
+
+import { ITEM_ICONS } from "../../constants/itemIcons";
+import { MAX_LENGTH } from "../../constants/limits";
+import { openSheet } from "../../context/sheets";
+import { REPEAT_LABELS } from "../../domain/reminders";
+import { useReminderForm } from "../../hooks/reminders/useReminderForm";
+import {
+  DateTimeRow,
+  FieldError,
+  FormSheet,
+  FormTextField,
+  ListGroup,
+  ListRow,
+  SegmentedControl,
+} from "../ui";
+
+const REPEAT_OPTIONS = Object.entries(REPEAT_LABELS).map(([value, label]) => ({ value, label }));
+// Whether the time has passed also depends on these fields.
+const REVALIDATES_TIME = { deps: ["time"] };
+
+export function ReminderFormSheet({ reminder, linkedItem }) {
+  const form = useReminderForm({ reminder, linkedItem });
+  const { field: date } = useController({
+    control: form.control,
+    name: "date",
+    rules: REVALIDATES_TIME,
+  });
+  const { field: repeat } = useController({
+    control: form.control,
+    name: "repeat",
+    rules: REVALIDATES_TIME,
+  });
+  const { field: time } = useController({ control: form.control, name: "time" });
+  const { field: link } = useController({ control: form.control, name: "linkedItem" });
+
+  return (
+    <FormSheet
+      form={form}
+      submitLabel={reminder ? "Save" : "Add reminder"}
+      title={reminder ? "Edit reminder" : "New reminder"}
+    >
+      <FormTextField
+        autoFocus={!reminder && !linkedItem}
+        form={form}
+        label="Remind me to"
+        lengthLimit={MAX_LENGTH.reminderText}
+        name="text"
+        returnKeyType="done"
+      />
+      <ListGroup>
+        <DateTimeRow
+          icon={Calendar}
+          label={repeat.value === "none" ? "Date" : "Starts"}
+          mode="date"
+          onChange={date.onChange}
+          value={date.value}
+        />
+        <DateTimeRow
+          icon={Clock}
+          label="Time"
+          mode="time"
+          onChange={time.onChange}
+          value={time.value}
+        />
+      </ListGroup>
+      <FieldError form={form} name="time" />
+      <SegmentedControl onChange={repeat.onChange} options={REPEAT_OPTIONS} value={repeat.value} />
+      <ListGroup>
+        <ListRow
+          icon={link.value ? ITEM_ICONS[link.value.type] : Link}
+          label="Linked to"
+          onPress={() =>
+            openSheet("itemPicker", { selectedItem: link.value, onSelect: link.onChange })
+          }
+          value={link.value?.title ?? "Nothing"}
+        />
+      </ListGroup>
+    </FormSheet>
+  );
+}

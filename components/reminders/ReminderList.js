@@ -1,0 +1,48 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet } from "react-native";
+
+import { spacing } from "../../design";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
+import { Card, EmptyState, ScreenScrollView } from "../ui";
+import { ReminderIllustration } from "./ReminderIllustration";
+import { ReminderRow } from "./ReminderRow";
+
+const EMPTY_STATES = {
+  upcoming: {
+    title: "Nothing to remember",
+    message: "Add a reminder here, or choose Remind me in any item's menu.",
+  },
+  past: { title: "Nothing slipped by", message: "Reminders that rang and aren't done wait here." },
+  done: { title: "None done yet", message: "Reminders you check off are kept here." },
+};
+
+function renderReminder({ item }) {
+  return (
+    <Card style={styles.card}>
+      <ReminderRow reminder={item} />
+    </Card>
+  );
+}
+
+export function ReminderList({ reminders, status, onEndReached }) {
+  const { pagePadding } = usePageLayout();
+  if (reminders.length === 0) {
+    return (
+      <ScreenScrollView>
+        <EmptyState {...EMPTY_STATES[status]} illustration={<ReminderIllustration />} />
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <FlashList
+      contentContainerStyle={{ paddingHorizontal: pagePadding }}
+      data={reminders}
+      keyExtractor={(reminder) => reminder.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={onEndReached}
+      renderItem={renderReminder}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ card: { marginBottom: spacing.sm, paddingVertical: 2 } });

@@ -1,0 +1,4 @@
+export { LinkedReminders } from "./LinkedReminders";
+export { NotificationPermissionBanner } from "./NotificationPermissionBanner";
+export { ReminderList } from "./ReminderList";
+export { ReminderRow } from "./ReminderRow";

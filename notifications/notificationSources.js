@@ -1,0 +1,24 @@
+import { toLocalDate } from "../domain/dates";
+import { getDeviceStateTable } from "../storage/deviceState";
+import {
+  getHabitSnoozes,
+  HABIT_SNOOZES_KEY,
+  listHabitsWithReminder,
+} from "../storage/habitReminders";
+import { listReminders } from "../storage/reminders";
+
+/** The tables whose changes can change the expected notifications. */
+export const NOTIFICATION_SOURCE_TABLES = [
+  "habits",
+  "habitLogs",
+  "reminders",
+  getDeviceStateTable(HABIT_SNOOZES_KEY),
+];
+
+export async function readNotificationSources(reader, { now, timeZone }) {
+  return {
+    habits: await listHabitsWithReminder(reader, toLocalDate(now, timeZone)),
+    habitSnoozes: await getHabitSnoozes(reader),
+    reminders: await listReminders(reader, { status: "upcoming", now }),
+  };
+}

@@ -1,0 +1,123 @@
+import * as Notifications from "expo-notifications";
+import { Linking, Platform } from "react-native";
+
+const CHANNEL_ID = "reminders";
+const ACTIONS_CATEGORY_ID = "completable";
+const FIRST_EXACT_ALARM_API_LEVEL = 31;
+// An action that does not open the app is lost when the app has been killed.
+const ACTIONS = [
+  { identifier: "done", buttonTitle: "Done", options: { opensAppToForeground: true } },
+  { identifier: "snooze", buttonTitle: "Snooze", options: { opensAppToForeground: true } },
+];
+
+function toNativeTrigger(trigger) {
+  if (trigger.type === "date")
+    return { ...trigger, date: new Date(trigger.date), channelId: CHANNEL_ID };
+  // expo-notifications numbers Sunday 1; the app numbers it 0.
+  if (trigger.type === "weekly")
+    return { ...trigger, weekday: trigger.weekday + 1, channelId: CHANNEL_ID };
+  return { ...trigger, channelId: CHANNEL_ID };
+}
+
+// On Android 13 and later, `granted` ignores whether notifications are turned on; `status` does not.
+function toPermission({ status, canAskAgain }) {
+  const canPrompt = Platform.OS === "ios" || Platform.Version >= 33;
+  return { isGranted: status === "granted", canAsk: canPrompt && canAskAgain };
+}
+
+function toResponse({ actionIdentifier, notification }) {
+  // iOS reports the delivery time in seconds, and Android in milliseconds.
+  const deliveryTime = Platform.OS === "ios" ? notification.date * 1000 : notification.date;
+  return {
+    action:
+      actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER ? "open" : actionIdentifier,
+    target: notification.request.content.data,
+    deliveredAt: new Date(deliveryTime).toISOString(),
+  };
+}
+
+async function registerChannelAndActions() {
+  await Notifications.setNotificationCategoryAsync(ACTIONS_CATEGORY_ID, ACTIONS);
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: "Reminders, habits and focus",
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+/** @param {import("../notifications/expectedNotifications").ExpectedNotification} notification */
+async function scheduleNotification({ identifier, title, body, target, hasActions, trigger }) {
+  // iOS rejects a date that has passed since the notification was computed.
+  if (trigger.type === "date" && Date.parse(trigger.date) <= Date.now()) return;
+  await Notifications.scheduleNotificationAsync({
+    identifier,
+    content: {
+      title,
+      body,
+      data: target,
+      sound: true,
+      ...(hasActions && { categoryIdentifier: ACTIONS_CATEGORY_ID }),
+    },
+    trigger: toNativeTrigger(trigger),
+  });
+}
+
+function cancelNotification(identifier) {
+  return Notifications.cancelScheduledNotificationAsync(identifier);
+}
+
+export function createNotifier() {
+  // On Android, `shouldPlaySound: false` would also hide the banner.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    schedule: scheduleNotification,
+    cancel: cancelNotification,
+
+    /** Expected requests are replaced, not cancelled first, so a kill midway loses none. */
+    async rescheduleAll(notifications) {
+      await registerChannelAndActions();
+      const expectedIdentifiers = new Set(notifications.map(({ identifier }) => identifier));
+      for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+        if (!expectedIdentifiers.has(identifier)) await cancelNotification(identifier);
+      }
+      await Promise.all(notifications.map(scheduleNotification));
+    },
+
+    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+
+    async requestPermission() {
+      // Android shows its prompt only once a channel exists.
+      await registerChannelAndActions();
+      return toPermission(await Notifications.requestPermissionsAsync());
+    },
+
+    openSettings: () => Linking.openSettings(),
+    hasExactAlarmSetting:
+      Platform.OS === "android" && Platform.Version >= FIRST_EXACT_ALARM_API_LEVEL,
+    openExactAlarmSettings: () =>
+      Linking.sendIntent("android.settings.REQUEST_SCHEDULE_EXACT_ALARM"),
+
+    /** `listener` first gets the response that launched the app, if there is one. */
+    subscribeToResponses(listener) {
+      function handleResponse(nativeResponse) {
+        Notifications.clearLastNotificationResponse();
+        // Android leaves a notification in the tray after one of its buttons is pressed.
+        Notifications.dismissNotificationAsync(nativeResponse.notification.request.identifier);
+        listener(toResponse(nativeResponse));
+      }
+
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      return () => subscription.remove();
+    },
+  };
+}

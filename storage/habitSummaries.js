@@ -1,0 +1,49 @@
+import { addLocalDays, listLocalDates } from "../domain/dates";
+import { buildHabitHistory, getDayState } from "../domain/habits/habitHistory";
+import { calculateCurrentStreak, calculateHabitStats } from "../domain/habits/habitStats";
+import { readLogDays } from "./habitLogs";
+import { findProjectSummary } from "./projectSummaries";
+import { findRecord, selectRecords } from "./recordTables";
+
+export const RECENT_DAY_COUNT = 7;
+
+/**
+ * Returns every habit with its `projectTitle`, its `currentStreak` and `recentStates`: the day
+ * state of each of the last seven dates, by date. Habits are in the order of their reminder times.
+ */
+export async function listHabitSummaries(reader, today) {
+  const habits = await selectRecords(
+    reader,
+    `SELECT habits.*, projects.title AS projectTitle
+     FROM habits LEFT JOIN projects ON projects.id = habits.projectId
+     ORDER BY remindAt NULLS LAST, habits.createdAt, habits.id`,
+  );
+  const recentDates = listLocalDates(addLocalDays(today, 1 - RECENT_DAY_COUNT), RECENT_DAY_COUNT);
+
+  const summaries = [];
+  for (const habit of habits) {
+    const history = buildHabitHistory({ habit, logs: await readLogDays(reader, habit.id), today });
+    const recentStates = Object.fromEntries(
+      recentDates.map((date) => [date, getDayState(history, date)]),
+    );
+    summaries.push({
+      ...habit,
+      currentStreak: calculateCurrentStreak(history.states),
+      recentStates,
+    });
+  }
+  return summaries;
+}
+
+/** Returns `{habit, history, stats, project}`, or null if the habit does not exist. */
+export async function findHabitDetail(reader, { id, today }) {
+  const habit = await findRecord(reader, "habits", id);
+  if (!habit) return null;
+  const history = buildHabitHistory({ habit, logs: await readLogDays(reader, id), today });
+  return {
+    habit,
+    history,
+    stats: calculateHabitStats(history),
+    project: await findProjectSummary(reader, habit.projectId),
+  };
+}

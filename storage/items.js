@@ -1,0 +1,32 @@
+// Reads records of any `ITEM_TYPES` type as `{type, id, title}`.
+import { ITEM_TYPES } from "../constants/itemTypes";
+import { JSON_LIST } from "./recordTables";
+
+const MAX_TITLE_LENGTH = 200;
+
+async function selectItems(reader, type, clause, parameters) {
+  const { collection, titleField, label } = ITEM_TYPES[type];
+  const rows = await reader.selectRows(
+    `SELECT id, substr(${titleField}, 1, ${MAX_TITLE_LENGTH}) AS title FROM ${collection} ${clause}`,
+    parameters,
+  );
+  return rows.map(({ id, title }) => ({ type, id, title: title || label }));
+}
+
+/** Returns the items of `references`, each `{type, id}`, that exist. */
+export async function findItems(reader, references) {
+  const items = [];
+  for (const type of Object.keys(ITEM_TYPES)) {
+    const ids = references.filter((reference) => reference.type === type).map(({ id }) => id);
+    if (ids.length > 0)
+      items.push(
+        ...(await selectItems(reader, type, `WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)])),
+      );
+  }
+  return items;
+}
+
+/** Returns the `limit` items of `type` that this device stored last. */
+export function listRecentItems(reader, { type, limit }) {
+  return selectItems(reader, type, "ORDER BY rowid DESC LIMIT ?", [limit]);
+}
