@@ -2,5 +2,7 @@
 export function redirectSystemPath({ path }) {
   // On Android, Google's redirect reaches the router as well as the pending sign-in request.
   if (path.includes("oauthredirect")) return null;
+  // The share extension opens this URL; `useIncomingShares` reads what was shared.
+  if (path.includes("://expo-sharing")) return "/inbox";
   return path;
 }

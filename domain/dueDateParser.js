@@ -2,19 +2,22 @@ import { tzOffset } from "@date-fns/tz";
 import { casual } from "chrono-node/en";
 
 const MAX_PARSED_LENGTH = 1000;
-// chrono also matches ordinary words ("more sun"), durations ("for 2 hours") and fractions ("1/2 cup").
-const FALSE_MATCH_PATTERN = /^(now|sun|sat|wed|mon|for .+|\d+[/.-]\d+)$/i;
+// chrono also matches ordinary words ("more sun") and fractions ("1/2 cup").
+const FALSE_MATCH_PATTERN = /^(now|sun|sat|wed|mon|\d+[/.-]\d+)$/i;
+// It reads any duration ("a second", "1970s") as an offset from now, but only these phrases mean one.
+const OFFSET_PATTERN = /^(in|within|next)\b|\bfrom now$/i;
 const PREPOSITION_PATTERN = /\b(due\s+)?(by|on|at|before|until|due)\s+$/i;
 
 function padNumber(value, length = 2) {
   return String(value).padStart(length, "0");
 }
 
-function isDueDateMatch(text, { start, index, text: matchedText }) {
-  const isSpecific = ["day", "weekday", "hour"].some((component) => start.isCertain(component));
-  const isWeekdayAfterPreposition =
-    start.isCertain("weekday") && PREPOSITION_PATTERN.test(text.slice(0, index));
-  return isSpecific && (isWeekdayAfterPreposition || !FALSE_MATCH_PATTERN.test(matchedText));
+function isDueDateMatch(text, match) {
+  const { start } = match;
+  if (!["day", "weekday", "hour"].some((component) => start.isCertain(component))) return false;
+  if (match.tags().has("result/relativeDate")) return OFFSET_PATTERN.test(match.text);
+  const hasPreposition = PREPOSITION_PATTERN.test(text.slice(0, match.index));
+  return (hasPreposition && start.isCertain("weekday")) || !FALSE_MATCH_PATTERN.test(match.text);
 }
 
 function removeMatch(text, { index, text: matchedText }) {

@@ -1,5 +1,5 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { launchImageLibraryAsync } from "expo-image-picker";
+import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
 
 import { getResizeTarget, JPEG_QUALITY } from "../domain/images";
 
@@ -7,6 +7,12 @@ import { getResizeTarget, JPEG_QUALITY } from "../domain/images";
 async function pickImage() {
   const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ["images"] });
   return canceled ? null : { uri: assets[0].uri };
+}
+
+/** Resolves to the photo that was picked while Android had destroyed the activity, or to null. */
+async function recoverPickedImage() {
+  const result = await getPendingResultAsync();
+  return result?.assets ? { uri: result.assets[0].uri } : null;
 }
 
 /** Writes a JPEG without EXIF data to the cache directory. */
@@ -25,4 +31,4 @@ async function reduceImage(uri) {
   }
 }
 
-export const images = { pickImage, reduceImage };
+export const images = { pickImage, recoverPickedImage, reduceImage };

@@ -8,7 +8,9 @@ import { View } from "react-native";
 import { useServices } from "../../context/services";
 import { createThemedStyles } from "../../context/theme";
 import { layout, radius, spacing } from "../../design";
+import { useOpenCaptureCount } from "../../hooks/captures/captureQueries";
 import { Icon, Text, Touchable } from "../ui";
+import { TabBadge } from "./TabBadge";
 
 export const TABS = [
   { name: "index", label: "Forest", icon: Trees },
@@ -21,6 +23,7 @@ export const TABS = [
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const { haptics } = useServices();
+  const openCaptureCount = useOpenCaptureCount();
   const selectedName = state.routes[state.index].name;
 
   function selectTab(name) {
@@ -34,8 +37,10 @@ export function TabBar({ state, navigation, insets }) {
         {TABS.map(({ name, label, icon }) => {
           const isSelected = name === selectedName;
           const color = isSelected ? "text" : "textMuted";
+          const hasBadge = name === "inbox" && openCaptureCount > 0;
           return (
             <Touchable
+              accessibilityHint={hasBadge ? `${openCaptureCount} to sort` : undefined}
               aria-selected={isSelected}
               key={name}
               label={label}
@@ -44,7 +49,10 @@ export function TabBar({ state, navigation, insets }) {
               style={styles.tab}
             >
               <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
-              <Icon color={color} icon={icon} size={23} />
+              <View>
+                <Icon color={color} icon={icon} size={23} />
+                {hasBadge && <TabBadge count={openCaptureCount} />}
+              </View>
               <Text color={color} numberOfLines={1} variant="tab">
                 {label}
               </Text>

@@ -25,4 +25,4 @@ async function reduceImage(uri) {
   return { uri: URL.createObjectURL(blob) };
 }
 
-export const images = { pickImage, reduceImage };
+export const images = { pickImage, recoverPickedImage: async () => null, reduceImage };

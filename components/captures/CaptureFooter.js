@@ -1,0 +1,18 @@
+import Split from "lucide-react-native/icons/split";
+import Undo2 from "lucide-react-native/icons/undo-2";
+
+import { Button } from "../ui";
+
+export function CaptureFooter({ capture, actions }) {
+  if (capture.status === "open") {
+    return <Button icon={Split} label="Sort" onPress={() => actions.openConversion(capture)} />;
+  }
+  return (
+    <Button
+      icon={Undo2}
+      label="Back to inbox"
+      onPress={() => actions.reopenCapture(capture)}
+      variant="secondary"
+    />
+  );
+}

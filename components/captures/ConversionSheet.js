@@ -1,0 +1,8 @@
+import { useConversionQueue } from "../../hooks/captures/useConversionQueue";
+import { ConversionFormSheet } from "./ConversionFormSheet";
+
+/** The Sort Wizard, for each of `captureIds` in turn. */
+export function ConversionSheet({ captureIds }) {
+  const queue = useConversionQueue(captureIds);
+  return queue.capture && <ConversionFormSheet queue={queue} />;
+}

@@ -1,0 +1,55 @@
+import { isEqual } from "es-toolkit/predicate/isEqual";
+import Split from "lucide-react-native/icons/split";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+
+import { spacing } from "../../design";
+import { getCaptureTitle } from "../../domain/captures/captureText";
+import { Card, IconButton } from "../ui";
+import { CapturePreview } from "./CapturePreview";
+import { SwipeToConvert } from "./SwipeToConvert";
+
+const ACCESSIBILITY_ACTIONS = [
+  { name: "convert", label: "Sort" },
+  { name: "menu", label: "Open menu" },
+];
+
+function OpenCaptureRowContent({ capture, actions }) {
+  const openConversion = () => actions.openConversion(capture);
+  const openMenu = () => actions.openMenu(capture);
+
+  return (
+    <SwipeToConvert onSwipe={openConversion}>
+      <Card style={styles.card}>
+        <CapturePreview
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          capture={capture}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === "convert" ? openConversion() : openMenu()
+          }
+          onLongPress={openMenu}
+          onPress={() => actions.openCapture(capture)}
+        />
+        <IconButton
+          icon={Split}
+          label={`Sort ${getCaptureTitle(capture)}`}
+          onPress={openConversion}
+          variant="plain"
+        />
+      </Card>
+    </SwipeToConvert>
+  );
+}
+
+// Each read returns new objects, so captures are compared by value.
+export const OpenCaptureRow = memo(OpenCaptureRowContent, isEqual);
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: "center",
+    flexDirection: "row",
+    paddingLeft: 14,
+    paddingRight: spacing.xs,
+    paddingVertical: 0,
+  },
+});

@@ -1,0 +1,38 @@
+import Mic from "lucide-react-native/icons/mic";
+import MicOff from "lucide-react-native/icons/mic-off";
+import { useState } from "react";
+
+import { useServices } from "../../context/services";
+import { usePermission } from "../../hooks/captures/usePermission";
+import { Button, Sheet } from "../ui";
+import { DeviceNotice } from "./DeviceNotice";
+import { RecordingSheet } from "./RecordingSheet";
+
+const DENIED_NOTICE = {
+  icon: MicOff,
+  title: "The microphone is off for Heartwood",
+  message: "Allow it in settings to record voice notes. It only listens while you record.",
+};
+const GRANTED_NOTICE = { icon: Mic, title: "The microphone is ready" };
+
+/** Asks for the microphone and records at once. After a visit to settings it waits for a tap. */
+export function RecorderSheet({ onCaptured }) {
+  const { audio } = useServices();
+  const isGranted = usePermission(audio);
+  const [showsNotice, setShowsNotice] = useState(false);
+  if (isGranted === false && !showsNotice) setShowsNotice(true);
+
+  if (isGranted === null) return null;
+  if (isGranted && !showsNotice) return <RecordingSheet onCaptured={onCaptured} />;
+
+  const button = isGranted ? (
+    <Button label="Start recording" onPress={() => setShowsNotice(false)} />
+  ) : (
+    <Button label="Open settings" onPress={audio.openSettings} />
+  );
+  return (
+    <Sheet footer={button} title="Voice note">
+      <DeviceNotice {...(isGranted ? GRANTED_NOTICE : DENIED_NOTICE)} />
+    </Sheet>
+  );
+}

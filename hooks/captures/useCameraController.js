@@ -1,0 +1,32 @@
+import { useState } from "react";
+
+import { useServices } from "../../context/services";
+import { useCloseSheet } from "../../context/sheets";
+import { useImageCapture } from "./useImageCapture";
+import { usePermission } from "./usePermission";
+
+export function useCameraController({ onCaptured }) {
+  const { camera } = useServices();
+  const closeSheet = useCloseSheet();
+  const isGranted = usePermission(camera);
+  const [previewStatus, setPreviewStatus] = useState("starting");
+  const [facing, setFacing] = useState("back");
+  const imageCapture = useImageCapture({
+    onCaptured() {
+      closeSheet();
+      onCaptured();
+    },
+  });
+
+  return {
+    ...imageCapture,
+    facing,
+    isDenied: isGranted === false,
+    hasFailed: previewStatus === "failed",
+    hasPreview: isGranted === true && previewStatus !== "failed",
+    isReady: previewStatus === "ready",
+    markReady: () => setPreviewStatus("ready"),
+    markFailed: () => setPreviewStatus("failed"),
+    toggleFacing: () => setFacing(facing === "back" ? "front" : "back"),
+  };
+}

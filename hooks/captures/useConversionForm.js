@@ -1,0 +1,59 @@
+import { useEffectEvent, useLayoutEffect, useMemo } from "react";
+import { useWatch } from "react-hook-form";
+
+import { useClock } from "../../context/clock";
+import { useServices } from "../../context/services";
+import {
+  conversionSchema,
+  findCaptureDue,
+  suggestConversion,
+  suggestTitle,
+} from "../../domain/captures/conversion";
+import { convertCapture } from "../../storage/captureConversion";
+import { useDatabaseMutation } from "../common/useDatabaseMutation";
+import { useSaveForm } from "../common/useSaveForm";
+
+const DOUBLE_TAP_INTERVAL_MS = 350;
+
+/** The Sort Wizard's form. It starts over whenever `capture` is another one. */
+export function useConversionForm(capture) {
+  const clock = useClock();
+  const { haptics } = useServices();
+  const defaultValues = useMemo(() => suggestConversion(capture, clock), [capture, clock]);
+  const due = useMemo(() => findCaptureDue(capture, clock.timeZone), [capture, clock]);
+  const runConvert = useDatabaseMutation(convertCapture, { undoMessage: "Capture sorted" });
+
+  const form = useSaveForm({
+    schema: conversionSchema,
+    defaultValues,
+    async onSave(values) {
+      await runConvert({ id: capture.id, values, timeZone: clock.timeZone });
+      haptics.playSuccess();
+      // The form ignores taps until this resolves, so a double tap cannot sort the next capture too.
+      await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+    },
+  });
+  const [targetType, dueDate] = useWatch({
+    control: form.control,
+    name: ["targetType", "dueDate"],
+  });
+
+  const resetForm = useEffectEvent(() => form.reset(defaultValues));
+  useLayoutEffect(() => resetForm(), [capture.id]);
+
+  function selectTargetType(nextType) {
+    const isTitleSuggested = form.getValues("title") === suggestTitle(capture, targetType, clock);
+    if (isTitleSuggested) form.setValue("title", suggestTitle(capture, nextType, clock));
+    form.setValue("targetType", nextType);
+    form.clearErrors();
+    haptics.playSelection();
+  }
+
+  return {
+    form,
+    targetType,
+    /** The words that the due date was read from, for as long as that date is selected. */
+    duePhrase: due?.dueDate === dueDate ? due.matchedText : null,
+    selectTargetType,
+  };
+}
