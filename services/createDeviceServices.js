@@ -1,11 +1,14 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 
+import { audio } from "./audio";
+import { camera } from "./camera";
 import { createConnectivity } from "./connectivity";
 import { DatePicker } from "./DatePicker";
 import { exportFiles } from "./exportFiles";
 import { googleSignIn } from "./googleSignIn";
 import { haptics } from "./haptics";
 import { images } from "./images";
+import { incomingShares } from "./incomingShares";
 import { locale } from "./locale";
 import { mediaFiles } from "./mediaFiles";
 import { createNotifier } from "./notifier";
@@ -17,12 +20,15 @@ import { sqlite } from "./sqlite";
 export function createDeviceServices(apiUrl) {
   return {
     apiUrl,
+    audio,
+    camera,
     connectivity: createConnectivity(apiUrl),
     DatePicker,
     exportFiles,
     googleSignIn,
     haptics,
     images,
+    incomingShares,
     locale,
     notifier: createNotifier(),
     mediaFiles,

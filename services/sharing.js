@@ -1,4 +1,5 @@
 import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
 
 // iOS identifies a file by its uniform type identifier, or by its extension if none is given.
 const TYPE_IDENTIFIERS = {
@@ -9,4 +10,5 @@ const TYPE_IDENTIFIERS = {
 export const sharing = {
   /** Opens the share sheet for a `file://` URI. It also resolves if the user cancels. */
   shareFile: (uri, { mimeType }) => shareAsync(uri, { mimeType, UTI: TYPE_IDENTIFIERS[mimeType] }),
+  shareText: (message) => Share.share({ message }),
 };

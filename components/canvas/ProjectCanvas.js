@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../design";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { useGrowthEvents } from "../../hooks/projects/useGrowthEvents";
+import { SourceCapture } from "../captures";
 import { ConflictNotice } from "../conflicts";
 import { InteractiveTree, StageCelebration } from "../tree";
 import { Banner, SegmentedControl } from "../ui";
@@ -52,6 +53,7 @@ export function ProjectCanvas({ project, section, actions, onSelectSection, onPr
           childIds={[...namedBranches, ...project.resources].map((child) => child.id)}
           recordId={project.id}
         />
+        <SourceCapture targetId={project.id} />
         <SegmentedControl onChange={onSelectSection} options={SECTION_OPTIONS} value={section} />
         <CanvasSection
           actions={actions}

@@ -1,3 +1,4 @@
+import { CAPTURE_SHEETS } from "../captures/sheets";
 import { CONFLICT_SHEETS } from "../conflicts/sheets";
 import { HABIT_SHEETS } from "../habits/sheets";
 import { PROJECT_SHEETS } from "../projects/sheets";
@@ -9,6 +10,7 @@ import { MenuSheet, PickerSheet } from "../ui";
 export const SHEET_COMPONENTS = {
   menu: MenuSheet,
   picker: PickerSheet,
+  ...CAPTURE_SHEETS,
   ...CONFLICT_SHEETS,
   ...HABIT_SHEETS,
   ...PROJECT_SHEETS,

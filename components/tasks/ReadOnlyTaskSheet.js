@@ -2,6 +2,7 @@ import Lock from "lucide-react-native/icons/lock";
 
 import { useClock } from "../../context/clock";
 import { describeDue } from "../../domain/taskDue";
+import { SourceCapture } from "../captures";
 import { ConflictNotice } from "../conflicts";
 import { Banner, Sheet, Text } from "../ui";
 
@@ -22,6 +23,7 @@ export function ReadOnlyTaskSheet({ task }) {
           Due: {due.label}
         </Text>
       )}
+      <SourceCapture targetId={task.id} />
       <ConflictNotice recordId={task.id} />
       <Banner icon={Lock} message="Harvested. Reopen to make changes." />
     </Sheet>

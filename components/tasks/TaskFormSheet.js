@@ -1,6 +1,7 @@
 import { MAX_LENGTH } from "../../constants/limits";
 import { useCloseSheet } from "../../context/sheets";
 import { useTaskForm } from "../../hooks/tasks/taskForms";
+import { SourceCapture } from "../captures";
 import { ConflictNotice } from "../conflicts";
 import { FormSheet, FormTextField, ListGroup } from "../ui";
 import { TaskDueRows } from "./TaskDueRows";
@@ -28,6 +29,7 @@ export function TaskFormSheet({ task }) {
       <ListGroup>
         <TaskDueRows form={form} />
       </ListGroup>
+      <SourceCapture targetId={task.id} />
     </FormSheet>
   );
 }

@@ -4,7 +4,9 @@ import { createConnectivity } from "./connectivity";
 import { DatePicker } from "./DatePicker";
 import { exportFiles } from "./exportFiles";
 import { images } from "./images";
+import { createIncomingShares } from "./incomingShares";
 import { locale } from "./locale";
+import { audio, camera } from "./mediaDevices";
 import { mediaFiles } from "./mediaFiles";
 import { applyNativeLayoutBehavior } from "./nativeLayout";
 import { createNotifier } from "./notifier";
@@ -17,11 +19,14 @@ export function createBrowserServices(apiUrl) {
   applyNativeLayoutBehavior();
   return {
     apiUrl,
+    audio,
+    camera,
     connectivity: createConnectivity(apiUrl),
     DatePicker,
     exportFiles,
     haptics: { playSelection() {}, playSuccess() {}, playWarning() {} },
     images,
+    incomingShares: createIncomingShares(),
     locale,
     notifier: createNotifier(),
     mediaFiles,

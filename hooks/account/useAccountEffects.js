@@ -1,8 +1,12 @@
+import { useCaptureDraftPersistence } from "../captures/captureDraft";
+import { useIncomingShares } from "../captures/useIncomingShares";
 import { useNotificationEffects } from "../notifications/useNotificationEffects";
 import { useSyncTriggers } from "./useSyncTriggers";
 
 /** Runs the work that belongs to no screen, for as long as a user is signed in. */
 export function useAccountEffects() {
   useSyncTriggers();
+  useCaptureDraftPersistence();
+  useIncomingShares();
   useNotificationEffects();
 }

@@ -2,6 +2,33 @@ import assert from "node:assert/strict";
 
 import { runExpo } from "./runExpo";
 
+function checkCaptureConfig({ ios, android }) {
+  const { manifest } = android.manifest;
+  const permissions = manifest["uses-permission"]
+    .filter((permission) => permission.$["tools:node"] !== "remove")
+    .map((permission) => permission.$["android:name"]);
+  const sharedMimeTypes = manifest.application[0].activity[0]["intent-filter"]
+    .filter((filter) => filter.action[0].$["android:name"] === "android.intent.action.SEND")
+    .flatMap((filter) => filter.data.map((data) => data.$["android:mimeType"]));
+  const shareScheme = android.strings.resources.string.find(
+    (resource) => resource.$.name === "share_into_scheme",
+  );
+
+  for (const resource of ["Camera", "Microphone", "PhotoLibrary"]) {
+    assert.match(ios.infoPlist[`NS${resource}UsageDescription`], /^Heartwood /);
+  }
+  for (const name of ["android.permission.CAMERA", "android.permission.RECORD_AUDIO"]) {
+    assert.ok(permissions.includes(name), `The Android manifest lacks ${name}`);
+  }
+  assert.ok(!ios.infoPlist.UIBackgroundModes?.includes("audio"), "Background audio must be off");
+  assert.deepEqual(sharedMimeTypes, ["text/plain", "image/*"]);
+  // expo-sharing copies the app's `scheme` as it is, so that must be one string and not a list.
+  assert.equal(shareScheme._, "heartwood");
+  assert.deepEqual(ios.entitlements["com.apple.security.application-groups"], [
+    "group.app.heartwood.mobile",
+  ]);
+}
+
 export function checkNativeConfig() {
   const { ios, android } = JSON.parse(runExpo("config", "--type", "introspect", "--json"))._internal
     .modResults;
@@ -16,4 +43,5 @@ export function checkNativeConfig() {
     assert.ok(androidSchemes.includes(scheme), `The Android manifest lacks the scheme ${scheme}`);
   }
   assert.equal(application.$["android:allowBackup"], "false");
+  checkCaptureConfig({ ios, android });
 }

@@ -3,8 +3,11 @@ import { createStore } from "zustand/vanilla";
 
 import { createRecordingNotifier } from "../../dev/fakes/recordingNotifier";
 import { createNodeSqlite } from "../nodeSqlite";
+import { createFakeAudio } from "./audio";
+import { createFakeCamera } from "./camera";
 import { createFakeExportFiles } from "./exportFiles";
 import { createFakeImages } from "./images";
+import { createFakeIncomingShares } from "./incomingShares";
 import { createFakeMediaFiles } from "./mediaFiles";
 import { createFakeSecretStore } from "./secretStore";
 
@@ -18,6 +21,8 @@ function createFakeConnectivity() {
 export function createFakeServices() {
   return {
     apiUrl: process.env.TEST_API_URL,
+    audio: createFakeAudio(),
+    camera: createFakeCamera(),
     connectivity: createFakeConnectivity(),
     DatePicker: ({ label, onChange }) => (
       <TextInput aria-label={`${label} picker`} onChangeText={onChange} />
@@ -26,11 +31,12 @@ export function createFakeServices() {
     googleSignIn: { requestIdToken: jest.fn() },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playWarning: jest.fn() },
     images: createFakeImages(),
+    incomingShares: createFakeIncomingShares(),
     locale: { getSettings: () => ({ timeZone: "UTC", uses24HourClock: true, firstWeekday: 1 }) },
     mediaFiles: createFakeMediaFiles(),
     notifier: createRecordingNotifier(),
     secretStore: createFakeSecretStore(),
-    sharing: { shareFile: jest.fn(async () => {}) },
+    sharing: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
     SheetTextInput: TextInput,
     sqlite: createNodeSqlite(),
   };
