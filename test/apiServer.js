@@ -1,14 +1,16 @@
 import { spawn } from "node:child_process";
 import { randomBytes } from "node:crypto";
 import { once } from "node:events";
+import { rm } from "node:fs/promises";
 import { createServer } from "node:net";
+import { tmpdir } from "node:os";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 
 const PYTHON_PATH = path.join(__dirname, "../scripts/python");
 const POLL_INTERVAL_MS = 100;
 
-async function findFreePort() {
+export async function findFreePort() {
   const server = createServer().listen(0, "127.0.0.1");
   await once(server, "listening");
   const { port } = server.address();
@@ -30,11 +32,17 @@ export async function startApiServer({ environment = {} } = {}) {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const databaseName = `heartwood_test_${randomBytes(8).toString("hex")}`;
+  const mediaDirectory = path.join(tmpdir(), databaseName);
   let serverProcess = null;
 
   function spawnDevEntry(...options) {
     return spawn(PYTHON_PATH, ["-m", "dev", "--database", databaseName, ...options], {
-      env: { ...process.env, API_HOST: "127.0.0.1", ...environment },
+      env: {
+        ...process.env,
+        API_HOST: "127.0.0.1",
+        MEDIA_DIRECTORY: mediaDirectory,
+        ...environment,
+      },
       stdio: ["ignore", "inherit", "inherit"],
     });
   }
@@ -57,6 +65,7 @@ export async function startApiServer({ environment = {} } = {}) {
     async dispose() {
       await killProcess();
       await once(spawnDevEntry("--drop"), "exit");
+      await rm(mediaDirectory, { recursive: true, force: true });
     },
   };
 }

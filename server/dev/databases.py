@@ -40,12 +40,15 @@ def quote_database_name(connection: Connection, database_url: str) -> str:
 
 def prepare_database(database_url: str) -> None:
     """Create the database of `database_url` if it is missing, then migrate it."""
+    parameters = {"name": parse_database_url(database_url).database}
     with connect_to_cluster(database_url) as connection:
+        # The API and the job worker start together, and each prepares the database.
+        connection.execute(text("SELECT pg_advisory_lock(hashtext(:name))"), parameters)
         query = text("SELECT 1 FROM pg_database WHERE datname = :name")
-        if connection.scalar(query, {"name": parse_database_url(database_url).database}) is None:
+        if connection.scalar(query, parameters) is None:
             name = quote_database_name(connection, database_url)
             connection.exec_driver_sql(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0")
-    command.upgrade(build_alembic_config(database_url), "head")
+        command.upgrade(build_alembic_config(database_url), "head")
 
 
 def drop_database(database_url: str) -> None:

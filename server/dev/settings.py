@@ -13,3 +13,5 @@ class DevSettings(Settings):
     database_url: str = "postgresql:///heartwood_dev"
     session_secret: SecretStr = SecretStr("heartwood-development-session-secret")
     google_client_ids: Annotated[list[str], NoDecode] = Field(default=["unused"])
+    # Test runs sign in many accounts from one address.
+    max_sign_ins_per_minute: int = 100_000

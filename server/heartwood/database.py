@@ -1,12 +1,34 @@
 """The SQLAlchemy engine and the declarative base of all tables."""
 
+from collections.abc import Iterable
 from datetime import datetime
-from typing import Any, ClassVar
+from typing import Annotated, Any, ClassVar
+from uuid import UUID
 
-from sqlalchemy import URL, DateTime, Engine, MetaData, Table, Text, create_engine, make_url, select
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    ColumnElement,
+    DateTime,
+    Engine,
+    ForeignKey,
+    MetaData,
+    Table,
+    Text,
+    Uuid,
+    any_,
+    create_engine,
+    literal,
+    make_url,
+    select,
+)
+from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 CONNECT_TIMEOUT_SECONDS = 5
+
+OwnerId = Annotated[
+    UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, sort_order=-2)
+]
 
 
 class Base(DeclarativeBase):
@@ -21,6 +43,11 @@ class Base(DeclarativeBase):
         }
     )
     type_annotation_map: ClassVar[dict[Any, Any]] = {str: Text, datetime: DateTime(timezone=True)}
+
+
+def build_any_id(ids: Iterable[UUID]) -> ColumnElement[Any]:
+    """Return `ANY(ids)`. Unlike `IN`, it binds one parameter, so `ids` has no length limit."""
+    return any_(literal(list(ids), ARRAY(Uuid())))
 
 
 def parse_database_url(database_url: str) -> URL:

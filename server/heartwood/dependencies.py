@@ -9,6 +9,7 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy import Engine
 
+from heartwood.rate_limit import RateLimiter
 from heartwood.settings import Settings
 
 
@@ -20,6 +21,11 @@ async def get_settings(connection: HTTPConnection) -> Settings:
 async def get_engine(connection: HTTPConnection) -> Engine:
     engine: Engine = connection.app.state.engine
     return engine
+
+
+def get_rate_limiter(connection: HTTPConnection) -> RateLimiter:
+    rate_limiter: RateLimiter = connection.app.state.rate_limiter
+    return rate_limiter
 
 
 SettingsDep = Annotated[Settings, Depends(get_settings)]

@@ -36,6 +36,38 @@ class UnauthorizedError(ApiError):
     code = "unauthorized"
 
 
+class AccountDeletedError(UnauthorizedError):
+    code = "account_deleted"
+
+
+class NotFoundError(ApiError):
+    status = HTTPStatus.NOT_FOUND
+    code = "not_found"
+
+
+class ContentTooLargeError(ApiError):
+    status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = "content_too_large"
+
+
+class QuotaExceededError(ContentTooLargeError):
+    code = "quota_exceeded"
+
+
+class UnsupportedMediaTypeError(ApiError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "unsupported_media_type"
+
+
+class TooManyRequestsError(ApiError):
+    status = HTTPStatus.TOO_MANY_REQUESTS
+    code = "too_many_requests"
+
+    def __init__(self, limit: int, retry_after_seconds: int) -> None:
+        super().__init__(f"At most {limit} requests a minute are allowed")
+        self.headers = {"Retry-After": str(retry_after_seconds)}
+
+
 class ServiceUnavailableError(ApiError):
     status = HTTPStatus.SERVICE_UNAVAILABLE
     code = "service_unavailable"
@@ -62,7 +94,10 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-        code = HTTPStatus(error.status_code).name.lower()
+        status = HTTPStatus(error.status_code)
+        # The name of status 413 differs between Python versions.
+        is_too_large = status is ContentTooLargeError.status
+        code = ContentTooLargeError.code if is_too_large else status.name.lower()
         return build_error_response(error.status_code, code, error.detail, error.headers)
 
     @app.exception_handler(RequestValidationError)

@@ -22,3 +22,20 @@ def pull_page(client, since=None):
 
 def pull_records(client, collection):
     return pull_page(client)["records"].get(collection, [])
+
+
+def get_session_token(client):
+    return client.headers["Authorization"].removeprefix("Bearer ")
+
+
+def post_media(client, media_id, content=b"pixels", content_type="image/jpeg", name="photo.jpg"):
+    return client.post(
+        "/media", data={"id": media_id}, files={"file": (name, content, content_type)}
+    )
+
+
+def upload_media(client, **options):
+    """Upload a file under a new id, and return the id."""
+    media_id = str(uuid4())
+    post_media(client, media_id, **options).raise_for_status()
+    return media_id

@@ -19,9 +19,9 @@ def database_url():
 
 
 @pytest.fixture
-def settings(database_url):
+def settings(database_url, tmp_path):
     """The app's settings. A test can assign to a field before its first request."""
-    return DevSettings(database_url=database_url)
+    return DevSettings(database_url=database_url, media_directory=tmp_path / "media")
 
 
 @pytest.fixture
@@ -44,3 +44,8 @@ def client(anonymous_client):
 @pytest.fixture
 def other_client(anonymous_client):
     return sign_in(TestClient(anonymous_client.app))
+
+
+@pytest.fixture
+def engine(anonymous_client):
+    return anonymous_client.app.state.engine

@@ -28,3 +28,16 @@ def build_tombstone(collection, record, minute):
         "updatedAt": build_instant(minute),
         "baseUpdatedAt": record["updatedAt"],
     }
+
+
+def build_image_capture(media_id):
+    return build_record(kind="image", mediaPath=f"media/{media_id}.jpg")
+
+
+def build_image_note(media_id):
+    blocks = [{"type": "image", "mediaPath": f"media/{media_id}.jpg"}]
+    return build_record(title="Soil", blocks=blocks, links=[{"title": "Compost"}])
+
+
+def build_conflict_copy(collection, record):
+    return build_record(collection=collection, recordId=record["id"], record=record)

@@ -1,15 +1,43 @@
 from typing import Annotated
 
 from fastapi import Depends, Request
+from fastapi.concurrency import run_in_threadpool
+from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from heartwood.auth.google import TokenVerifier
-from heartwood.auth.service import check_session
+from heartwood.auth.service import ActiveSession, load_session
 from heartwood.auth.session_tokens import SessionClaims, decode_session_token
-from heartwood.dependencies import EngineDep, SettingsDep
+from heartwood.dependencies import get_engine, get_rate_limiter, get_settings
 from heartwood.errors import UnauthorizedError
+from heartwood.routing import LimitedRoute
 
-BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+async def identify_caller(connection: HTTPConnection, session_token: str) -> SessionClaims:
+    """Verify the signature of `session_token`, and count the call toward its user's limit."""
+    settings = await get_settings(connection)
+    claims = decode_session_token(settings, session_token)
+    get_rate_limiter(connection).count_request(claims.user_id, settings.max_calls_per_minute)
+    return claims
+
+
+class SignInRoute(LimitedRoute):
+    async def check_request(self, request: Request) -> None:
+        settings = await get_settings(request)
+        address = request.client.host if request.client else None
+        get_rate_limiter(request).count_request(address, settings.max_sign_ins_per_minute)
+
+
+class AuthenticatedRoute(LimitedRoute):
+    async def check_request(self, request: Request) -> None:
+        bearer = await bearer_scheme(request)
+        if bearer is None:
+            raise UnauthorizedError("The Authorization header must hold a bearer token")
+        claims = await identify_caller(request, bearer.credentials)
+        engine = await get_engine(request)
+        request.state.session = await run_in_threadpool(load_session, engine, claims)
 
 
 async def get_token_verifier(request: Request) -> TokenVerifier:
@@ -17,16 +45,14 @@ async def get_token_verifier(request: Request) -> TokenVerifier:
     return token_verifier
 
 
-def authenticate_request(
-    bearer: BearerDep, settings: SettingsDep, engine: EngineDep
-) -> SessionClaims:
-    if bearer is None:
-        raise UnauthorizedError("The Authorization header must hold a bearer token")
-    claims = decode_session_token(settings, bearer.credentials)
-    with engine.connect() as connection:
-        check_session(connection, claims)
-    return claims
+async def get_session(
+    request: Request,
+    _bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+) -> ActiveSession:
+    """Return the session that `AuthenticatedRoute` loaded. `_bearer` declares it in OpenAPI."""
+    session: ActiveSession = request.state.session
+    return session
 
 
 TokenVerifierDep = Annotated[TokenVerifier, Depends(get_token_verifier)]
-SessionDep = Annotated[SessionClaims, Depends(authenticate_request)]
+SessionDep = Annotated[ActiveSession, Depends(get_session)]

@@ -1,17 +1,23 @@
-from uuid import uuid4
+from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from heartwood.auth.dependencies import TokenVerifierDep
-from heartwood.auth.schemas import SignInRequest, SignInResponse
-from heartwood.auth.service import upsert_user
+from heartwood.auth.dependencies import (
+    AuthenticatedRoute,
+    SessionDep,
+    SignInRoute,
+    TokenVerifierDep,
+)
+from heartwood.auth.schemas import RefreshResponse, SignInRequest, SignInResponse
+from heartwood.auth.service import create_session, extend_session, revoke_session, upsert_user
 from heartwood.auth.session_tokens import encode_session_token
 from heartwood.dependencies import EngineDep, SettingsDep
 
-router = APIRouter(prefix="/auth", tags=["auth"])
+sign_in_router = APIRouter(prefix="/auth", tags=["auth"], route_class=SignInRoute)
+session_router = APIRouter(prefix="/auth", tags=["auth"], route_class=AuthenticatedRoute)
 
 
-@router.post("/google")
+@sign_in_router.post("/google")
 def sign_in_with_google(
     body: SignInRequest, token_verifier: TokenVerifierDep, settings: SettingsDep, engine: EngineDep
 ) -> SignInResponse:
@@ -19,4 +25,22 @@ def sign_in_with_google(
     identity = token_verifier.verify_token(body.id_token)
     with engine.begin() as connection:
         user = upsert_user(connection, identity)
-    return SignInResponse(session_token=encode_session_token(settings, user.id, uuid4()), user=user)
+        claims = create_session(connection, settings, user.id)
+    return SignInResponse(session_token=encode_session_token(settings, claims), user=user)
+
+
+@session_router.post("/refresh")
+def refresh_session(
+    session: SessionDep, settings: SettingsDep, engine: EngineDep
+) -> RefreshResponse:
+    """Return a token of the same session with a new expiry."""
+    with engine.begin() as connection:
+        claims = extend_session(connection, settings, session)
+    return RefreshResponse(session_token=encode_session_token(settings, claims))
+
+
+@session_router.delete("/session", status_code=HTTPStatus.NO_CONTENT)
+def delete_session(session: SessionDep, engine: EngineDep) -> None:
+    """Revoke every token of this session and close its live connection."""
+    with engine.begin() as connection:
+        revoke_session(connection, session)

@@ -18,3 +18,7 @@ class UserProfile(WireModel):
 class SignInResponse(WireModel):
     session_token: str
     user: UserProfile
+
+
+class RefreshResponse(WireModel):
+    session_token: str

@@ -1,13 +1,35 @@
-from datetime import UTC, datetime
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from uuid import UUID, uuid4
 
-from sqlalchemy import Connection, select
+from sqlalchemy import Connection, Engine, bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from heartwood.auth.google import Identity
-from heartwood.auth.models import User
+from heartwood.auth.models import DeletedUser, User, UserSession
 from heartwood.auth.schemas import UserProfile
 from heartwood.auth.session_tokens import SessionClaims
-from heartwood.errors import UnauthorizedError
+from heartwood.errors import AccountDeletedError, UnauthorizedError
+from heartwood.live.notifications import build_notification
+from heartwood.settings import Settings
+
+SESSION_QUERY = (
+    select(User.last_change_at)
+    .join(UserSession)
+    .where(User.id == bindparam("user_id"), UserSession.id == bindparam("session_id"))
+)
+USER_LOCK_QUERY = (
+    select(User.last_change_at)
+    .where(User.id == bindparam("user_id"))
+    .with_for_update(key_share=True)
+)
+
+
+@dataclass(frozen=True)
+class ActiveSession:
+    user_id: UUID
+    session_id: UUID
+    last_change_at: datetime
 
 
 def upsert_user(connection: Connection, identity: Identity) -> UserProfile:
@@ -22,9 +44,67 @@ def upsert_user(connection: Connection, identity: Identity) -> UserProfile:
     return UserProfile(id=user_id, **details)
 
 
-def check_session(connection: Connection, claims: SessionClaims) -> None:
+def check_not_deleted(connection: Connection, user_id: UUID) -> None:
+    if connection.scalar(select(DeletedUser.id).filter_by(id=user_id)):
+        raise AccountDeletedError("The account was deleted")
+
+
+def lock_user(connection: Connection, user_id: UUID) -> datetime:
+    """Serialize this user's writes until the transaction ends, and return `last_change_at`."""
+    last_change_at: datetime | None = connection.scalar(USER_LOCK_QUERY, {"user_id": user_id})
+    if last_change_at is None:
+        check_not_deleted(connection, user_id)
+        raise UnauthorizedError("The session token belongs to an unknown user")
+    return last_change_at
+
+
+def load_session(engine: Engine, claims: SessionClaims) -> ActiveSession:
     """Raise `UnauthorizedError` unless `claims` describe a current session of an existing user."""
+    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        parameters = {"user_id": claims.user_id, "session_id": claims.session_id}
+        last_change_at = connection.scalar(SESSION_QUERY, parameters)
+        if last_change_at is None:
+            check_not_deleted(connection, claims.user_id)
+            raise UnauthorizedError("The session has ended")
     if claims.expires_at <= datetime.now(UTC):
         raise UnauthorizedError("The session token has expired")
-    if connection.scalar(select(User.id).where(User.id == claims.user_id)) is None:
-        raise UnauthorizedError("The session token belongs to an unknown user")
+    return ActiveSession(claims.user_id, claims.session_id, last_change_at)
+
+
+def build_claims(settings: Settings, user_id: UUID, session_id: UUID) -> SessionClaims:
+    expires_at = datetime.now(UTC) + timedelta(days=settings.session_lifetime_days)
+    return SessionClaims(user_id, session_id, expires_at)
+
+
+def create_session(connection: Connection, settings: Settings, user_id: UUID) -> SessionClaims:
+    claims = build_claims(settings, user_id, uuid4())
+    connection.execute(
+        insert(UserSession).values(
+            user_id=user_id, id=claims.session_id, expires_at=claims.expires_at
+        )
+    )
+    return claims
+
+
+def extend_session(
+    connection: Connection, settings: Settings, session: ActiveSession
+) -> SessionClaims:
+    """The session keeps its id, so a sign-out also revokes the tokens from before a refresh."""
+    claims = build_claims(settings, session.user_id, session.session_id)
+    connection.execute(
+        update(UserSession)
+        .filter_by(user_id=session.user_id, id=session.session_id)
+        .values(expires_at=claims.expires_at)
+    )
+    return claims
+
+
+def revoke_session(connection: Connection, session: ActiveSession) -> None:
+    connection.execute(
+        delete(UserSession).filter_by(user_id=session.user_id, id=session.session_id)
+    )
+    connection.execute(select(build_notification(session.user_id)))
+
+
+def delete_expired_sessions(connection: Connection) -> None:
+    connection.execute(delete(UserSession).where(UserSession.expires_at < func.now()))

@@ -1,7 +1,7 @@
 """Signing and verification of session tokens."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from uuid import UUID
 
 import jwt
@@ -23,9 +23,8 @@ def load_signing_key(settings: Settings) -> jwt.Key:
     return jwt.Key.load(settings.session_secret.get_secret_value(), ALGORITHM)
 
 
-def encode_session_token(settings: Settings, user_id: UUID, session_id: UUID) -> str:
-    expires_at = datetime.now(UTC) + timedelta(days=settings.session_lifetime_days)
-    payload = {"sub": str(user_id), "sid": str(session_id), "exp": expires_at}
+def encode_session_token(settings: Settings, claims: SessionClaims) -> str:
+    payload = {"sub": str(claims.user_id), "sid": str(claims.session_id), "exp": claims.expires_at}
     return jwt.encode(payload, load_signing_key(settings), ALGORITHM)
 
 

@@ -4,15 +4,12 @@ from datetime import date, datetime
 from typing import Annotated, Any
 from uuid import UUID
 
-from sqlalchemy import JSON, ForeignKey, Index
+from sqlalchemy import JSON, Index
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
-from heartwood.database import Base
+from heartwood.database import Base, OwnerId
 
 Json = Annotated[Any, mapped_column(JSON, nullable=False)]
-OwnerId = Annotated[
-    UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, sort_order=-2)
-]
 
 
 class ChangeRow(Base):

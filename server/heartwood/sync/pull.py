@@ -8,6 +8,7 @@ from uuid import UUID
 import orjson
 from sqlalchemy import (
     Connection,
+    Engine,
     Executable,
     Integer,
     Text,
@@ -92,22 +93,25 @@ def find_page_bounds(
     return bounds
 
 
-def read_page_json(
-    connection: Connection, settings: Settings, user_id: UUID, since: datetime
-) -> bytes:
-    """Return a `PullResponse` as JSON. `connection` must read from a single snapshot."""
-    bounds = find_page_bounds(connection, settings, user_id, since)
-    parameters = {"user_id": user_id, "since": since, "until": bounds.until}
-    arrays = {
-        name: orjson.Fragment(connection.scalar(build_json_array_query(name), parameters))
-        for name in sorted(bounds.source_names)
-    }
-    tombstones = arrays.pop(TOMBSTONES, orjson.Fragment("[]"))
+def encode_page(bounds: PageBounds, arrays: dict[str, orjson.Fragment]) -> bytes:
+    """Return a `PullResponse` as JSON. `arrays` holds the changes by source name."""
     return orjson.dumps(
         {
-            "records": arrays,
-            "tombstones": tombstones,
+            "records": {name: array for name, array in arrays.items() if name != TOMBSTONES},
+            "tombstones": arrays.get(TOMBSTONES, []),
             "lastSyncAt": format_cursor(bounds.until),
             "hasMore": bounds.has_more,
         }
     )
+
+
+def read_page_json(engine: Engine, settings: Settings, user_id: UUID, since: datetime) -> bytes:
+    # One snapshot serves all queries, so a concurrent push cannot move a row out of the page.
+    with engine.connect().execution_options(isolation_level="REPEATABLE READ") as connection:
+        bounds = find_page_bounds(connection, settings, user_id, since)
+        parameters = {"user_id": user_id, "since": since, "until": bounds.until}
+        arrays = {
+            name: orjson.Fragment(connection.scalar(build_json_array_query(name), parameters))
+            for name in sorted(bounds.source_names)
+        }
+    return encode_page(bounds, arrays)

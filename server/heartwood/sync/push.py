@@ -3,10 +3,12 @@
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import Connection, select, update
+from sqlalchemy import Connection, update
 
 from heartwood.auth.models import User
-from heartwood.errors import UnauthorizedError
+from heartwood.auth.service import lock_user
+from heartwood.live.notifications import build_notification
+from heartwood.media.references import mark_referenced_media
 from heartwood.records.collections import CONFLICT_COPIES, Collection
 from heartwood.records.repository import RecordRepository, Version
 from heartwood.records.schemas import Record, Tombstone
@@ -69,11 +71,7 @@ def push_collection(
 
 def apply_push(connection: Connection, user_id: UUID, push: ValidatedPush) -> PushResponse:
     # The lock makes one user's pushes commit in the order of their `server_updated_at` values.
-    last_change_at = connection.scalar(
-        select(User.last_change_at).where(User.id == user_id).with_for_update(key_share=True)
-    )
-    if last_change_at is None:
-        raise UnauthorizedError("The session token belongs to an unknown user")
+    last_change_at = lock_user(connection, user_id)
     repository = RecordRepository(connection, user_id, last_change_at)
 
     records: dict[str, list[Record]] = {}
@@ -89,10 +87,14 @@ def apply_push(connection: Connection, user_id: UUID, push: ValidatedPush) -> Pu
 
     if repository.last_change_at != last_change_at:
         connection.execute(
-            update(User).where(User.id == user_id).values(last_change_at=repository.last_change_at)
+            update(User)
+            .where(User.id == user_id)
+            .values(last_change_at=repository.last_change_at)
+            .returning(build_notification(user_id))
         )
     return PushResponse(
         rejected_records=push.rejected_records,
         records=RecordSet.model_validate(records),
         tombstones=tombstones,
+        missing_media_ids=mark_referenced_media(connection, user_id, push.list_records()),
     )

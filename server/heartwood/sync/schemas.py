@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from pydantic import ConfigDict, Field, SkipValidation
 
 from heartwood.records import schemas as records
@@ -45,6 +47,9 @@ class PushResponse(WireModel):
     rejected_records: list[RejectedRecord]
     records: RecordSet
     tombstones: list[Tombstone]
+    missing_media_ids: list[UUID] = Field(
+        description="Media that the pushed records reference and the server lacks."
+    )
 
 
 class PullResponse(WireModel):

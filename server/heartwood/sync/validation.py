@@ -7,14 +7,18 @@ from typing import TypeVar
 import orjson
 from pydantic import ValidationError
 
-from heartwood.errors import format_validation_errors
+from heartwood.errors import ContentTooLargeError, format_validation_errors
 from heartwood.records.collections import COLLECTIONS, Collection
 from heartwood.records.repository import Version
-from heartwood.records.schemas import Change, Record, Tombstone
+from heartwood.records.schemas import Change, ConflictCopy, Record, Tombstone
 from heartwood.records.wire_json import get_wire_name
+from heartwood.settings import Settings
 from heartwood.sync.schemas import PushRequest, RejectedRecord
 
 MAX_ECHOED_LENGTH = 128
+METADATA_KEYS = {"id", "createdAt", "updatedAt", "baseUpdatedAt"}
+# A conflict copy adds this much, at most, to the content of the record that it holds.
+CONFLICT_COPY_OVERHEAD_BYTES = 1024
 
 ChangeT = TypeVar("ChangeT", bound=Change)
 
@@ -29,6 +33,15 @@ def get_identifier(raw_change: object, key: str) -> str | None:
     if isinstance(value, str) and len(value) <= MAX_ECHOED_LENGTH and value.isprintable():
         return value
     return None
+
+
+def check_content_size(raw_change: object, max_bytes: int) -> None:
+    """Measure the record without its id and timestamps, as the app does."""
+    if not isinstance(raw_change, dict):
+        return
+    content = {key: value for key, value in raw_change.items() if key not in METADATA_KEYS}
+    if (byte_count := len(orjson.dumps(content))) > max_bytes:
+        raise InvalidChangeError(f"record: must be at most {max_bytes} bytes, got {byte_count}")
 
 
 @dataclass
@@ -59,15 +72,22 @@ class ValidatedPush:
         else:
             self.versions[COLLECTIONS[tombstone.collection]].append(version)
 
+    def list_records(self) -> list[Record]:
+        return [
+            version.record
+            for versions in self.versions.values()
+            for version in versions
+            if version.record
+        ]
+
     def _parse_change(self, schema: type[ChangeT], raw_change: object) -> tuple[ChangeT, Version]:
         try:
             encoded = orjson.dumps(raw_change)
         except orjson.JSONEncodeError as error:
             raise InvalidChangeError(f"record: {error}") from error
         if len(encoded) > self.max_record_bytes:
-            raise InvalidChangeError(
-                f"record: must be at most {self.max_record_bytes} bytes, got {len(encoded)}"
-            )
+            overhead_bytes = CONFLICT_COPY_OVERHEAD_BYTES if schema is ConflictCopy else 0
+            check_content_size(raw_change, self.max_record_bytes + overhead_bytes)
         try:
             change = schema.model_validate_json(encoded, strict=True)
         except ValidationError as error:
@@ -88,11 +108,21 @@ class ValidatedPush:
         )
 
 
-def validate_push(request: PushRequest, max_record_bytes: int) -> ValidatedPush:
-    push = ValidatedPush(request.device_id, max_record_bytes)
-    for field_name, raw_records in request.records:
-        collection_name = get_wire_name(field_name)
-        for raw_record in raw_records if isinstance(raw_records, list) else [raw_records]:
+def validate_push(request: PushRequest, settings: Settings) -> ValidatedPush:
+    record_lists = [
+        (get_wire_name(field_name), value if isinstance(value, list) else [value])
+        for field_name, value in request.records
+        if value
+    ]
+    change_count = len(request.tombstones) + sum(len(records) for _, records in record_lists)
+    if change_count > settings.max_push_records:
+        raise ContentTooLargeError(
+            f"A push must hold at most {settings.max_push_records} changes, got {change_count}"
+        )
+
+    push = ValidatedPush(request.device_id, settings.max_record_bytes)
+    for collection_name, raw_records in record_lists:
+        for raw_record in raw_records:
             push.add_record(collection_name, raw_record)
     for raw_tombstone in request.tombstones:
         push.add_tombstone(raw_tombstone)
