@@ -2,6 +2,7 @@
 // id, then by a note's title, then by a former title, which a note keeps as a NoteLink to itself.
 import { uniqBy } from "es-toolkit/array/uniqBy";
 
+import { toPlainText } from "../domain/notes/richText";
 import { getTitleKey } from "../domain/notes/titles";
 import {
   indexLinks,
@@ -88,4 +89,29 @@ export async function applyCurrentLinkTitles(reader, notes) {
     }));
     return { ...note, blocks, links: deduplicateLinks(links) };
   });
+}
+
+/** Returns each passage `{text, links}` without Markdown, and with its links as current titles. */
+export async function listPlainTexts(reader, passages) {
+  const notes = passages.map(({ text, links }) => ({ links, blocks: [{ text }] }));
+  const resolutions = await resolveNoteLinks(reader, notes);
+  return passages.map(({ text }, index) => toPlainText(text, resolutions[index].linksByKey));
+}
+
+/**
+ * Returns the `links` of `note`, with a link to itself for each of `formerTitles` that an unbound
+ * link still uses. Such a link, written before the note existed, then survives the rename.
+ */
+export async function addFormerTitles(reader, note, formerTitles) {
+  const links = [...note.links];
+  for (const title of formerTitles) {
+    if (getTitleKey(title) === getTitleKey(note.title)) continue;
+    const unboundLink = await reader.selectRow(
+      `SELECT 1 FROM noteLinks
+       WHERE titleKey = ? AND NOT EXISTS (SELECT 1 FROM noteSummaries WHERE id = toNoteId) LIMIT 1`,
+      [getTitleKey(title)],
+    );
+    if (unboundLink) links.push({ toNoteId: note.id, title });
+  }
+  return deduplicateLinks(links);
 }

@@ -1,7 +1,21 @@
-import { appendTitleNumber, getTitleKey, sanitizeTitle } from "../domain/notes/titles";
-import { bindNoteLinks } from "./noteLinks";
+import {
+  appendTitleNumber,
+  getTitleKey,
+  noteTitleSchema,
+  sanitizeTitle,
+} from "../domain/notes/titles";
+import { saveEditedFields } from "./editorWrites";
+import { addFormerTitles, bindNoteLinks } from "./noteLinks";
 import { assertProjectEditable } from "./projects";
-import { saveRecord } from "./writePath";
+import { findRecord, selectRecords } from "./recordTables";
+import {
+  deleteRecord,
+  deleteRecords,
+  requireRecord,
+  saveRecord,
+  saveRecords,
+  updateRecord,
+} from "./writePath";
 
 /** Returns the id of a note with this `title`, other than `excludedId`, or null. */
 export async function findNoteIdByTitle(reader, title, excludedId = null) {
@@ -12,20 +26,102 @@ export async function findNoteIdByTitle(reader, title, excludedId = null) {
   return id;
 }
 
-async function findFreeTitle(reader, text) {
+async function findFreeTitle(reader, text, noteId) {
   const baseTitle = sanitizeTitle(text);
   let title = baseTitle;
-  for (let number = 2; await findNoteIdByTitle(reader, title); number += 1) {
+  for (let number = 2; await findNoteIdByTitle(reader, title, noteId); number += 1) {
     title = appendTitleNumber(baseTitle, number);
   }
   return title;
 }
 
-/** Creates a note. Its title is made valid and unique, and its links are bound. */
-export async function createNote(transaction, fields) {
-  await assertProjectEditable(transaction, fields.projectId);
+/** Returns the message that says why the note `noteId` cannot have this `title`, or null. */
+async function findTitleError(reader, title, noteId) {
+  const { error } = noteTitleSchema.safeParse(title);
+  if (error) return error.issues[0].message;
+  const isTaken = await findNoteIdByTitle(reader, title, noteId);
+  return isTaken ? "Another note already has this title." : null;
+}
+
+async function insertNote(transaction, fields) {
   const title = await findFreeTitle(transaction, fields.title ?? "");
   const category = fields.category?.trim() || null;
   const [draft] = await bindNoteLinks(transaction, [{ ...fields, title, category }]);
   return saveRecord(transaction, "notes", draft);
+}
+
+/** Creates a note. Its title is made valid and unique, and its links are bound. */
+export async function createNote(transaction, fields) {
+  await assertProjectEditable(transaction, fields.projectId);
+  return insertNote(transaction, fields);
+}
+
+async function editNote(transaction, stored, { values, loadedValues, links, previousTitle }) {
+  const [editedNote] = values.blocks
+    ? await bindNoteLinks(transaction, [{ ...stored, ...values, links }])
+    : [{ ...stored, ...values }];
+  const ownLinks = stored.links.filter((link) => link.toNoteId === stored.id);
+  const formerTitles = [previousTitle, ...ownLinks.map((link) => link.title)].filter(Boolean);
+
+  return saveEditedFields(transaction, "notes", {
+    id: stored.id,
+    values: { ...values, links: await addFormerTitles(transaction, editedNote, formerTitles) },
+    loadedValues: { ...loadedValues, links: stored.links },
+  });
+}
+
+/**
+ * Saves the `editedFields` of the editor's `draft`, and returns `{note, titleError}`. A draft that
+ * is not stored, because it is new or was deleted elsewhere, is created. With a `titleError` the
+ * blocks are still saved, under `previousTitle`: the title from before the user began to change it.
+ */
+export async function saveNoteDraft(
+  transaction,
+  { draft, editedFields, loadedValues, previousTitle = loadedValues.title },
+) {
+  const isTitleEdited = editedFields.includes("title");
+  const titleError = isTitleEdited
+    ? await findTitleError(transaction, draft.title, draft.id)
+    : null;
+  const stored = await findRecord(transaction, "notes", draft.id);
+  if (!stored) return { note: await insertNote(transaction, draft), titleError };
+
+  const values = editedFields.includes("blocks") ? { blocks: draft.blocks } : {};
+  if (titleError) {
+    values.title = previousTitle || (await findFreeTitle(transaction, draft.title, draft.id));
+  } else if (isTitleEdited) {
+    values.title = draft.title.trim();
+  }
+  const edit = { values, loadedValues, links: draft.links, previousTitle };
+  return { note: await editNote(transaction, stored, edit), titleError };
+}
+
+export function setNoteCategory(transaction, { id, category }) {
+  return updateRecord(transaction, "notes", id, { category });
+}
+
+export async function moveNote(transaction, { id, projectId }) {
+  const note = await requireRecord(transaction, "notes", id);
+  if (note.projectId === projectId) return note;
+  await assertProjectEditable(transaction, note.projectId);
+  await assertProjectEditable(transaction, projectId);
+  return updateRecord(transaction, "notes", id, { projectId });
+}
+
+/** Renames `category` in every note. A `name` that is already in use merges the two. */
+export async function renameCategory(transaction, { category, name }) {
+  if (name === category) return;
+  const notes = await selectRecords(transaction, "SELECT * FROM notes WHERE category = ?", [
+    category,
+  ]);
+  const drafts = notes.map((note) => ({ ...note, category: name }));
+  await saveRecords(transaction, "notes", drafts);
+}
+
+/** Also deletes the resources that attach the note. Links to it stay, as broken links. */
+export async function deleteNote(transaction, id) {
+  const resources = await transaction.selectRows("SELECT id FROM resources WHERE noteId = ?", [id]);
+  const resourceIds = resources.map((resource) => resource.id);
+  await deleteRecords(transaction, "resources", resourceIds);
+  await deleteRecord(transaction, "notes", id);
 }

@@ -1,8 +1,9 @@
+import { listProjectNotes } from "./noteLists";
 import { findProjectSummary } from "./projectSummaries";
 import { findRecord, selectRecords } from "./recordTables";
 import { listResources } from "./resources";
 
-/** Returns the project with its summary, its resources and each branch's tasks, or null. */
+/** Returns the project with its summary, its resources, its notes and each branch's tasks, or null. */
 export async function findProjectDetail(reader, id) {
   const summary = await findProjectSummary(reader, id);
   if (!summary) return null;
@@ -28,6 +29,7 @@ export async function findProjectDetail(reader, id) {
     ...summary,
     focusMinutes,
     branches: [...branchesById.values()],
+    notes: await listProjectNotes(reader, id),
     resources: await listResources(reader, id),
   };
 }

@@ -2,6 +2,7 @@
 // `storeTombstones`; repositories read through this module and write through `writePath.js`.
 import { RECORD_SCHEMAS } from "../domain/recordSchemas";
 import { indexNotes, unindexNotes } from "./noteIndex";
+import { indexRecords, unindexRecords } from "./searchIndex";
 
 const BOOLEAN_COLUMNS = new Set([
   "archived",
@@ -102,6 +103,7 @@ export async function storeRecords(transaction, collection, records) {
     [collection, serializeIds(records)],
   );
   if (collection === "notes") await indexNotes(transaction, records);
+  await indexRecords(transaction, collection, records);
   transaction.changedTables.add(collection);
 }
 
@@ -119,5 +121,6 @@ export async function storeTombstones(transaction, collection, tombstones) {
   );
   const ids = tombstones.map((tombstone) => tombstone.id);
   if (collection === "notes") await unindexNotes(transaction, ids);
+  await unindexRecords(transaction, collection, ids);
   transaction.changedTables.add(collection);
 }

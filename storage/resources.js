@@ -1,6 +1,6 @@
 import { saveEditedFields } from "./editorWrites";
 import { assertProjectEditable } from "./projects";
-import { deleteRecord, requireRecord, saveRecord } from "./writePath";
+import { deleteRecord, deleteRecords, requireRecord, saveRecord, updateRecord } from "./writePath";
 
 export function listResources(reader, projectId) {
   return reader.selectRows("SELECT * FROM resources WHERE projectId = ? ORDER BY createdAt, id", [
@@ -26,4 +26,30 @@ export async function editResource(transaction, { id, values, loadedValues }) {
 export async function deleteResource(transaction, id) {
   await assertResourceEditable(transaction, id);
   await deleteRecord(transaction, "resources", id);
+}
+
+async function listNoteResourceIds(reader, { projectId, noteId }) {
+  const resources = await reader.selectRows(
+    "SELECT id FROM resources WHERE projectId = ? AND noteId = ?",
+    [projectId, noteId],
+  );
+  return resources.map((resource) => resource.id);
+}
+
+/** Adds the note to the project's resources, once. The note itself is not changed. */
+export async function attachNote(transaction, { projectId, noteId }) {
+  const resourceIds = await listNoteResourceIds(transaction, { projectId, noteId });
+  if (resourceIds.length > 0) return;
+  const { title } = await requireRecord(transaction, "notes", noteId);
+  await createResource(transaction, { projectId, noteId, kind: "note", label: title });
+}
+
+/** Takes the note out of the project, whether it is attached to it or belongs to it. */
+export async function detachNote(transaction, { projectId, noteId }) {
+  await assertProjectEditable(transaction, projectId);
+  const resourceIds = await listNoteResourceIds(transaction, { projectId, noteId });
+  await deleteRecords(transaction, "resources", resourceIds);
+  const note = await requireRecord(transaction, "notes", noteId);
+  if (note.projectId === projectId)
+    await updateRecord(transaction, "notes", noteId, { projectId: null });
 }

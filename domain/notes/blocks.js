@@ -40,3 +40,15 @@ export function buildBlocksFromText(text) {
 export function joinBlockText(blocks) {
   return blocks.map((block) => block.text).join("\n");
 }
+
+/** Returns at least one block, each with an id of its own. Ids are optional on the wire. */
+export function toEditableBlocks(blocks) {
+  if (blocks.length === 0) return [createBlock({ id: "block-0" })];
+  const ids = new Set(blocks.map((block) => block.id).filter(Boolean));
+  if (ids.size === blocks.length) return blocks;
+  return blocks.map((block, index) => ({ ...block, id: `block-${index}` }));
+}
+
+export function isBlankBlock(block) {
+  return block.type !== "image" && block.text.trim() === "";
+}

@@ -61,3 +61,10 @@ export function rewriteLinkTitles(text, linksByKey) {
   }
   return rewrittenText + text.slice(offset);
 }
+
+/** Tells whether `text` has a link that is written with the title whose key is `titleKey`. */
+export function hasLinkToTitle(text, titleKey) {
+  return parseWikiLinks(text).some(({ target }) =>
+    [target, splitLinkTarget(target).title].some((title) => getTitleKey(title) === titleKey),
+  );
+}

@@ -3,6 +3,7 @@ import { CREATE_HABIT_AND_REMINDER_INDEXES } from "./createHabitAndReminderIndex
 import { CREATE_MEDIA_FILES_TABLE } from "./createMediaFilesTable";
 import { CREATE_NOTE_INDEX_TABLES } from "./createNoteIndexTables";
 import { CREATE_RECORD_TABLES } from "./createRecordTables";
+import { CREATE_SEARCH_TABLES } from "./createSearchTables";
 import { CREATE_SYNC_TABLES } from "./createSyncTables";
 
 // A database's `user_version` is the number of scripts that it has run.
@@ -16,6 +17,7 @@ export const USER_MIGRATIONS = [
   CREATE_MEDIA_FILES_TABLE,
   CREATE_NOTE_INDEX_TABLES,
   CREATE_HABIT_AND_REMINDER_INDEXES,
+  CREATE_SEARCH_TABLES,
 ];
 
 export async function applyMigrations(driver, migrations) {

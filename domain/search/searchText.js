@@ -1,0 +1,60 @@
+// Indexed text and queries are normalized alike, so that they meet in FTS5's tokenizer.
+const MAX_QUERY_LENGTH = 200;
+const NON_ASCII_PATTERN = /[^\0-\x7F]+/g;
+// Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and variation selectors.
+const IGNORED_MARK_PATTERN = /[\u0300-\u036F\u05B0-\u05BD\u064B-\u0652\uFE00-\uFE0F]/g;
+const BASE_LETTERS = { đ: "d", ł: "l", ø: "o", ß: "ss", æ: "ae", œ: "oe", ı: "i", ς: "σ" };
+const MAPPED_LETTER_PATTERN = /[đłøßæœıς]/g;
+// Thai, Lao, Burmese, Khmer, kana and Han put no space between words, so each character is a token.
+const UNSPACED_CHARACTER =
+  "[\\u0E00-\\u0EFF\\u1000-\\u109F\\u1780-\\u17FF\\u3005\\u3040-\\u30FF\\u3400-\\u9FFF]|[\\uD840-\\uD8BF][\\uDC00-\\uDFFF]";
+const UNSPACED_CHARACTER_PATTERN = new RegExp(`(${UNSPACED_CHARACTER})`, "g");
+const WORD_PATTERN = /[\p{L}\p{N}\p{M}\p{Co}]+/gu;
+
+function foldNonAsciiText(text) {
+  return text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(IGNORED_MARK_PATTERN, "")
+    .replace(MAPPED_LETTER_PATTERN, (letter) => BASE_LETTERS[letter])
+    .normalize("NFC");
+}
+
+/** Removes case and accents. */
+export function foldText(text) {
+  return text.replace(NON_ASCII_PATTERN, foldNonAsciiText).toLowerCase();
+}
+
+/** FTS5 folds ASCII itself, so only other text is rewritten. */
+export function toIndexText(text) {
+  return text.replace(NON_ASCII_PATTERN, (nonAsciiText) =>
+    foldNonAsciiText(nonAsciiText).replace(UNSPACED_CHARACTER_PATTERN, " $1 "),
+  );
+}
+
+/** Returns `{token, start, end}` for each token of `text`. `token` is folded. */
+export function listTokens(text) {
+  const tokens = [];
+  for (const match of text.matchAll(WORD_PATTERN)) {
+    let start = match.index;
+    for (const part of match[0].split(UNSPACED_CHARACTER_PATTERN)) {
+      const token = foldText(part);
+      if (token !== "") tokens.push({ token, start, end: start + part.length });
+      start += part.length;
+    }
+  }
+  return tokens;
+}
+
+/** Returns a phrase, which is a list of tokens, for each word of `searchText`. */
+export function parseSearchPhrases(searchText) {
+  return foldText(searchText.slice(0, MAX_QUERY_LENGTH))
+    .split(/\s+/)
+    .map((word) => listTokens(word).map(({ token }) => token))
+    .filter((phrase) => phrase.length > 0);
+}
+
+/** Returns an FTS5 query for all `phrases` as prefixes. A token holds no quote or operator. */
+export function buildMatchQuery(phrases) {
+  return phrases.map((phrase) => `"${phrase.join(" ")}"*`).join(" ");
+}

@@ -1,0 +1,100 @@
+import { uniqBy } from "es-toolkit/array/uniqBy";
+
+import { ITEM_TYPES } from "../constants/itemTypes";
+import { DOCUMENT_BUILDERS } from "../domain/search/searchDocuments";
+import { buildMatchQuery, parseSearchPhrases } from "../domain/search/searchText";
+import { buildSnippet, hasMatch } from "../domain/search/snippets";
+import { listPlainTexts } from "./noteLinks";
+import { JSON_LIST, selectRecords } from "./recordTables";
+
+const TITLE_WEIGHT = 10;
+
+function selectMatches(reader, collection, matchQuery, { limit, category }) {
+  const searchTable = `${collection}Search`;
+  // The unary plus keeps SQLite from running the FTS5 query once for each note of the category.
+  const categoryCondition = `AND +rowid IN (
+    SELECT documentId FROM notes CROSS JOIN searchDocuments ON collection = 'notes' AND recordId = id
+    WHERE category = ?)`;
+
+  return selectRecords(
+    reader,
+    `SELECT record.* FROM (
+       SELECT rowid AS documentId, bm25(${searchTable}, ${TITLE_WEIGHT}, 1) AS score
+       FROM ${searchTable} WHERE ${searchTable} MATCH ? ${category ? categoryCondition : ""}
+       ORDER BY score LIMIT ?
+     )
+     CROSS JOIN searchDocuments USING (documentId)
+     CROSS JOIN ${collection} AS record ON record.id = recordId
+     ORDER BY score, record.updatedAt DESC`,
+    category ? [matchQuery, category, limit] : [matchQuery, limit],
+  );
+}
+
+/**
+ * Returns the records of `collection` that match all `phrases`: those that match by title, then the
+ * others, each ranked by BM25. A common word fills `limit` with titles, so no body is ranked.
+ */
+export async function searchRecords(reader, collection, { phrases, isTitleOnly, ...options }) {
+  if (phrases.length === 0) return [];
+  const matchQuery = buildMatchQuery(phrases);
+  const titleMatches = await selectMatches(reader, collection, `title : (${matchQuery})`, options);
+  if (isTitleOnly || titleMatches.length === options.limit) return titleMatches;
+
+  const matches = await selectMatches(reader, collection, matchQuery, options);
+  return uniqBy([...titleMatches, ...matches], (record) => record.id).slice(0, options.limit);
+}
+
+/** Returns, for each of `notes`, the snippet of its first matching block, or of its first text. */
+export async function listNoteSnippets(reader, notes, phrases) {
+  const passages = notes.map(({ blocks, links }) => {
+    const block =
+      blocks.find(({ text }) => hasMatch(text, phrases)) ?? blocks.find(({ text }) => text !== "");
+    return { links, text: block?.text ?? "" };
+  });
+  const texts = await listPlainTexts(reader, passages);
+  return texts.map((text) => buildSnippet(text, phrases));
+}
+
+function listSnippets(reader, collection, records, phrases) {
+  if (collection === "notes") return listNoteSnippets(reader, records, phrases);
+  return records.map((record) => {
+    const lines = DOCUMENT_BUILDERS[collection](record).body.split("\n");
+    return buildSnippet(lines.find((line) => hasMatch(line, phrases)) ?? lines[0], phrases);
+  });
+}
+
+async function findProjectTitles(reader, records) {
+  const rows = await reader.selectRows(`SELECT id, title FROM projects WHERE id IN ${JSON_LIST}`, [
+    JSON.stringify(records.map((record) => record.projectId)),
+  ]);
+  return new Map(rows.map((row) => [row.id, row.title]));
+}
+
+async function searchGroup(reader, type, { phrases, limit }) {
+  const { collection } = ITEM_TYPES[type];
+  const matches = await searchRecords(reader, collection, { phrases, limit: limit + 1 });
+  if (matches.length === 0) return null;
+
+  const records = matches.slice(0, limit);
+  const snippets = await listSnippets(reader, collection, records, phrases);
+  const projectTitles = await findProjectTitles(reader, records);
+  const results = records.map((record, index) => ({
+    type,
+    id: record.id,
+    titleSpans: buildSnippet(DOCUMENT_BUILDERS[collection](record).title, phrases),
+    snippetSpans: snippets[index],
+    projectTitle: projectTitles.get(record.projectId) ?? null,
+    isDone: Boolean(record.done || record.completedAt),
+  }));
+  return { type, results, hasMore: matches.length > limit };
+}
+
+/** Returns a group `{type, results, hasMore}` for each item type, or only `type`, with a match. */
+export async function searchItems(reader, { searchText, type = null, limit }) {
+  const phrases = parseSearchPhrases(searchText);
+  const groups = [];
+  for (const groupType of type ? [type] : Object.keys(ITEM_TYPES)) {
+    groups.push(await searchGroup(reader, groupType, { phrases, limit }));
+  }
+  return groups.filter(Boolean);
+}

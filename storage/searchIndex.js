@@ -1,0 +1,41 @@
+// Keeps the FTS5 tables equal to the stored records. `searchDocuments` gives each record a rowid.
+import { chunk } from "es-toolkit/array/chunk";
+
+import { DOCUMENT_BUILDERS } from "../domain/search/searchDocuments";
+import { toIndexText } from "../domain/search/searchText";
+
+const ROWS_PER_STATEMENT = 1000;
+
+export async function indexRecords(transaction, collection, records) {
+  if (!Object.hasOwn(DOCUMENT_BUILDERS, collection)) return;
+  const rows = records.map((record) => {
+    const { title, body } = DOCUMENT_BUILDERS[collection](record);
+    return [record.id, toIndexText(title), toIndexText(body)];
+  });
+
+  await transaction.runStatement(
+    "INSERT OR IGNORE INTO searchDocuments (collection, recordId) SELECT ?, value FROM json_each(?)",
+    [collection, JSON.stringify(records.map((record) => record.id))],
+  );
+  // Bound text is faster than one JSON parameter, which SQLite would parse once for each column.
+  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
+    await transaction.runStatement(
+      `INSERT OR REPLACE INTO ${collection}Search (rowid, title, body)
+       SELECT documentId, column2, column3 FROM (VALUES ${batch.map(() => "(?, ?, ?)")})
+       CROSS JOIN searchDocuments ON collection = ? AND recordId = column1`,
+      [...batch.flat(), collection],
+    );
+  }
+}
+
+export async function unindexRecords(transaction, collection, ids) {
+  if (!Object.hasOwn(DOCUMENT_BUILDERS, collection)) return;
+  const documents =
+    "searchDocuments WHERE collection = ? AND recordId IN (SELECT value FROM json_each(?))";
+  const parameters = [collection, JSON.stringify(ids)];
+  await transaction.runStatement(
+    `DELETE FROM ${collection}Search WHERE rowid IN (SELECT documentId FROM ${documents})`,
+    parameters,
+  );
+  await transaction.runStatement(`DELETE FROM ${documents}`, parameters);
+}
