@@ -4,6 +4,8 @@ export const fonts = {
   medium: "Inter_500Medium",
   semiBold: "Inter_600SemiBold",
   bold: "Inter_700Bold",
+  italic: "Inter_400Regular_Italic",
+  boldItalic: "Inter_700Bold_Italic",
   serif: "Fraunces_500Medium",
 };
 

@@ -22,6 +22,7 @@ export function CanvasSection({ section, project, actions, isReadOnly }) {
         <ResourcesSection
           actions={actions.resource}
           isReadOnly={isReadOnly}
+          notes={project.notes}
           resources={project.resources}
         />
       </>

@@ -1,12 +1,13 @@
 import Link from "lucide-react-native/icons/link";
 import Plus from "lucide-react-native/icons/plus";
 
+import { ITEM_ICONS } from "../../constants/itemIcons";
 import { formatDisplayUrl } from "../../domain/urls";
 import { ListGroup, ListRow, MenuButton } from "../ui";
 
-export function ResourcesSection({ resources, actions, isReadOnly }) {
+export function ResourcesSection({ resources, notes, actions, isReadOnly }) {
   const links = resources.filter((resource) => resource.kind === "link" && resource.url);
-  if (isReadOnly && links.length === 0) return null;
+  if (isReadOnly && links.length + notes.length === 0) return null;
 
   return (
     <ListGroup title="Resources">
@@ -29,6 +30,20 @@ export function ResourcesSection({ resources, actions, isReadOnly }) {
           />
         );
       })}
+      {notes.map((note) => (
+        <ListRow
+          description={note.category}
+          icon={ITEM_ICONS.note}
+          key={note.id}
+          label={note.title}
+          onPress={() => actions.openNote(note)}
+          trailing={
+            !isReadOnly && (
+              <MenuButton itemName={note.title} onPress={() => actions.openNoteMenu(note)} />
+            )
+          }
+        />
+      ))}
       {!isReadOnly && (
         <ListRow
           color="growth"
@@ -36,6 +51,15 @@ export function ResourcesSection({ resources, actions, isReadOnly }) {
           icon={Plus}
           label="Add a link"
           onPress={actions.addLink}
+        />
+      )}
+      {!isReadOnly && (
+        <ListRow
+          color="growth"
+          hasChevron={false}
+          icon={Plus}
+          label="Add a note"
+          onPress={() => actions.addNote(notes)}
         />
       )}
     </ListGroup>

@@ -12,13 +12,18 @@ function resetClippedScroll({ target }) {
   }
 }
 
+function keepInputFocus(event) {
+  if (event.target.closest('[role="toolbar"]')) event.preventDefault();
+}
+
 /**
- * Matches two behaviors of a phone: a multiline input grows with its text, and a view that clips
- * its content does not scroll to reveal a focused input.
+ * Matches three behaviors of a phone: a multiline input grows with its text, a view that clips its
+ * content does not scroll to reveal a focused input, and a tap on a toolbar leaves an input focused.
  */
 export function applyNativeLayoutBehavior() {
   document.head.append(
     Object.assign(document.createElement("style"), { textContent: STYLE_SHEET }),
   );
   document.addEventListener("scroll", resetClippedScroll, { capture: true });
+  document.addEventListener("mousedown", keepInputFocus, { capture: true });
 }

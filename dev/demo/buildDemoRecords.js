@@ -1,5 +1,6 @@
 import { createDemoBuilder } from "./demoBuilder";
 import { addDemoHabits } from "./demoHabits";
+import { addDemoNotes } from "./demoNotes";
 import { addDemoProjects } from "./demoProjects";
 import { addDemoReminders } from "./demoReminders";
 
@@ -7,6 +8,7 @@ import { addDemoReminders } from "./demoReminders";
 export function buildDemoRecords() {
   const builder = createDemoBuilder();
   addDemoProjects(builder);
+  addDemoNotes(builder);
   addDemoHabits(builder);
   addDemoReminders(builder);
   return builder.records;

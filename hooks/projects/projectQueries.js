@@ -28,7 +28,7 @@ export function useProjectSummaryQuery(projectId) {
 export function useProjectDetailQuery(projectId) {
   return useDatabaseQuery({
     queryKey: ["projects", "detail", projectId],
-    tables: [...PROJECT_SUMMARY_TABLES, "resources"],
+    tables: [...PROJECT_SUMMARY_TABLES, "resources", "notes"],
     read: (reader) => findProjectDetail(reader, projectId),
     // Cached data from an earlier visit would replay the animations of every change since then.
     gcTime: 0,

@@ -1,14 +1,21 @@
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash2 from "lucide-react-native/icons/trash-2";
+import Unlink from "lucide-react-native/icons/unlink";
 
 import { openMenu, openSheet } from "../../context/sheets";
 import { formatDisplayUrl } from "../../domain/urls";
-import { deleteResource } from "../../storage/resources";
+import { deleteResource, detachNote } from "../../storage/resources";
+import { openItem } from "../common/itemActions";
 import { openExternalUrl } from "../common/navigation";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
 
+function openNote({ id }) {
+  openItem({ type: "note", id });
+}
+
 export function useResourceActions(projectId) {
   const runDelete = useDatabaseAction(deleteResource, { undoMessage: "Link deleted" });
+  const runDetach = useDatabaseAction(detachNote, { undoMessage: "Note removed from project" });
 
   function openLinkMenu(resource) {
     openMenu({
@@ -25,7 +32,25 @@ export function useResourceActions(projectId) {
     });
   }
 
+  function openNoteMenu(note) {
+    openMenu({
+      title: note.title,
+      actions: [
+        { label: "Edit", icon: Pencil, onPress: () => openNote(note) },
+        {
+          label: "Remove from project",
+          icon: Unlink,
+          onPress: () => runDetach({ projectId, noteId: note.id }),
+        },
+      ],
+    });
+  }
+
   return {
+    addNote: (listedNotes) =>
+      openSheet("attachNote", { projectId, excludedIds: listedNotes.map((note) => note.id) }),
+    openNote,
+    openNoteMenu,
     addLink: () => openSheet("linkResourceForm", { projectId }),
     openLink: (resource) => openExternalUrl(resource.url),
     openLinkMenu,

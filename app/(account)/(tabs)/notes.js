@@ -1,5 +1,48 @@
+import { NoteFilters, NoteList, NoteListEmptyState } from "../../../components/notes";
 import { TabScreen } from "../../../components/shell";
+import { QueryBoundary } from "../../../components/ui";
+import { formatCount } from "../../../domain/text";
+import { useNoteListController } from "../../../hooks/notes/useNoteListController";
 
-export default function NotesScreen() {
-  return <TabScreen title="Notes" />;
+export default function NoteListScreen() {
+  const controller = useNoteListController();
+  const { pageQuery, searchText, selectedCategory, createNote } = controller;
+  const totalCount = pageQuery.data?.totalCount ?? 0;
+
+  return (
+    <TabScreen
+      createAction={{ label: "New note", onPress: createNote }}
+      subtitle={totalCount > 0 ? formatCount(totalCount, "note") : null}
+      title="Notes"
+    >
+      {(totalCount > 0 || searchText !== "") && (
+        <NoteFilters
+          categories={controller.categories}
+          onChangeSearchText={controller.changeSearchText}
+          onRenameCategory={controller.renameCategory}
+          onSelectCategory={controller.selectCategory}
+          searchText={searchText}
+          selectedCategory={selectedCategory}
+        />
+      )}
+      <QueryBoundary query={pageQuery}>
+        {(page) => (
+          <NoteList
+            emptyState={
+              <NoteListEmptyState
+                onCreate={createNote}
+                onCreateSearched={controller.createSearchedNote}
+                searchText={page.searchText.trim()}
+              />
+            }
+            filterKey={`${selectedCategory?.name}/${searchText}`}
+            notes={page.notes}
+            onEndReached={controller.loadNextPage}
+            onOpenMenu={controller.openNoteMenu}
+            onOpenNote={controller.openNote}
+          />
+        )}
+      </QueryBoundary>
+    </TabScreen>
+  );
 }

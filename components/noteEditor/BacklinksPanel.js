@@ -1,0 +1,49 @@
+import { useState } from "react";
+import { Keyboard, StyleSheet } from "react-native";
+
+import { BACKLINK_PAGE_SIZE } from "../../constants/notes";
+import { spacing } from "../../design";
+import { formatCount } from "../../domain/text";
+import { joinSpanText } from "../../domain/textSpans";
+import { openItem } from "../../hooks/common/itemActions";
+import { useBacklinksQuery } from "../../hooks/notes/noteQueries";
+import { HighlightedText, ListGroup, Text, TextButton, Touchable } from "../ui";
+
+function openNote(id) {
+  Keyboard.dismiss();
+  openItem({ type: "note", id });
+}
+
+export function BacklinksPanel({ noteId }) {
+  const [limit, setLimit] = useState(BACKLINK_PAGE_SIZE);
+  const { backlinks = [], totalCount } = useBacklinksQuery({ noteId, limit }).data ?? {};
+  if (backlinks.length === 0) return null;
+
+  return (
+    <ListGroup title={`${formatCount(totalCount, "note links", "notes link")} here`}>
+      {backlinks.map(({ id, title, sentenceSpans }) => (
+        <Touchable
+          key={id}
+          label={`${title}, ${joinSpanText(sentenceSpans)}`}
+          onPress={() => openNote(id)}
+          style={styles.row}
+        >
+          <Text numberOfLines={2} variant="bodyStrong">
+            {title}
+          </Text>
+          <HighlightedText
+            color="textSecondary"
+            numberOfLines={3}
+            spans={sentenceSpans}
+            variant="supporting"
+          />
+        </Touchable>
+      ))}
+      {backlinks.length < totalCount && (
+        <TextButton label="Show more" onPress={() => setLimit(limit * 3)} />
+      )}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({ row: { gap: 2, paddingVertical: spacing.md } });

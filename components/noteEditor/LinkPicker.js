@@ -1,0 +1,57 @@
+import Plus from "lucide-react-native/icons/plus";
+import X from "lucide-react-native/icons/x";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { shadows, spacing } from "../../design";
+import { useNoteSuggestionsQuery } from "../../hooks/notes/noteQueries";
+import { NoteSuggestionRow } from "../notes";
+import { Card, IconButton, ListRow, Text } from "../ui";
+
+// Leaves room for the keyboard and for the line that is being typed.
+const MAX_HEIGHT_RATIO = 0.21;
+
+export function LinkPicker({ editor, searchText, onCreateNote }) {
+  const { height } = useWindowDimensions();
+  const { notes = [], newTitle } = useNoteSuggestionsQuery(searchText, [editor.noteId]).data ?? {};
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Text aria-live="polite" color="textMuted" style={styles.title} variant="label">
+          {notes.length > 0 || newTitle
+            ? "Link to a note"
+            : "Type a title to find or create a note"}
+        </Text>
+        <IconButton
+          icon={X}
+          label="Close link picker"
+          onPress={editor.closeLinkPicker}
+          variant="plain"
+        />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
+      >
+        {notes.map((note) => (
+          <NoteSuggestionRow key={note.id} note={note} onSelect={editor.completeLink} />
+        ))}
+        {newTitle && (
+          <ListRow
+            color="growth"
+            hasChevron={false}
+            icon={Plus}
+            label={`Create “${newTitle}”`}
+            onPress={() => onCreateNote(newTitle)}
+          />
+        )}
+      </ScrollView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { boxShadow: shadows.floating, paddingVertical: 0 },
+  header: { alignItems: "center", flexDirection: "row", marginRight: -spacing.md },
+  title: { flex: 1 },
+});

@@ -1,0 +1,5 @@
+export { DuplicateTitleBadge } from "./DuplicateTitleBadge";
+export { NoteFilters } from "./NoteFilters";
+export { NoteList } from "./NoteList";
+export { NoteListEmptyState } from "./NoteListEmptyState";
+export { NoteSuggestionRow } from "./NoteSuggestionRow";

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+
+import { ITEM_ICONS } from "../../constants/itemIcons";
+import { ITEM_TYPES } from "../../constants/itemTypes";
+import { layout, spacing } from "../../design";
+import { joinCaption } from "../../domain/text";
+import { joinSpanText } from "../../domain/textSpans";
+import { HighlightedText, Icon, Text, Touchable } from "../ui";
+
+export function SearchResultRow({ result, onPress }) {
+  const { type, titleSpans, snippetSpans, projectTitle, isDone } = result;
+  const caption = joinCaption([projectTitle, isDone && "Done"]);
+
+  return (
+    <Touchable
+      accessibilityHint={joinCaption([joinSpanText(snippetSpans), caption])}
+      label={`${joinSpanText(titleSpans)}, ${ITEM_TYPES[type].label}`}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Icon color="textSecondary" icon={ITEM_ICONS[type]} />
+      <View style={styles.texts}>
+        <HighlightedText numberOfLines={2} spans={titleSpans} variant="bodyStrong" />
+        {snippetSpans.length > 0 && (
+          <HighlightedText
+            color="textSecondary"
+            numberOfLines={2}
+            spans={snippetSpans}
+            variant="supporting"
+          />
+        )}
+        {caption ? (
+          <Text color="textMuted" numberOfLines={1} variant="caption">
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: spacing.md, minHeight: layout.rowHeight, paddingVertical: 14 },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,56 @@
+import { router } from "expo-router";
+import FolderInput from "lucide-react-native/icons/folder-input";
+import Tag from "lucide-react-native/icons/tag";
+import Trash2 from "lucide-react-native/icons/trash-2";
+
+import { NEW_NOTE_PARAMETER } from "../../constants/notes";
+import { openMenu, openSheet } from "../../context/sheets";
+import { deleteNote, moveNote, setNoteCategory } from "../../storage/notes";
+import { buildRemindAction } from "../common/itemActions";
+import { useDatabaseAction } from "../common/useDatabaseMutation";
+import { useProjectOptions } from "../projects/projectQueries";
+
+/** `fields` may hold the new note's `category` and `projectId`. */
+export function openNewNote(fields) {
+  router.push({ pathname: "/notes/[id]", params: { ...fields, id: NEW_NOTE_PARAMETER } });
+}
+
+/** The actions on a note, in the list and in the editor. */
+export function useNoteActions() {
+  const projectOptions = useProjectOptions();
+  const runSetCategory = useDatabaseAction(setNoteCategory);
+  const runMove = useDatabaseAction(moveNote, { undoMessage: "Note moved" });
+  const runDelete = useDatabaseAction(deleteNote, { undoMessage: "Note deleted" });
+
+  function pickCategory({ id, category }, onPick = runSetCategory) {
+    openSheet("noteCategory", { category, onSelect: (name) => onPick({ id, category: name }) });
+  }
+
+  function pickProject({ id, projectId }, onPick = runMove) {
+    openSheet("picker", {
+      title: "Project",
+      options: [{ value: null, label: "No project" }, ...projectOptions],
+      selectedValue: projectId,
+      onSelect: (value) => onPick({ id, projectId: value }),
+    });
+  }
+
+  function openNoteMenu(note, { onDelete } = {}) {
+    function handleDelete() {
+      onDelete?.();
+      return runDelete(note.id);
+    }
+
+    openMenu({
+      title: note.title,
+      actions: [
+        { label: "Category", icon: Tag, onPress: () => pickCategory(note) },
+        { label: "Move", icon: FolderInput, onPress: () => pickProject(note) },
+        buildRemindAction({ type: "note", id: note.id, title: note.title }),
+        { label: "Delete", icon: Trash2, isDestructive: true, onPress: handleDelete },
+      ],
+    });
+  }
+
+  return { pickCategory, pickProject, openMenu: openNoteMenu };
+}

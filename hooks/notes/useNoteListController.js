@@ -1,0 +1,61 @@
+import { useState } from "react";
+
+import { NOTE_PAGE_SIZE } from "../../constants/notes";
+import { openSheet } from "../../context/sheets";
+import { createNote, findNoteIdByTitle } from "../../storage/notes";
+import { openItem } from "../common/itemActions";
+import { useDatabaseAction } from "../common/useDatabaseMutation";
+import { useCategories, useNotePageQuery } from "./noteQueries";
+import { openNewNote, useNoteActions } from "./useNoteActions";
+
+async function findOrCreateNoteId(transaction, fields) {
+  const id = await findNoteIdByTitle(transaction, fields.title);
+  return id ?? (await createNote(transaction, fields)).id;
+}
+
+function openNote({ id }) {
+  openItem({ type: "note", id });
+}
+
+export function useNoteListController() {
+  const categories = useCategories();
+  const [filter, setFilter] = useState({ searchText: "", category: null, limit: NOTE_PAGE_SIZE });
+  // A category ends with its last note, and the filter with it.
+  const selectedCategory = categories.find(({ name }) => name === filter.category) ?? null;
+  const category = selectedCategory?.name ?? null;
+  const pageQuery = useNotePageQuery({ ...filter, category });
+  const runFindOrCreate = useDatabaseAction(findOrCreateNoteId);
+
+  function changeFilter(changes) {
+    setFilter((current) => ({ ...current, limit: NOTE_PAGE_SIZE, ...changes }));
+  }
+
+  function selectCategory(name) {
+    changeFilter({ category: name });
+  }
+
+  function loadNextPage() {
+    if (!pageQuery.data?.hasMore || pageQuery.isFetching) return;
+    changeFilter({ limit: filter.limit + NOTE_PAGE_SIZE });
+  }
+
+  async function createSearchedNote() {
+    const id = await runFindOrCreate({ title: filter.searchText, category });
+    if (id) openNote({ id });
+  }
+
+  return {
+    pageQuery,
+    categories,
+    selectedCategory,
+    searchText: filter.searchText,
+    changeSearchText: (searchText) => changeFilter({ searchText }),
+    selectCategory,
+    renameCategory: () => openSheet("renameCategory", { category, onRenamed: selectCategory }),
+    loadNextPage,
+    openNote,
+    openNoteMenu: useNoteActions().openMenu,
+    createNote: () => openNewNote(category ? { category } : {}),
+    createSearchedNote,
+  };
+}

@@ -1,0 +1,58 @@
+import { keepPreviousData } from "@tanstack/react-query";
+import { useState } from "react";
+import { Keyboard } from "react-native";
+
+import { ITEM_TYPES } from "../../constants/itemTypes";
+import { SEARCH_GROUP_SIZE, SEARCH_PAGE_SIZE } from "../../constants/notes";
+import { searchItems } from "../../storage/search";
+import { openItem } from "../common/itemActions";
+import { useDatabaseQuery } from "../common/useDatabaseQuery";
+import { useDeviceState } from "../common/useDeviceState";
+
+const SEARCHED_TABLES = Object.values(ITEM_TYPES).map(({ collection }) => collection);
+const MAX_RECENT_SEARCH_COUNT = 6;
+
+export function useSearchController() {
+  const [{ searchText, type, pageCount }, setFilter] = useState({
+    searchText: "",
+    type: null,
+    pageCount: 1,
+  });
+  const recentSearches = useDeviceState("recentSearches", []);
+  const limit = type ? pageCount * SEARCH_PAGE_SIZE : SEARCH_GROUP_SIZE;
+  const options = { searchText: searchText.trim(), type, limit };
+  const resultsQuery = useDatabaseQuery({
+    queryKey: ["search", options],
+    tables: SEARCHED_TABLES,
+    read: async (reader) => ({ ...options, groups: await searchItems(reader, options) }),
+    placeholderData: keepPreviousData,
+  });
+
+  function changeFilter(changes) {
+    setFilter((current) => ({ ...current, pageCount: 1, ...changes }));
+  }
+
+  function loadNextPage() {
+    const hasMore = type && resultsQuery.data?.groups[0]?.hasMore;
+    if (hasMore && !resultsQuery.isFetching) changeFilter({ pageCount: pageCount + 1 });
+  }
+
+  function openResult(result) {
+    const searches = new Set([options.searchText, ...recentSearches.value]);
+    recentSearches.setValue([...searches].slice(0, MAX_RECENT_SEARCH_COUNT));
+    Keyboard.dismiss();
+    openItem(result);
+  }
+
+  return {
+    searchText,
+    type,
+    resultsQuery,
+    recentSearches: recentSearches.value,
+    changeSearchText: (text) => changeFilter({ searchText: text }),
+    selectType: (nextType) => changeFilter({ type: nextType }),
+    clearRecentSearches: () => recentSearches.setValue([]),
+    loadNextPage,
+    openResult,
+  };
+}
