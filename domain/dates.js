@@ -3,6 +3,14 @@
 import { TZDate, tzOffset } from "@date-fns/tz";
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 
+/**
+ * Returns `timeZone`, or `fallbackZone` if it is missing or unknown here. Platforms disagree on
+ * renamed zones, such as Asia/Calcutta, so a zone that another device stored can be unknown.
+ */
+export function resolveTimeZone(timeZone, fallbackZone) {
+  return timeZone && !Number.isNaN(tzOffset(timeZone, new Date(0))) ? timeZone : fallbackZone;
+}
+
 function toWallClockString(instant, timeZone) {
   const date = new Date(instant);
   return new Date(date.getTime() + tzOffset(timeZone, date) * millisecondsInMinute).toISOString();

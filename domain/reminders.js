@@ -3,6 +3,7 @@ import {
   addLocalDays,
   getWeekday,
   listLocalDates,
+  resolveTimeZone,
   toInstant,
   toLocalDate,
   toLocalTime,
@@ -16,7 +17,7 @@ export const REPEAT_LABELS = { none: "Once", daily: "Daily", weekly: "Weekly" };
  * wall-clock time that it has in its own zone, wherever the phone is.
  */
 export function getLocalFireTime(reminder, timeZone) {
-  const zone = reminder.repeat === "none" ? timeZone : (reminder.timeZone ?? timeZone);
+  const zone = reminder.repeat === "none" ? timeZone : resolveTimeZone(reminder.timeZone, timeZone);
   return { date: toLocalDate(reminder.fireAt, zone), time: toLocalTime(reminder.fireAt, zone) };
 }
 

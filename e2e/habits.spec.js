@@ -26,12 +26,12 @@ test("a Mon/Wed/Fri habit done on Monday and Wednesday has a streak of 2 on Thur
   await createHabit(page, "Run", ["Tuesday", "Thursday", "Saturday", "Sunday"]);
   await pressControl(page, "Run", "checkbox");
   await page.clock.fastForward(2 * DAY_MS);
-  await expect(getText(page, "Wednesday, 6 January")).toBeVisible();
+  await expect(getControl(page, "Wednesday, 6 January", "radio")).toBeChecked();
   await pressControl(page, "Run", "checkbox");
 
   await page.clock.fastForward(DAY_MS);
 
-  await expect(getText(page, "Thursday, 7 January")).toBeVisible();
+  await expect(getControl(page, "Thursday, 7 January", "radio")).toBeChecked();
   await expect(getControl(page, "Run, Mon, Wed, Fri, 2 day streak")).toBeVisible();
 });
 

@@ -14,13 +14,13 @@ export function getHabitLogId(habitId, date) {
   return createNameUuid(`${habitId}:${date}`, HABIT_LOG_NAMESPACE);
 }
 
-/** Returns the day numbers of a habit's logs. SQLite aggregates them, which avoids an object per log. */
-export async function readLogDays(reader, habitId) {
+/** Returns the day numbers of a habit's logs from `firstDate` on, without an object per log. */
+export async function readLogDays(reader, habitId, firstDate) {
   const row = await reader.selectRow(
     `SELECT json_group_array(${LOG_DAY}) FILTER (WHERE done) AS doneDays,
             json_group_array(${LOG_DAY}) FILTER (WHERE skipped) AS skippedDays
-     FROM habitLogs WHERE habitId = ?`,
-    [habitId],
+     FROM habitLogs WHERE habitId = ? AND ${LOG_DAY} >= ?`,
+    [habitId, toDayNumber(firstDate)],
   );
   return { doneDays: JSON.parse(row.doneDays), skippedDays: JSON.parse(row.skippedDays) };
 }

@@ -1,5 +1,6 @@
 import { palettes } from "../../design";
 
+const MAX_TAP_MOVEMENT = 16;
 const STYLE_SHEET = `
   textarea { field-sizing: content; }
   body { background: ${palettes.light.background}; }

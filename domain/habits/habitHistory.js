@@ -1,5 +1,5 @@
 import { getDayNumberWeekday, toDayNumber } from "../dates";
-import { getScheduleHistory, getStartDate } from "./habitSchedule";
+import { EVERY_WEEKDAY, getScheduleHistory, getStartDate } from "./habitSchedule";
 
 /**
  * What one day means for a habit. Only "done" and "missed" days count toward a streak or a rate.
@@ -26,9 +26,10 @@ export function buildHabitHistory({ habit, logs, today }) {
     const lastDay = nextSchedule
       ? Math.min(toDayNumber(nextSchedule.effectiveFrom) - 1, todayNumber)
       : todayNumber;
-    for (let day = startDay + states.length; day <= lastDay; day += 1) {
-      states.push(weekdays.includes(getDayNumberWeekday(day)) ? "missed" : "unscheduled");
-    }
+    const weekStates = EVERY_WEEKDAY.map((offset) =>
+      weekdays.includes(getDayNumberWeekday(startDay + offset)) ? "missed" : "unscheduled",
+    );
+    while (startDay + states.length <= lastDay) states.push(weekStates[states.length % 7]);
   });
   if (states.at(-1) === "missed") states[states.length - 1] = "open";
 
