@@ -4,12 +4,14 @@ import "react-native-get-random-values";
 import { registerRootComponent } from "expo";
 
 import { App } from "../App";
+import { runBackgroundSync } from "../sync/backgroundSync";
 import { createSessionManager } from "../sync/sessionManager";
 import { createDevServices } from "./createDevServices";
 import { AccountChooser } from "./signIn/AccountChooser";
 
 const services = createDevServices();
 const sessionManager = createSessionManager(services);
+services.backgroundTask.registerTask(() => runBackgroundSync(sessionManager));
 
 registerRootComponent(() => (
   <>

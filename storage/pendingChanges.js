@@ -38,13 +38,7 @@ export async function findPendingTimes(reader, collection, ids) {
   return new Map(rows.map((row) => [row.id, row.updatedAt]));
 }
 
-/** @returns {Promise<PendingChange[]>} Up to `limit` changes after `afterSequence` that are not rejected. */
-export async function listPendingChanges(reader, { afterSequence, limit }) {
-  const changes = await reader.selectRows(
-    `SELECT sequence, collection, id, updatedAt, baseUpdatedAt FROM pendingChanges
-     WHERE sequence > ? AND rejectionMessage IS NULL ORDER BY sequence LIMIT ?`,
-    [afterSequence, limit],
-  );
+async function attachRecords(reader, changes) {
   for (const [collection, group] of Object.entries(
     groupBy(changes, (change) => change.collection),
   )) {
@@ -57,6 +51,24 @@ export async function listPendingChanges(reader, { afterSequence, limit }) {
     for (const change of group) change.record = recordsById.get(change.id) ?? null;
   }
   return changes;
+}
+
+/** @returns {Promise<PendingChange[]>} Up to `limit` changes after `afterSequence` that are not rejected. */
+export async function listPendingChanges(reader, { afterSequence, limit }) {
+  const changes = await reader.selectRows(
+    `SELECT sequence, collection, id, updatedAt, baseUpdatedAt FROM pendingChanges
+     WHERE sequence > ? AND rejectionMessage IS NULL ORDER BY sequence LIMIT ?`,
+    [afterSequence, limit],
+  );
+  return attachRecords(reader, changes);
+}
+
+export async function listRejectedChanges(reader) {
+  const changes = await reader.selectRows(
+    `SELECT collection, id, rejectionMessage FROM pendingChanges
+     WHERE rejectionMessage IS NOT NULL ORDER BY sequence`,
+  );
+  return attachRecords(reader, changes);
 }
 
 export function countPendingChanges(reader) {

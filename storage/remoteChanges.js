@@ -2,6 +2,7 @@
 import { groupBy } from "es-toolkit/array/groupBy";
 
 import { COLLECTION_NAMES } from "../domain/recordSchemas";
+import { queueDownloads, requeueUploads } from "./mediaFiles";
 import { advanceBase, findPendingTimes, markRejected, markSynced } from "./pendingChanges";
 import { findVersionTimes, storeRecords, storeTombstones } from "./recordTables";
 
@@ -11,6 +12,12 @@ function getCollectionVersions(response, collection) {
   const records = response.records?.[collection] ?? [];
   const tombstones = (response.tombstones ?? []).filter((item) => item.collection === collection);
   return { records, tombstones, ids: [...records, ...tombstones].map((version) => version.id) };
+}
+
+async function storeVersions(transaction, collection, { records, tombstones }) {
+  await storeRecords(transaction, collection, records);
+  await storeTombstones(transaction, collection, tombstones);
+  await queueDownloads(transaction, collection, records);
 }
 
 async function applyPushedCollection(transaction, collection, pushedChanges, response) {
@@ -41,8 +48,10 @@ async function applyPushedCollection(transaction, collection, pushedChanges, res
   const syncedIds = new Set(syncedChanges.map((change) => change.id));
   const isSynced = (winner) => syncedIds.has(winner.id);
   await markSynced(transaction, syncedChanges);
-  await storeRecords(transaction, collection, winners.records.filter(isSynced));
-  await storeTombstones(transaction, collection, winners.tombstones.filter(isSynced));
+  await storeVersions(transaction, collection, {
+    records: winners.records.filter(isSynced),
+    tombstones: winners.tombstones.filter(isSynced),
+  });
 }
 
 /**
@@ -55,6 +64,7 @@ export async function applyPushResponse(transaction, pushedChanges, response) {
   for (const [collection, changes] of Object.entries(changesByCollection)) {
     await applyPushedCollection(transaction, collection, changes, response);
   }
+  await requeueUploads(transaction, response.missingMediaIds ?? []);
 }
 
 async function applyPulledCollection(transaction, collection, page) {
@@ -70,8 +80,7 @@ async function applyPulledCollection(transaction, collection, page) {
   const newTombstones = tombstones.filter(
     ({ id, updatedAt }) => !pendingTimes.has(id) && updatedAt >= (localTimes.get(id) ?? ""),
   );
-  await storeRecords(transaction, collection, newRecords);
-  await storeTombstones(transaction, collection, newTombstones);
+  await storeVersions(transaction, collection, { records: newRecords, tombstones: newTombstones });
 }
 
 /**

@@ -1,8 +1,12 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { v4 as createUuid } from "uuid";
 
 import { RuleError } from "../domain/errors";
 import { MAX_MEDIA_BYTES, MEDIA_MIME_TYPES } from "../domain/media";
-import { queueUpload } from "../storage/mediaFiles";
+import { deleteMediaFileRow, findExpiredMediaPaths, setTransfer } from "../storage/mediaFiles";
+
+// The server keeps unreferenced media as long, for Undo and for devices that are offline.
+const RETENTION_MS = 30 * millisecondsInDay;
 
 export function getUserDirectory(userId) {
   return `users/${userId}`;
@@ -37,8 +41,19 @@ export function createMediaStore({ database, mediaFiles, userId }) {
           "That file is larger than 25 MB.",
         );
       }
-      await database.write((transaction) => queueUpload(transaction, mediaPath));
+      await database.write((transaction) => setTransfer(transaction, mediaPath, "upload"));
       return mediaPath;
+    },
+
+    /** Deletes the files that no record has referenced for 30 days. */
+    deleteExpiredFiles() {
+      return database.write(async (transaction) => {
+        const cutoff = new Date(Date.parse(transaction.now) - RETENTION_MS).toISOString();
+        for (const mediaPath of await findExpiredMediaPaths(transaction, cutoff)) {
+          await mediaFiles.deleteFile(getFilePath(mediaPath));
+          await deleteMediaFileRow(transaction, mediaPath);
+        }
+      });
     },
   };
 }

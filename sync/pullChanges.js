@@ -3,9 +3,12 @@ import { sumBy } from "es-toolkit/math/sumBy";
 import { applyPulledPage } from "../storage/remoteChanges";
 import { getUser } from "../storage/users";
 
-/** Pulls every page after the stored cursor. The next page downloads while this one is stored. */
+/**
+ * Pulls every page after the stored cursor, and resolves to the new cursor.
+ * The next page downloads while this one is stored.
+ */
 export async function pullRemoteChanges({ database, apiClient, onProgress }) {
-  const { lastSyncAt } = await database.read(getUser);
+  let { lastSyncAt } = await database.read(getUser);
   let doneCount = 0;
 
   let page = await apiClient.pullChanges(lastSyncAt);
@@ -16,6 +19,8 @@ export async function pullRemoteChanges({ database, apiClient, onProgress }) {
     ]);
     doneCount += sumBy(Object.values(page.records ?? {}), (records) => records.length);
     onProgress?.({ direction: "pull", doneCount, totalCount: null });
+    lastSyncAt = page.lastSyncAt;
     page = nextPage;
   }
+  return lastSyncAt;
 }

@@ -1,3 +1,5 @@
+import { chunk } from "es-toolkit/array/chunk";
+
 import { countPendingChanges, listPendingChanges } from "../storage/pendingChanges";
 import { applyPushResponse } from "../storage/remoteChanges";
 import { getUser } from "../storage/users";
@@ -33,6 +35,24 @@ function buildPushRequest(deviceId, changes) {
   return request;
 }
 
+/** A server or proxy can have lower limits than the defaults, so a 413 halves the batch. */
+async function pushBatch(context, batch) {
+  const { database, apiClient, deviceId } = context;
+  let response;
+  try {
+    response = await apiClient.pushChanges(buildPushRequest(deviceId, batch));
+  } catch (error) {
+    if (error.response?.status !== 413) throw error;
+    if (batch.length > 1) {
+      for (const half of chunk(batch, Math.ceil(batch.length / 2))) await pushBatch(context, half);
+      return;
+    }
+    const [{ collection, id }] = batch;
+    response = { rejectedRecords: [{ collection, id, message: "It is too large to sync." }] };
+  }
+  await database.write((transaction) => applyPushResponse(transaction, batch, response));
+}
+
 /** Pushes every pending change, one batch at a time. */
 export async function pushPendingChanges({ database, apiClient, onProgress }) {
   const { deviceId } = await database.read(getUser);
@@ -41,10 +61,9 @@ export async function pushPendingChanges({ database, apiClient, onProgress }) {
 
   let batch = await readBatch(database, 0);
   while (batch.length > 0) {
-    const response = await apiClient.pushChanges(buildPushRequest(deviceId, batch));
-    await database.write((transaction) => applyPushResponse(transaction, batch, response));
-    doneCount += batch.length;
     onProgress?.({ direction: "push", doneCount, totalCount: Math.max(pendingCount, doneCount) });
+    await pushBatch({ database, apiClient, deviceId }, batch);
+    doneCount += batch.length;
     batch = await readBatch(database, batch.at(-1).sequence);
   }
 }

@@ -2,9 +2,9 @@ import { createStore } from "zustand/vanilla";
 
 import { SYNC_DEBOUNCE_MS } from "../constants/timing";
 import { getDeviceState, setDeviceState } from "../storage/deviceState";
-import { getBackoffDelayMs } from "./backoff";
 import { pullRemoteChanges } from "./pullChanges";
 import { pushPendingChanges } from "./pushChanges";
+import { createTaskRunner } from "./taskRunner";
 
 const LAST_SYNC_TIME_KEY = "lastSyncTime";
 
@@ -17,7 +17,12 @@ const LAST_SYNC_TIME_KEY = "lastSyncTime";
  */
 
 /** Runs one sync cycle at a time: on request, after a local write, and again after a failure. */
-export async function createSyncEngine({ database, apiClient, debounceMs = SYNC_DEBOUNCE_MS }) {
+export async function createSyncEngine({
+  database,
+  apiClient,
+  onSynced,
+  debounceMs = SYNC_DEBOUNCE_MS,
+}) {
   const lastSyncTime = await database.read((reader) => getDeviceState(reader, LAST_SYNC_TIME_KEY));
   /** @type {import("zustand").StoreApi<SyncStatus>} */
   const statusStore = createStore(() => ({
@@ -26,15 +31,7 @@ export async function createSyncEngine({ database, apiClient, debounceMs = SYNC_
     lastSyncTime,
     failureCount: 0,
   }));
-  let runningSync = null;
-  let isCycleRequested = false;
-  let isStopped = false;
-  let timeoutId;
-
-  function scheduleSync(delayMs) {
-    clearTimeout(timeoutId);
-    if (!isStopped) timeoutId = setTimeout(requestSync, delayMs);
-  }
+  let pulledCursor = null;
 
   async function runCycle() {
     const context = {
@@ -43,52 +40,36 @@ export async function createSyncEngine({ database, apiClient, debounceMs = SYNC_
       onProgress: (progress) => statusStore.setState({ progress }),
     };
     await pushPendingChanges(context);
-    await pullRemoteChanges(context);
+    pulledCursor = await pullRemoteChanges(context);
     const now = new Date().toISOString();
     await database.write((transaction) => setDeviceState(transaction, LAST_SYNC_TIME_KEY, now));
-    statusStore.setState({ lastSyncTime: now, failureCount: 0 });
+    statusStore.setState({ lastSyncTime: now, progress: null });
+    onSynced?.();
   }
 
-  async function runRequestedCycles() {
-    statusStore.setState({ isSyncing: true });
-    try {
-      while (isCycleRequested && !isStopped) {
-        isCycleRequested = false;
-        await runCycle();
-      }
-      return true;
-    } catch {
-      const failureCount = statusStore.getState().failureCount + 1;
-      statusStore.setState({ failureCount });
-      scheduleSync(getBackoffDelayMs(failureCount));
-      return false;
-    } finally {
-      runningSync = null;
-      statusStore.setState({ isSyncing: false, progress: null });
-    }
-  }
-
-  /** Resolves to whether a cycle that started after this call has completed. Never rejects. */
-  async function requestSync() {
-    if (isStopped) return false;
-    clearTimeout(timeoutId);
-    isCycleRequested = true;
-    runningSync ??= runRequestedCycles();
-    return runningSync;
-  }
-
+  const runner = createTaskRunner({
+    taskName: "Sync",
+    runTask: runCycle,
+    onChange: ({ isRunning, failureCount }) =>
+      statusStore.setState({ isSyncing: isRunning, failureCount, progress: null }),
+  });
   const unsubscribeFromCommits = database.subscribeToCommits(({ hasLocalChanges }) => {
-    if (hasLocalChanges) scheduleSync(debounceMs);
+    if (hasLocalChanges) runner.scheduleRun(debounceMs);
   });
 
   return {
     statusStore,
-    requestSync,
-    resetBackoff: () => statusStore.setState({ failureCount: 0 }),
-    /** Schedules no further cycle. A running one fails at its next access to a closed database. */
+    requestSync: runner.requestRun,
+    resetBackoff: runner.resetBackoff,
+
+    /** Syncs unless this device has pulled up to `cursor`, as it has after its own push. */
+    async syncToCursor(cursor) {
+      await runner.waitUntilIdle();
+      if (cursor !== pulledCursor) await runner.requestRun();
+    },
+
     stop() {
-      isStopped = true;
-      clearTimeout(timeoutId);
+      runner.stop();
       unsubscribeFromCommits();
     },
   };

@@ -4,7 +4,10 @@ import { useIsOnline } from "../../context/connectivity";
 import { useSessionManager, useSessionState } from "../../context/session";
 
 const OFFLINE_MESSAGE = "Connect once to sign in";
-const EXPIRED_MESSAGE = "Please sign in again. Your changes are safe on this phone.";
+const SIGN_OUT_MESSAGES = {
+  expired: "Please sign in again. Your changes are safe on this phone.",
+  deleted: "Your account and everything in it were deleted.",
+};
 
 function describeSignInError(error) {
   if (error.code === "ERR_NETWORK") return OFFLINE_MESSAGE;
@@ -33,7 +36,7 @@ export function useSignInController() {
   function getMessage() {
     if (!isOnline) return OFFLINE_MESSAGE;
     if (errorMessage) return errorMessage;
-    return signOutReason === "expired" ? EXPIRED_MESSAGE : null;
+    return SIGN_OUT_MESSAGES[signOutReason] ?? null;
   }
 
   return { isSigningIn, isOnline, message: getMessage(), signIn };

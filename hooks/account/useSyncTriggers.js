@@ -1,19 +1,42 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
+import { AppState } from "react-native";
 
 import { useAccount } from "../../context/account";
 import { useIsOnline } from "../../context/connectivity";
+import { useSessionManager } from "../../context/session";
 import { useAppStateChange } from "../common/useAppStateChange";
 
-/** Syncs at launch, on reconnection, on foreground and on going to background. */
+/**
+ * Syncs at launch, on reconnection, on foreground and on going to background, and keeps the live
+ * connection open while the app is online and in the foreground.
+ */
 export function useSyncTriggers() {
-  const { syncEngine } = useAccount();
+  const { liveConnection, mediaStore, syncAll, syncEngine } = useAccount();
+  const sessionManager = useSessionManager();
   const isOnline = useIsOnline();
 
-  useEffect(() => {
-    if (!isOnline) return;
-    syncEngine.resetBackoff();
-    syncEngine.requestSync();
-  }, [isOnline, syncEngine]);
+  async function resumeSync() {
+    if (isOnline && AppState.currentState !== "background") liveConnection.connect();
+    try {
+      if (!(await syncAll())) return;
+      await sessionManager.refreshSession();
+      await mediaStore.deleteExpiredFiles();
+    } catch (error) {
+      console.info("Resuming sync failed:", error.message);
+    }
+  }
 
-  useAppStateChange({ onForeground: syncEngine.requestSync, onBackground: syncEngine.requestSync });
+  function suspendSync() {
+    liveConnection.disconnect();
+    syncEngine.requestSync();
+  }
+
+  const handleOnline = useEffectEvent(() => resumeSync());
+  useEffect(() => {
+    if (!isOnline) return undefined;
+    handleOnline();
+    return liveConnection.disconnect;
+  }, [isOnline, liveConnection]);
+
+  useAppStateChange({ onForeground: resumeSync, onBackground: suspendSync });
 }

@@ -1,0 +1,25 @@
+import {
+  AccountSection,
+  AppearanceSection,
+  DataSection,
+  SessionSection,
+} from "../../../components/profile";
+import { NavigationHeader, QueryBoundary, Screen, ScreenScrollView } from "../../../components/ui";
+import { useSyncCountsQuery } from "../../../hooks/profile/profileQueries";
+
+export default function ProfileScreen() {
+  return (
+    <Screen header={<NavigationHeader title="Profile" />}>
+      <QueryBoundary query={useSyncCountsQuery()}>
+        {(counts) => (
+          <ScreenScrollView>
+            <AccountSection counts={counts} />
+            <AppearanceSection />
+            <DataSection />
+            <SessionSection />
+          </ScreenScrollView>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet } from "react-native";
+
+import { spacing } from "../../design";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
+import { Text } from "../ui";
+import { RejectedItemCard } from "./RejectedItemCard";
+
+export function RejectedItemList({ items }) {
+  const { pagePadding } = usePageLayout();
+  return (
+    <FlashList
+      contentContainerStyle={{ paddingHorizontal: pagePadding }}
+      data={items}
+      keyExtractor={(item) => item.id}
+      ListHeaderComponent={
+        <Text color="textSecondary" style={styles.introduction} variant="supporting">
+          These are safe on this phone, and everything else keeps syncing. An item is sent again
+          when you edit it.
+        </Text>
+      }
+      renderItem={({ item }) => <RejectedItemCard item={item} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ introduction: { paddingBottom: spacing.lg } });

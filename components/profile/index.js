@@ -1,0 +1,6 @@
+export { AccountSection } from "./AccountSection";
+export { AppearanceSection } from "./AppearanceSection";
+export { DataSection } from "./DataSection";
+export { RejectedItemList } from "./RejectedItemList";
+export { SessionSection } from "./SessionSection";
+export { SyncIllustration } from "./SyncIllustration";

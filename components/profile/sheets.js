@@ -1,0 +1,3 @@
+import { DeleteAccountSheet } from "./DeleteAccountSheet";
+
+export const PROFILE_SHEETS = { deleteAccount: DeleteAccountSheet };

@@ -1,0 +1,24 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { useAccount } from "../../context/account";
+import { useClock } from "../../context/clock";
+import { useServices } from "../../context/services";
+import { showToast } from "../../context/toast";
+import { writeJsonExport } from "../../storage/jsonExport";
+
+export function useJsonExport() {
+  const { apiUrl, exportFiles, sharing } = useServices();
+  const { database } = useAccount();
+  const { today } = useClock();
+
+  const { mutate, isPending } = useMutation({
+    async mutationFn() {
+      const uri = await exportFiles.writeFile(`heartwood-${today}.json`, (appendChunk) =>
+        writeJsonExport({ database, apiUrl, appendChunk }),
+      );
+      await sharing.shareFile(uri, { mimeType: "application/json" });
+    },
+    onError: () => showToast({ message: "Couldn't export. Check this phone's free space." }),
+  });
+  return { exportJson: () => mutate(), isExporting: isPending };
+}

@@ -1,0 +1,108 @@
+// Writes the whole account as one JSON document (docs/data-formats.md), a page of rows at a time.
+import { pick } from "es-toolkit/object/pick";
+import { v5 as createNameUuid } from "uuid";
+
+import { getMediaRemoteUrl } from "../domain/media";
+import { COLLECTION_NAMES } from "../domain/recordSchemas";
+import { applyCurrentLinkTitles } from "./noteLinks";
+import { findPendingTimes } from "./pendingChanges";
+import { findProjectSummaries } from "./projectSummaries";
+import { selectRecords } from "./recordTables";
+import { getUser } from "./users";
+
+export const EXPORT_VERSION = 1;
+const PAGE_SIZE = 250;
+const NOTE_LINK_NAMESPACE = "3b6f1c0e-52a4-4f0b-8d57-9c2e7a41d6b8";
+const USER_FIELDS = ["id", "displayName", "email", "aiProvider", "lastSyncAt"];
+
+async function addGrowth(reader, projects) {
+  const summaries = await findProjectSummaries(
+    reader,
+    projects.map(({ id }) => id),
+  );
+  const summariesById = new Map(summaries.map((summary) => [summary.id, summary]));
+  return projects.map((project) => ({
+    ...project,
+    ...pick(summariesById.get(project.id), ["growthScore", "stage"]),
+  }));
+}
+
+function describeMedia(mediaPath, apiUrl) {
+  return { mediaPath, mediaRemoteUrl: mediaPath && `${apiUrl}${getMediaRemoteUrl(mediaPath)}` };
+}
+
+function addDerivedFields(reader, collection, records, apiUrl) {
+  if (collection === "projects") return addGrowth(reader, records);
+  if (collection === "notes") return applyCurrentLinkTitles(reader, records);
+  if (collection !== "captures") return records;
+  return records.map((capture) => ({ ...capture, ...describeMedia(capture.mediaPath, apiUrl) }));
+}
+
+async function readPage(reader, { collection, afterId, userId, apiUrl }) {
+  const sql = `SELECT * FROM ${collection} WHERE id > ? ORDER BY id LIMIT ?`;
+  const stored = await selectRecords(reader, sql, [afterId, PAGE_SIZE]);
+  const pendingTimes = await findPendingTimes(
+    reader,
+    collection,
+    stored.map(({ id }) => id),
+  );
+  const records = await addDerivedFields(reader, collection, stored, apiUrl);
+  return records.map((record) => ({
+    ...record,
+    userId,
+    deleted: false,
+    syncState: pendingTimes.has(record.id) ? "pending" : "synced",
+  }));
+}
+
+function listNoteLinks(note) {
+  const targetIds = new Set(note.links.map((link) => link.toNoteId).filter(Boolean));
+  return [...targetIds].map((toNoteId) => ({
+    id: createNameUuid(`${note.id}:${toNoteId}`, NOTE_LINK_NAMESPACE),
+    fromNoteId: note.id,
+    toNoteId,
+    ...pick(note, ["userId", "createdAt", "updatedAt", "deleted", "syncState"]),
+  }));
+}
+
+/** Passes the export to `appendChunk` in pieces. The database is free for other work between them. */
+export async function writeJsonExport({ database, apiUrl, appendChunk }) {
+  const user = await database.read(getUser);
+
+  async function visitPages(collection, visitPage) {
+    let afterId = "";
+    while (afterId !== null) {
+      const options = { collection, afterId, userId: user.id, apiUrl };
+      const records = await database.read((reader) => readPage(reader, options));
+      await visitPage(records);
+      afterId = records.length === PAGE_SIZE ? records.at(-1).id : null;
+    }
+  }
+
+  async function writeArray(key, produceItems) {
+    let separator = "\n";
+    await appendChunk(`,\n"${key}":[`);
+    await produceItems(async (items) => {
+      if (items.length === 0) return;
+      await appendChunk(separator + items.map((item) => JSON.stringify(item)).join(",\n"));
+      separator = ",\n";
+    });
+    await appendChunk("]");
+  }
+
+  await appendChunk(`{"version":${EXPORT_VERSION},"exportedAt":"${new Date().toISOString()}"`);
+  await appendChunk(`,\n"user":${JSON.stringify(pick(user, USER_FIELDS))}`);
+  for (const collection of COLLECTION_NAMES) {
+    await writeArray(collection, (writeItems) => visitPages(collection, writeItems));
+  }
+  await writeArray("noteLinks", (writeItems) =>
+    visitPages("notes", (notes) => writeItems(notes.flatMap(listNoteLinks))),
+  );
+  const references = await database.read((reader) =>
+    reader.selectRows("SELECT DISTINCT mediaPath FROM mediaReferences"),
+  );
+  await writeArray("media", (writeItems) =>
+    writeItems(references.map(({ mediaPath }) => describeMedia(mediaPath, apiUrl))),
+  );
+  await appendChunk("}\n");
+}
