@@ -4,20 +4,40 @@ import { countCodePoints, formatCount } from "./text";
 
 // With the `u` flag, the surrogate range matches only a surrogate that has no partner.
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+// The server enforces the same ranges.
+const MIN_INSTANT = "1000-01-01T00:00:00.000Z";
+const MAX_INSTANT = "9999-12-31T00:00:00.000Z";
+const MIN_DATE = "0001-01-01";
+const MAX_JSON_DEPTH = 32;
+const DATE_RANGE_MESSAGE = "That date is too far away.";
+
+function isStorableJson(value, depth = 0) {
+  if (depth > MAX_JSON_DEPTH) return false;
+  if (typeof value === "string") return value.search(UNSTORABLE_CHARACTERS) === -1;
+  if (typeof value === "number") return Number.isFinite(value);
+  if (value === null || typeof value !== "object") return true;
+  return Object.entries(value)
+    .flat()
+    .every((item) => isStorableJson(item, depth + 1));
+}
 
 /** PostgreSQL cannot store NUL or a lone surrogate, and a user can neither see nor fix one. */
 export const text = z.string().overwrite((value) => value.replace(UNSTORABLE_CHARACTERS, "\uFFFD"));
 
 export const id = z.guid().toLowerCase();
-export const instant = z.iso.datetime({ precision: 3 });
-export const localDate = z.iso.date();
+export const instant = z.iso
+  .datetime({ precision: 3 })
+  .refine((value) => value >= MIN_INSTANT && value <= MAX_INSTANT, DATE_RANGE_MESSAGE);
+export const localDate = z.iso.date().refine((value) => value >= MIN_DATE, DATE_RANGE_MESSAGE);
 export const localTime = z.iso.time({ precision: -1 });
 export const mediaPath = z
   .string()
   .regex(/^media\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}\.[a-z0-9]{1,8}$/);
 export const weekdays = z.array(z.int().min(0).max(6)).max(7);
 export const flag = z.boolean().default(false);
-export const jsonObject = z.record(z.string(), z.unknown());
+export const jsonObject = z
+  .record(z.string(), z.unknown())
+  .refine((value) => isStorableJson(value));
 
 export function allowNull(schema) {
   return schema.nullable().default(null);
@@ -31,12 +51,14 @@ export function formatExcessLength(excessLength) {
   return `${formatCount(excessLength, "character")} over`;
 }
 
+/** Limits `textSchema` to `maxLength` code points. */
+export function limitLength(textSchema, maxLength) {
+  return textSchema.refine((value) => countCodePoints(value) <= maxLength, {
+    error: ({ input }) => formatExcessLength(countCodePoints(input) - maxLength),
+  });
+}
+
 /** A trimmed text of 1 to `maxLength` code points. */
 export function defineRequiredText(maxLength, blankMessage) {
-  return text
-    .trim()
-    .min(1, blankMessage)
-    .refine((value) => countCodePoints(value) <= maxLength, {
-      error: ({ input }) => formatExcessLength(countCodePoints(input) - maxLength),
-    });
+  return limitLength(text.trim().min(1, blankMessage), maxLength);
 }

@@ -17,6 +17,7 @@ import {
   id,
   instant,
   jsonObject,
+  limitLength,
   localDate,
   localTime,
   mediaPath,
@@ -35,7 +36,7 @@ export const projectSchema = z.object({
   title: defineRequiredText(MAX_LENGTH.projectTitle, "Give your seed a name."),
   strategy: text.default(""),
   w5h1: z.record(z.enum(W5H1_QUESTIONS), text.default("")).prefault({}),
-  harvestReflection: allowNull(text),
+  harvestReflection: allowNull(limitLength(text, MAX_LENGTH.harvestReflection)),
   harvestedAt: allowNull(instant),
   archivedAt: allowNull(instant),
 });
@@ -153,7 +154,11 @@ export const coachAdviceSchema = z.object({
   dismissed: flag,
 });
 
-export const conflictCopySchema = z.object({ collection: text, recordId: id, record: jsonObject });
+export const conflictCopySchema = z.object({
+  collection: text.refine((name) => COLLECTION_NAMES.includes(name)),
+  recordId: id,
+  record: jsonObject,
+});
 
 export const RECORD_SCHEMAS = {
   projects: projectSchema,

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 
 import { audio } from "./audio";
+import { backgroundTask } from "./backgroundTask";
 import { camera } from "./camera";
 import { createConnectivity } from "./connectivity";
 import { DatePicker } from "./DatePicker";
@@ -15,12 +16,14 @@ import { createNotifier } from "./notifier";
 import { secretStore } from "./secretStore";
 import { sharing } from "./sharing";
 import { sqlite } from "./sqlite";
+import { systemAppearance } from "./systemAppearance";
 
 /** Builds the app's interface to the phone. `dev/` and `test/` build objects of the same shape. */
 export function createDeviceServices(apiUrl) {
   return {
     apiUrl,
     audio,
+    backgroundTask,
     camera,
     connectivity: createConnectivity(apiUrl),
     DatePicker,
@@ -36,5 +39,6 @@ export function createDeviceServices(apiUrl) {
     sharing,
     SheetTextInput: BottomSheetTextInput,
     sqlite,
+    systemAppearance,
   };
 }

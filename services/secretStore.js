@@ -29,8 +29,9 @@ export const secretStore = {
     await resetGenericPassword({ service: name });
   },
 
-  async deleteAllSecrets() {
-    for (const service of await getAllGenericPasswordServices())
-      await resetGenericPassword({ service });
+  async deleteAllSecrets(namePrefix = "") {
+    for (const service of await getAllGenericPasswordServices()) {
+      if (service.startsWith(namePrefix)) await resetGenericPassword({ service });
+    }
   },
 };

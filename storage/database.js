@@ -1,4 +1,5 @@
 import { applyMigrations } from "./migrations";
+import { createOperationQueue } from "./operationQueue";
 
 /**
  * @typedef {object} SqlDriver One SQLite connection, from `services.sqlite.openDriver`.
@@ -47,13 +48,7 @@ export async function openDatabase(driver, { migrations, getNow = () => new Date
 
   const reader = createReader(driver);
   const commitListeners = new Set();
-  let queueTail = Promise.resolve();
-
-  function enqueueOperation(operation) {
-    const result = queueTail.then(operation);
-    queueTail = result.catch(() => {});
-    return result;
-  }
+  const enqueueOperation = createOperationQueue();
 
   async function runInTransaction(callback) {
     await driver.executeScript("BEGIN IMMEDIATE");

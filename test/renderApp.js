@@ -21,7 +21,7 @@ export async function createTestApp({ now = "2027-01-12T09:00:00.000Z", isSigned
   const sessionManager = createSessionManager(services);
   await sessionManager.restoreSession();
   const { account } = sessionManager.stateStore.getState();
-  account?.syncEngine.stop();
+  account?.stopSync();
 
   function Providers({ children }) {
     return (

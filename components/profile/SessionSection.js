@@ -1,5 +1,5 @@
 import LogOut from "lucide-react-native/icons/log-out";
-import Trash from "lucide-react-native/icons/trash";
+import Trash2 from "lucide-react-native/icons/trash-2";
 
 import { useIsOnline } from "../../context/connectivity";
 import { openSheet } from "../../context/sheets";
@@ -17,7 +17,7 @@ export function SessionSection() {
       <ListRow
         color="danger"
         hasChevron={false}
-        icon={Trash}
+        icon={Trash2}
         isDisabled={!isOnline}
         label="Delete account"
         onPress={() => openSheet("deleteAccount")}

@@ -2,6 +2,7 @@ import { CAPTURE_SHEETS } from "../captures/sheets";
 import { CONFLICT_SHEETS } from "../conflicts/sheets";
 import { HABIT_SHEETS } from "../habits/sheets";
 import { NOTE_SHEETS } from "../notes/sheets";
+import { PROFILE_SHEETS } from "../profile/sheets";
 import { PROJECT_SHEETS } from "../projects/sheets";
 import { REMINDER_SHEETS } from "../reminders/sheets";
 import { TASK_SHEETS } from "../tasks/sheets";
@@ -15,6 +16,7 @@ export const SHEET_COMPONENTS = {
   ...CONFLICT_SHEETS,
   ...HABIT_SHEETS,
   ...NOTE_SHEETS,
+  ...PROFILE_SHEETS,
   ...PROJECT_SHEETS,
   ...REMINDER_SHEETS,
   ...TASK_SHEETS,

@@ -20,6 +20,7 @@ export function createBrowserServices(apiUrl) {
   return {
     apiUrl,
     audio,
+    backgroundTask: { registerTask() {} },
     camera,
     connectivity: createConnectivity(apiUrl),
     DatePicker,
@@ -34,5 +35,6 @@ export function createBrowserServices(apiUrl) {
     sharing,
     SheetTextInput: TextInput,
     sqlite: createSqlite(),
+    systemAppearance: { applyAppearance() {} },
   };
 }

@@ -22,6 +22,7 @@ export function createFakeServices() {
   return {
     apiUrl: process.env.TEST_API_URL,
     audio: createFakeAudio(),
+    backgroundTask: { registerTask: jest.fn() },
     camera: createFakeCamera(),
     connectivity: createFakeConnectivity(),
     DatePicker: ({ label, onChange }) => (
@@ -39,5 +40,6 @@ export function createFakeServices() {
     sharing: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
     SheetTextInput: TextInput,
     sqlite: createNodeSqlite(),
+    systemAppearance: { applyAppearance: jest.fn() },
   };
 }

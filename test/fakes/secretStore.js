@@ -5,6 +5,8 @@ export function createFakeSecretStore() {
     getSecret: async (name) => secrets.get(name) ?? null,
     setSecret: async (name, value) => secrets.set(name, value),
     deleteSecret: async (name) => secrets.delete(name),
-    deleteAllSecrets: async () => secrets.clear(),
+    async deleteAllSecrets(namePrefix = "") {
+      for (const name of secrets.keys()) if (name.startsWith(namePrefix)) secrets.delete(name);
+    },
   };
 }
