@@ -2,11 +2,10 @@ import { useState } from "react";
 
 import { useAccount } from "../../context/account";
 import { openSheet } from "../../context/sheets";
+import { CAPTURE_PAGE_SIZE } from "../../domain/captures/captureRows";
 import { listOpenCaptureIds } from "../../storage/captures";
 import { useCapturePageQuery } from "./captureQueries";
 import { useCaptureActions } from "./useCaptureActions";
-
-const PAGE_SIZE = 50;
 
 function describeOpenCount(openCount) {
   return openCount > 0 ? `${openCount.toLocaleString("en")} to sort` : "Nothing to sort";
@@ -14,13 +13,13 @@ function describeOpenCount(openCount) {
 
 export function useInboxController() {
   const { database } = useAccount();
-  const [options, setOptions] = useState({ status: "open", limit: PAGE_SIZE });
+  const [options, setOptions] = useState({ status: "open", limit: CAPTURE_PAGE_SIZE });
   const pageQuery = useCapturePageQuery(options);
   const page = pageQuery.data;
 
   function loadNextPage() {
     if (page?.captures.length !== options.limit) return;
-    setOptions({ ...options, limit: options.limit + PAGE_SIZE });
+    setOptions({ ...options, limit: options.limit + CAPTURE_PAGE_SIZE });
   }
 
   async function convertAllCaptures() {
@@ -31,7 +30,7 @@ export function useInboxController() {
     pageQuery,
     subtitle: page && describeOpenCount(page.openCount),
     actions: useCaptureActions(),
-    selectStatus: (status) => setOptions({ status, limit: PAGE_SIZE }),
+    selectStatus: (status) => setOptions({ status, limit: CAPTURE_PAGE_SIZE }),
     loadNextPage,
     convertAllCaptures,
   };

@@ -18,7 +18,7 @@ const INTERRUPTION_NOTICE = "Recording was interrupted. What you said is saved."
 const LIMIT_NOTICE = "Saved. A recording stops at 10 minutes.";
 const DISCARD_DIALOG = {
   title: "Discard this recording?",
-  confirmLabel: "Discard",
+  confirmLabel: "Discard it",
   cancelLabel: "Keep it",
   isDestructive: true,
 };

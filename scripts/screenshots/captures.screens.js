@@ -1,0 +1,83 @@
+import { dragCapture } from "../../e2e/support/captureSteps";
+import { expect, test } from "../../e2e/support/fixtures";
+import { fillField, pressControl } from "../../e2e/support/steps";
+import { openDemoAccount, saveScreenshot } from "./support";
+
+async function openDemoInbox(openDevice, options) {
+  const page = await openDemoAccount(openDevice, options);
+  await pressControl(page, "Inbox", "tab");
+  return page;
+}
+
+test("the inbox and the Sort Wizard", { tag: "@main" }, async ({ openDevice }) => {
+  const page = await openDemoInbox(openDevice);
+  await page.getByAltText("Photo").waitFor();
+  await saveScreenshot(page, "inbox");
+  await pressControl(page, "Sort all");
+  await saveScreenshot(page, "inbox-sort-task");
+});
+
+test("sorting by swipe, and the sorted list", async ({ openDevice }) => {
+  const page = await openDemoInbox(openDevice);
+  await dragCapture(page, /^View from the ridge trail, /, 100);
+  await saveScreenshot(page, "inbox-swipe");
+  await page.mouse.up();
+  await saveScreenshot(page, "inbox-sort-note");
+  await pressControl(page, "Task", "radio");
+  await pressControl(page, "Add task");
+  await pressControl(page, "Sorted", "radio");
+  await saveScreenshot(page, "inbox-sorted");
+  await pressControl(page, "View from the ridge trail, Task", "link");
+  await saveScreenshot(page, "inbox-source-capture");
+});
+
+test("a capture of each kind", async ({ openDevice }) => {
+  const page = await openDemoInbox(openDevice);
+  await pressControl(page, /^Jingle idea/);
+  await page.getByRole("slider").click();
+  await saveScreenshot(page, "capture-audio");
+  await pressControl(page, "Back");
+  await pressControl(page, /^Companion planting/);
+  await saveScreenshot(page, "capture-link");
+  await pressControl(page, "Back");
+  await pressControl(page, /^View from the ridge/);
+  await saveScreenshot(page, "capture-photo");
+  await pressControl(page, "View the photo");
+  await pressControl(page, "Zoom in or out");
+  await saveScreenshot(page, "capture-photo-viewer");
+});
+
+test("the ways to capture", async ({ page }) => {
+  await pressControl(page, "Capture a thought");
+  await fillField(page, "Thought", "Ask about an allotment before the spring list closes");
+  await saveScreenshot(page, "capture-new");
+  await pressControl(page, "Back");
+  await pressControl(page, "Inbox", "tab");
+  await pressControl(page, "Capture a link");
+  await pressControl(page, "Save to Inbox");
+  await saveScreenshot(page, "inbox-link-error");
+  await pressControl(page, "Capture text");
+  await fillField(page, "Thought", "");
+  await saveScreenshot(page, "inbox-empty");
+  await pressControl(page, "Capture a photo");
+  await saveScreenshot(page, "capture-camera");
+  await pressControl(page, "Back");
+  await pressControl(page, "Record a voice note");
+  await expect(page.getByRole("timer")).toHaveText("0:03");
+  await saveScreenshot(page, "capture-recorder");
+});
+
+test("denied permissions on a small phone", async ({ openDevice }) => {
+  const page = await openDemoInbox(openDevice, { viewport: { width: 320, height: 640 } });
+  await saveScreenshot(page, "inbox-small");
+  await page.evaluate(() => {
+    navigator.permissions.query = async () => ({ state: "denied" });
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException("Permission denied", "NotAllowedError"));
+  });
+  await pressControl(page, "Capture a photo");
+  await saveScreenshot(page, "capture-camera-denied");
+  await pressControl(page, "Back");
+  await pressControl(page, "Record a voice note");
+  await saveScreenshot(page, "capture-microphone-denied");
+});
