@@ -142,3 +142,13 @@ test("a harvested project is not offered", async () => {
   expect(screen.getByText("Garden")).toBeOnTheScreen();
   expect(screen.queryByText("Kitchen")).not.toBeOnTheScreen();
 });
+
+test("sorting from a capture's screen returns to the Inbox", async () => {
+  await renderInbox(["Buy twine"]);
+  await pressControl("Buy twine, 9:00");
+  await pressControl("Sort");
+
+  await confirmConversion();
+
+  expect(screen).toHavePathname("/inbox");
+});

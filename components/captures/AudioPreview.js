@@ -17,7 +17,7 @@ export function AudioPreview({ capture, details, ...touchableProps }) {
         {capture.text ? <Text numberOfLines={2}>{getCaptureTitle(capture)}</Text> : null}
         <View style={styles.timeline}>
           <Waveform
-            barCount={32}
+            
             height={28}
             levels={capture.audioLevels}
             progress={playback.progress}

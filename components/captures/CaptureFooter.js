@@ -3,15 +3,15 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 
 import { Button } from "../ui";
 
-export function CaptureFooter({ capture, actions }) {
+export function CaptureFooter({ capture, onConvert, onReopen }) {
   if (capture.status === "open") {
-    return <Button icon={Split} label="Sort" onPress={() => actions.openConversion(capture)} />;
+    return <Button icon={Split} label="Sort" onPress={onConvert} />;
   }
   return (
     <Button
       icon={Undo2}
       label="Back to inbox"
-      onPress={() => actions.reopenCapture(capture)}
+      onPress={() => onReopen(capture)}
       variant="secondary"
     />
   );

@@ -12,9 +12,9 @@ const SUBMIT_LABELS = { note: "Add note", task: "Add task", project: "Plant proj
 // The title field shows about this many characters, so a shorter text needs no preview above it.
 const VISIBLE_TITLE_LENGTH = 50;
 
-export function ConversionFormSheet({ queue }) {
+export function ConversionFormSheet({ queue, onConverted }) {
   const { capture, stepNumber, stepCount, skipCapture } = queue;
-  const { form, targetType, duePhrase, selectTargetType } = useConversionForm(capture);
+  const { form, targetType, duePhrase, selectTargetType } = useConversionForm({ capture, onConverted });
   const showsCapture = capture.kind !== "text" || capture.text?.length > VISIBLE_TITLE_LENGTH;
 
   const progress = stepCount > 1 && (

@@ -1,7 +1,6 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Mic from "lucide-react-native/icons/mic";
 import MicOff from "lucide-react-native/icons/mic-off";
-import Square from "lucide-react-native/icons/square";
 import { StyleSheet, View } from "react-native";
 
 import { MAX_RECORDING_SECONDS } from "../../constants/limits";
@@ -40,7 +39,6 @@ export function RecordingSheet({ onCaptured }) {
       <ButtonRow>
         <Button label="Discard" onPress={discardRecording} variant="secondary" />
         <Button
-          icon={hasSaveFailed ? undefined : Square}
           isDisabled={status === "starting"}
           label={hasSaveFailed ? "Try again" : "Stop and save"}
           onPress={saveRecording}

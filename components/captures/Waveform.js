@@ -3,25 +3,25 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { MAX_AUDIO_LEVEL_COUNT } from "../../constants/limits";
 import { useColors } from "../../context/theme";
 import { resampleLevels } from "../../domain/captures/audioLevels";
 
 const BAR_WIDTH = 3;
+const BAR_SPACING = 6.5;
 
 /** Bars for `levels` from 0 to 1. The first `progress` of them, a ratio, are drawn in `color`. */
 export function Waveform({
   levels,
   progress,
   height,
-  barCount = MAX_AUDIO_LEVEL_COUNT,
   color = "text",
 }) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
+  const barCount = Math.floor(width / BAR_SPACING);
   const playedBarCount = Math.round(progress * barCount);
   const barPaths = resampleLevels(levels, barCount).map((level, index) => {
-    const x = BAR_WIDTH / 2 + (index * (width - BAR_WIDTH)) / (barCount - 1);
+    const x = ((index + 0.5) * width) / barCount;
     const length = Math.max(1, clamp(level, 0, 1) * (height - BAR_WIDTH));
     return `M${x} ${(height - length) / 2}v${length}`;
   });

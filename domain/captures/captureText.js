@@ -18,7 +18,7 @@ export const TARGET_TYPE_LABELS = { note: "Note", task: "Task", project: "Projec
 export function getCaptureTitle({ kind, text, url }) {
   const title = text?.trim() || (url ? formatDisplayUrl(url) : CAPTURE_KIND_LABELS[kind]);
   // The slice keeps the cost of a row independent of the length of its text.
-  const line = title.slice(0, 4 * MAX_PREVIEW_LENGTH).replace(/\s+/g, " ");
+  const line = title.slice(0, 4 * MAX_PREVIEW_LENGTH).replace(/\s*\n\s*/g, " · ");
   return truncateText(line, MAX_PREVIEW_LENGTH);
 }
 

@@ -16,8 +16,8 @@ import { deleteCapture, reopenCapture } from "../../storage/captures";
 import { buildRemindAction, openItem } from "../common/itemActions";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
 
-function openConversion(capture) {
-  openSheet("conversion", { captureIds: [capture.id] });
+function openConversion(capture, onConverted) {
+  openSheet("conversion", { captureIds: [capture.id], onConverted });
 }
 
 function openEditForm(capture) {
@@ -60,13 +60,14 @@ export function useCaptureActions() {
       await runDelete(capture.id);
     }
 
-    function openCaptureMenu(capture, { onDelete } = {}) {
+    /** `onRemove` runs when the capture is sorted or deleted. */
+    function openCaptureMenu(capture, onRemove) {
       const title = getCaptureTitle(capture);
       openMenu({
         title,
         actions: [
           capture.status === "open"
-            ? { label: "Sort", icon: Split, onPress: () => openConversion(capture) }
+            ? { label: "Sort", icon: Split, onPress: () => openConversion(capture, onRemove) }
             : { label: "Back to inbox", icon: Undo2, onPress: () => runReopen(capture.id) },
           { label: "Edit", icon: Pencil, onPress: () => openEditForm(capture) },
           buildRemindAction({ type: "capture", id: capture.id, title }),
@@ -75,7 +76,7 @@ export function useCaptureActions() {
             label: "Delete",
             icon: Trash2,
             isDestructive: true,
-            onPress: () => requestDeletion(capture, onDelete),
+            onPress: () => requestDeletion(capture, onRemove),
           },
         ],
       });

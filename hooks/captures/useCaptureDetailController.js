@@ -14,6 +14,7 @@ export function useCaptureDetailController() {
     captureQuery,
     capture,
     actions,
-    openMenu: () => actions.openMenu(capture, { onDelete: navigateBack }),
+    openMenu: () => actions.openMenu(capture, navigateBack),
+    openConversion: () => actions.openConversion(capture, navigateBack),
   };
 }

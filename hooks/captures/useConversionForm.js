@@ -16,7 +16,7 @@ import { useSaveForm } from "../common/useSaveForm";
 const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /** The Sort Wizard's form. It starts over whenever `capture` is another one. */
-export function useConversionForm(capture) {
+export function useConversionForm({ capture, onConverted }) {
   const clock = useClock();
   const { haptics } = useServices();
   const defaultValues = useMemo(() => suggestConversion(capture, clock), [capture, clock]);
@@ -29,6 +29,7 @@ export function useConversionForm(capture) {
     async onSave(values) {
       await runConvert({ id: capture.id, values, timeZone: clock.timeZone });
       haptics.playSuccess();
+      onConverted?.();
       // The form ignores taps until this resolves, so a double tap cannot sort the next capture too.
       await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
     },

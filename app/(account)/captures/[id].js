@@ -6,14 +6,14 @@ import { CAPTURE_KIND_LABELS } from "../../../domain/captures/captureText";
 import { useCaptureDetailController } from "../../../hooks/captures/useCaptureDetailController";
 
 export default function CaptureDetailScreen() {
-  const { captureQuery, capture, actions, openMenu } = useCaptureDetailController();
+  const { captureQuery, capture, actions, openMenu, openConversion } = useCaptureDetailController();
   const menuButton = capture && (
     <IconButton icon={Ellipsis} label="Capture menu" onPress={openMenu} />
   );
 
   return (
     <Screen
-      footer={capture && <CaptureFooter actions={actions} capture={capture} />}
+      footer={capture && <CaptureFooter capture={capture} onConvert={openConversion} onReopen={actions.reopenCapture} />}
       header={<NavigationHeader action={menuButton} title={CAPTURE_KIND_LABELS[capture?.kind]} />}
     >
       <QueryBoundary query={captureQuery}>
