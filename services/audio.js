@@ -6,6 +6,7 @@ import {
   setAudioModeAsync,
   useAudioRecorder,
 } from "expo-audio";
+import { useKeepAwake } from "expo-keep-awake";
 import { Linking } from "react-native";
 
 import { MAX_RECORDING_SECONDS } from "../constants/limits";
@@ -29,6 +30,8 @@ function setAllowsRecording(allowsRecording) {
 /** Returns a recorder that is released when the caller unmounts. */
 function useRecorder() {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
+  // The screen's automatic lock would end a long recording.
+  useKeepAwake("recorder", { suppressDeactivateWarnings: true });
 
   return {
     async startRecording() {

@@ -50,7 +50,9 @@ describe("a recording", () => {
     await changeAppState("background");
 
     expect(await listCaptures()).toMatchObject([{ durationSec: 30 }]);
-    expect(screen.getByText("Recording was interrupted. What you said is saved.")).toBeOnTheScreen();
+    expect(
+      screen.getByText("Recording was interrupted. What you said is saved."),
+    ).toBeOnTheScreen();
   });
 
   test("is saved when a call pauses it", async () => {

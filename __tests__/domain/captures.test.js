@@ -1,7 +1,11 @@
 import { resampleLevels, toAudioLevel } from "../../domain/captures/audioLevels";
 import { parseCaptureText } from "../../domain/captures/captureContent";
 import { buildCaptureRows } from "../../domain/captures/captureRows";
-import { conversionSchema, suggestConversion, suggestTitle } from "../../domain/captures/conversion";
+import {
+  conversionSchema,
+  suggestConversion,
+  suggestTitle,
+} from "../../domain/captures/conversion";
 
 const CLOCK = { today: "2027-01-12", timeZone: "UTC", uses24HourClock: true };
 
@@ -56,11 +60,14 @@ describe("the suggested conversion", () => {
     expect(suggestConversion(capture, CLOCK).dueDate).toBeNull();
   });
 
-  test.each(["note", "task", "project"])("shortens a long text to a valid %s title", (targetType) => {
-    const title = suggestTitle(buildCapture({ text: "🌱".repeat(500) }), targetType, CLOCK);
+  test.each(["note", "task", "project"])(
+    "shortens a long text to a valid %s title",
+    (targetType) => {
+      const title = suggestTitle(buildCapture({ text: "🌱".repeat(500) }), targetType, CLOCK);
 
-    expect(conversionSchema.safeParse({ targetType, title }).success).toBe(true);
-  });
+      expect(conversionSchema.safeParse({ targetType, title }).success).toBe(true);
+    },
+  );
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import { renderHook } from "@testing-library/react-native";
 import { createAudioPlayer, setAudioModeAsync, useAudioRecorder } from "expo-audio";
+import { useKeepAwake } from "expo-keep-awake";
 
 import { audio } from "../../services/audio";
 
@@ -9,6 +10,7 @@ jest.mock("expo-audio", () => ({
   setAudioModeAsync: jest.fn(),
   useAudioRecorder: jest.fn(),
 }));
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 
 let audioMode;
 let nativeRecorder;
@@ -41,7 +43,12 @@ function createNativeRecorder() {
 }
 
 function createPlayer(onStatus = jest.fn()) {
-  const nativePlayer = { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn(), addListener: jest.fn() };
+  const nativePlayer = {
+    play: jest.fn(),
+    pause: jest.fn(),
+    seekTo: jest.fn(),
+    addListener: jest.fn(),
+  };
   createAudioPlayer.mockReturnValueOnce(nativePlayer);
   return { nativePlayer, player: audio.createPlayer("file:///a.m4a", onStatus) };
 }
@@ -61,6 +68,10 @@ test("reports the duration and the level of a running recording", async () => {
   await recorder.startRecording();
 
   expect(recorder.getStatus()).toEqual({ isRecording: true, durationMs: 1500, decibels: -20 });
+});
+
+test("keeps the screen awake while a recorder exists", () => {
+  expect(useKeepAwake).toHaveBeenCalled();
 });
 
 test("asks the system to stop after 600 seconds", async () => {

@@ -58,17 +58,20 @@ test("finds the first open capture in the given order", async () => {
 });
 
 describe("converting a capture", () => {
-  test.each(["note", "task", "project"])("makes it the source of the new %s", async (targetType) => {
-    const capture = await addCapture();
+  test.each(["note", "task", "project"])(
+    "makes it the source of the new %s",
+    async (targetType) => {
+      const capture = await addCapture();
 
-    const target = await runConversion(capture, { targetType });
+      const target = await runConversion(capture, { targetType });
 
-    expect(await database.runRead(findSourceCapture, target.id)).toMatchObject({
-      id: capture.id,
-      status: "sorted",
-      sortedToType: targetType,
-    });
-  });
+      expect(await database.runRead(findSourceCapture, target.id)).toMatchObject({
+        id: capture.id,
+        status: "sorted",
+        sortedToType: targetType,
+      });
+    },
+  );
 
   test.each([
     ["task", { description: LONG_TEXT }],

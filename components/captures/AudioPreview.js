@@ -16,12 +16,7 @@ export function AudioPreview({ capture, details, ...touchableProps }) {
       <Touchable {...touchableProps} style={styles.content}>
         {capture.text ? <Text numberOfLines={2}>{getCaptureTitle(capture)}</Text> : null}
         <View style={styles.timeline}>
-          <Waveform
-            
-            height={28}
-            levels={capture.audioLevels}
-            progress={playback.progress}
-          />
+          <Waveform height={28} levels={capture.audioLevels} progress={playback.progress} />
           <Text color="textSecondary" style={styles.time} variant="label">
             {formatSeconds(playback.positionSec || playback.durationSec)}
           </Text>

@@ -14,7 +14,10 @@ const VISIBLE_TITLE_LENGTH = 50;
 
 export function ConversionFormSheet({ queue, onConverted }) {
   const { capture, stepNumber, stepCount, skipCapture } = queue;
-  const { form, targetType, duePhrase, selectTargetType } = useConversionForm({ capture, onConverted });
+  const { form, targetType, duePhrase, selectTargetType } = useConversionForm({
+    capture,
+    onConverted,
+  });
   const showsCapture = capture.kind !== "text" || capture.text?.length > VISIBLE_TITLE_LENGTH;
 
   const progress = stepCount > 1 && (

@@ -10,12 +10,7 @@ const BAR_WIDTH = 3;
 const BAR_SPACING = 6.5;
 
 /** Bars for `levels` from 0 to 1. The first `progress` of them, a ratio, are drawn in `color`. */
-export function Waveform({
-  levels,
-  progress,
-  height,
-  color = "text",
-}) {
+export function Waveform({ levels, progress, height, color = "text" }) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const barCount = Math.floor(width / BAR_SPACING);

@@ -1,4 +1,5 @@
 import { createDemoBuilder } from "./demoBuilder";
+import { addDemoCaptures } from "./demoCaptures";
 import { addDemoHabits } from "./demoHabits";
 import { addDemoNotes } from "./demoNotes";
 import { addDemoProjects } from "./demoProjects";
@@ -8,6 +9,7 @@ import { addDemoReminders } from "./demoReminders";
 export function buildDemoRecords() {
   const builder = createDemoBuilder();
   addDemoProjects(builder);
+  addDemoCaptures(builder);
   addDemoNotes(builder);
   addDemoHabits(builder);
   addDemoReminders(builder);

@@ -1,10 +1,15 @@
 import { millisecondsInHour } from "date-fns/constants";
+
 import { getDemoId } from "./demoBuilder";
 
 export const DEMO_PHOTO_PATH = `media/${getDemoId("media", "ridge-trail")}.jpg`;
 export const DEMO_RECORDING_PATH = `media/${getDemoId("media", "jingle")}.wav`;
 
-const RECORDING_LEVELS = [0.8, 0.5, 0.4, 0.2, 0.8, 0.5, 0.4, 0.2, 0.7, 0.5, 0.4, 0.2, 0.8, 0.5, 0.4, 0.2, 0.2, 0.1, 0.1, 0.0, 0.7, 0.5, 0.4, 0.2, 0.8, 0.5, 0.4, 0.2, 0.7, 0.5, 0.4, 0.2, 0.2, 0.1, 0.1, 0.0, 0.8, 0.5, 0.4, 0.2, 0.8, 0.5, 0.4, 0.2, 0.2, 0.1, 0.1, 0.0];
+const RECORDING_LEVELS = [
+  0.8, 0.5, 0.4, 0.2, 0.8, 0.5, 0.4, 0.2, 0.7, 0.5, 0.4, 0.2, 0.8, 0.5, 0.4, 0.2, 0.2, 0.1, 0.1,
+  0.0, 0.7, 0.5, 0.4, 0.2, 0.8, 0.5, 0.4, 0.2, 0.7, 0.5, 0.4, 0.2, 0.2, 0.1, 0.1, 0.0, 0.8, 0.5,
+  0.4, 0.2, 0.8, 0.5, 0.4, 0.2, 0.2, 0.1, 0.1, 0.0,
+];
 
 function buildSortedFields(sortedToType, collection, name) {
   return { status: "sorted", sortedToType, sortedToId: getDemoId(collection, name) };

@@ -2,6 +2,7 @@ import { chunk } from "es-toolkit/array/chunk";
 
 import { createApiClient, createSession } from "../../api/apiClient";
 import { buildDemoRecords } from "./buildDemoRecords";
+import { uploadDemoMedia } from "./uploadDemoMedia";
 
 const BATCH_SIZE = 1000;
 
@@ -17,6 +18,7 @@ export async function fillDemoAccount(apiUrl, idToken) {
   const firstPage = await apiClient.pullChanges(null);
   if (Object.keys(firstPage.records).length > 0) return;
 
+  await uploadDemoMedia(apiUrl, sessionToken);
   for (const [collection, records] of Object.entries(buildDemoRecords())) {
     for (const batch of chunk(records, BATCH_SIZE)) {
       const { rejectedRecords } = await apiClient.pushChanges({

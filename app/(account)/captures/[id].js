@@ -13,7 +13,15 @@ export default function CaptureDetailScreen() {
 
   return (
     <Screen
-      footer={capture && <CaptureFooter capture={capture} onConvert={openConversion} onReopen={actions.reopenCapture} />}
+      footer={
+        capture && (
+          <CaptureFooter
+            capture={capture}
+            onConvert={openConversion}
+            onReopen={actions.reopenCapture}
+          />
+        )
+      }
       header={<NavigationHeader action={menuButton} title={CAPTURE_KIND_LABELS[capture?.kind]} />}
     >
       <QueryBoundary query={captureQuery}>
