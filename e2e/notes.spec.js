@@ -25,7 +25,7 @@ test("Enter splits a block, and Backspace merges it with the caret at the join",
   await page.keyboard.type("beanspeas");
   for (let count = 0; count < 4; count += 1) await page.keyboard.press("ArrowLeft");
 
-  await page.keyboard.press("Enter", { delay: 100 });
+  await page.keyboard.press("Enter");
   await expect(getControl(page, "Paragraph", "textbox")).toHaveValue("peas");
   await page.keyboard.press("Backspace");
   await page.keyboard.type(" and ");

@@ -2,7 +2,7 @@ import { uniqBy } from "es-toolkit/array/uniqBy";
 
 import { getTitleKey, noteTitleSchema } from "../domain/notes/titles";
 import { parseSearchPhrases } from "../domain/search/searchText";
-import { buildSnippet, highlightMatches } from "../domain/search/snippets";
+import { buildExcerpt, highlightMatches } from "../domain/search/snippets";
 import { BACKLINK_COUNT, HAS_DUPLICATE_TITLE } from "./noteDetail";
 import { listPlainTexts } from "./noteLinks";
 import { JSON_LIST, selectRecords } from "./recordTables";
@@ -26,7 +26,7 @@ async function listRecentNotes(reader, { category, limit }) {
     category ? [category, limit] : [limit],
   );
   const excerpts = await listPlainTexts(reader, notes);
-  return notes.map((note, index) => ({ ...note, excerptSpans: buildSnippet(excerpts[index], []) }));
+  return notes.map((note, index) => ({ ...note, excerptSpans: buildExcerpt(excerpts[index]) }));
 }
 
 async function listMatchingNotes(reader, options) {

@@ -24,7 +24,7 @@ export function BlockInput({ block, editor, style, ref }) {
       onChangeText={(text) => editor.changeText(block.id, text)}
       onFocus={() => editor.handleFocus(block.id)}
       onKeyPress={handleKeyPress}
-      onSelectionChange={(event) => editor.changeSelection(event.nativeEvent.selection)}
+      onSelectionChange={(event) => editor.changeSelection(block.id, event.nativeEvent.selection)}
       placeholder={
         block.type === "paragraph" ? "Write, or type [[ to link a note" : appearance.label
       }

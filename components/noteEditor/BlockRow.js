@@ -56,14 +56,16 @@ export const BlockRow = memo(function BlockRow({ id, editor, actions, inputRef }
         )}
       </View>
       {isChecklist && isActive && !block.checked && (
-        <IconButton
-          color="growth"
-          icon={ITEM_ICONS.task}
-          isDisabled={isBlankBlock(block)}
-          label="Turn into a leaf"
-          onPress={() => actions.convertToTask(block)}
-          variant="plain"
-        />
+        <View role="toolbar">
+          <IconButton
+            color="growth"
+            icon={ITEM_ICONS.task}
+            isDisabled={isBlankBlock(block)}
+            label="Turn into a leaf"
+            onPress={() => actions.convertToTask(block)}
+            variant="plain"
+          />
+        </View>
       )}
     </View>
   );

@@ -8,15 +8,17 @@ import { layout, radius, spacing } from "../../design";
 import { useUnsavedNoteGuard } from "../../hooks/notes/useUnsavedNoteGuard";
 import { Banner, IconButton, NavigationHeader, Text } from "../ui";
 
-function describeSaveState({ isNew, isSaving, saveError }) {
+function describeSaveState({ isNew, isSaving, saveError, titleError }) {
   if (saveError) return "Not saved";
   if (isSaving) return "Saving…";
+  if (titleError) return "Title not saved";
   return isNew ? "New note" : "Saved";
 }
 
 export function EditorHeader({ editor, isNew, onOpenMenu }) {
   const isSaving = useStore(editor.store, (state) => state.isSaving);
   const saveError = useStore(editor.store, (state) => state.saveError);
+  const titleError = useStore(editor.store, (state) => state.titleError);
   const isEditing = useStore(editor.store, (state) => state.activeBlockId !== null);
   useUnsavedNoteGuard(editor, Boolean(saveError));
 
@@ -44,7 +46,7 @@ export function EditorHeader({ editor, isNew, onOpenMenu }) {
           style={isEditing && styles.offsetStatus}
           variant="label"
         >
-          {describeSaveState({ isNew, isSaving, saveError })}
+          {describeSaveState({ isNew, isSaving, saveError, titleError })}
         </Text>
       </NavigationHeader>
       {saveError && (

@@ -3,7 +3,8 @@ import MarkdownIt from "markdown-it";
 
 const FENCE_PATTERN = /```|~~~/;
 // The first alternative takes a title that ends in a bracket, as in `[[Plan [v2]]]`.
-const WIKI_LINK_PATTERN = /!?\[\[([^[\]\n]*(?:\[[^[\]\n]*\][^[\]\n]*)+|(?:(?!\[\[|\]\]).)+)\]\]/y;
+const WIKI_LINK_PATTERN =
+  /!?\[\[([^[\]\n]*(?:\[[^[\]\n]*\][^[\]\n]*)+|(?:(?!\[\[|\]\]).){1,1000})\]\]/y;
 
 function tokenizeWikiLink(state, isSilent) {
   WIKI_LINK_PATTERN.lastIndex = state.pos;

@@ -3,6 +3,8 @@ const MAX_QUERY_LENGTH = 200;
 const NON_ASCII_PATTERN = /[^\0-\x7F]+/g;
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and variation selectors.
 const IGNORED_MARK_PATTERN = /[\u0300-\u036F\u05B0-\u05BD\u064B-\u0652\uFE00-\uFE0F]/g;
+// NFKD splits this Thai vowel in two, and NFC does not join it again.
+const SPLIT_SARA_AM_PATTERN = /\u0E4D\u0E32/g;
 const BASE_LETTERS = { đ: "d", ł: "l", ø: "o", ß: "ss", æ: "ae", œ: "oe", ı: "i", ς: "σ" };
 const MAPPED_LETTER_PATTERN = /[đłøßæœıς]/g;
 // Thai, Lao, Burmese, Khmer, kana and Han put no space between words, so each character is a token.
@@ -10,12 +12,14 @@ const UNSPACED_CHARACTER =
   "[\\u0E00-\\u0EFF\\u1000-\\u109F\\u1780-\\u17FF\\u3005\\u3040-\\u30FF\\u3400-\\u9FFF]|[\\uD840-\\uD8BF][\\uDC00-\\uDFFF]";
 const UNSPACED_CHARACTER_PATTERN = new RegExp(`(${UNSPACED_CHARACTER})`, "g");
 const WORD_PATTERN = /[\p{L}\p{N}\p{M}\p{Co}]+/gu;
+const SEPARATOR_PATTERN = /[^\p{L}\p{N}\p{M}\p{Co}]+/gu;
 
 function foldNonAsciiText(text) {
   return text
     .normalize("NFKD")
     .toLowerCase()
     .replace(IGNORED_MARK_PATTERN, "")
+    .replace(SPLIT_SARA_AM_PATTERN, "\u0E33")
     .replace(MAPPED_LETTER_PATTERN, (letter) => BASE_LETTERS[letter])
     .normalize("NFC");
 }
@@ -25,10 +29,12 @@ export function foldText(text) {
   return text.replace(NON_ASCII_PATTERN, foldNonAsciiText).toLowerCase();
 }
 
-/** FTS5 folds ASCII itself, so only other text is rewritten. */
+/** FTS5 handles ASCII itself. Its Unicode tables are old, and take a recent emoji for a letter. */
 export function toIndexText(text) {
   return text.replace(NON_ASCII_PATTERN, (nonAsciiText) =>
-    foldNonAsciiText(nonAsciiText).replace(UNSPACED_CHARACTER_PATTERN, " $1 "),
+    foldNonAsciiText(nonAsciiText)
+      .replace(SEPARATOR_PATTERN, " ")
+      .replace(UNSPACED_CHARACTER_PATTERN, " $1 "),
   );
 }
 

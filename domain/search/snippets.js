@@ -36,3 +36,8 @@ export function hasMatch(text, phrases) {
 export function buildSnippet(text, phrases) {
   return clipSpans(highlightMatches(text.replace(/\s+/g, " ").trim(), phrases));
 }
+
+/** Returns the start of `text` on one line, with a dot between lines that end without punctuation. */
+export function buildExcerpt(text) {
+  return buildSnippet(text.trim().replace(/([^\s.!?:;,…。！？]) *\n/g, "$1 · "), []);
+}

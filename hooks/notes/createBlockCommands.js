@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import { showToast } from "../../context/toast";
 import { applyTextChange, convertBlock, mergeBlocks } from "../../domain/notes/blockEdits";
 import { createBlock, isBlankBlock } from "../../domain/notes/blocks";
@@ -11,7 +13,7 @@ import {
 import { indexLinks } from "../../domain/notes/wikiLinks";
 
 // Android can report a Backspace after the change that it caused, or while it composes a word.
-const KEY_EVENT_LATENCY_MS = 40;
+const ANDROID_KEY_LATENCY_MS = 80;
 
 /** Selects what has been typed after `[[` in the active block, or null. */
 export function selectLinkQuery({ blocks, activeBlockId, selection, isTyping }) {
@@ -25,6 +27,13 @@ export function selectLinkQuery({ blocks, activeBlockId, selection, isTyping }) 
  */
 export function createBlockCommands({ store, applyEdit, flushEdits }) {
   let lastChangeTime = 0;
+  // An input reports its caret after its text. If that text was split or converted in between, the
+  // reported offset is one in the text that no longer exists.
+  let staleCaret = null;
+
+  function isActive(id) {
+    return store.getState().activeBlockId === id;
+  }
 
   function findBlock(id = store.getState().activeBlockId) {
     const { blocks, selection } = store.getState();
@@ -57,15 +66,29 @@ export function createBlockCommands({ store, applyEdit, flushEdits }) {
     lastChangeTime = Date.now();
     const { blocks, caret } = applyTextChange(block, text);
     const selection = createCaret(caret);
-    const requestedSelection = blocks.at(-1).text === text ? undefined : selection;
-    spliceBlocks(index, 1, blocks, { selection, requestedSelection, isTyping: true });
+    const editedText = blocks.at(-1).text;
+    const isRewritten = editedText !== text;
+    staleCaret = isRewritten ? caret + text.length - editedText.length : null;
+    const caretState = {
+      selection,
+      requestedSelection: isRewritten ? selection : undefined,
+      isTyping: true,
+    };
+    // An input that is losing the focus can still commit a corrected word.
+    spliceBlocks(index, 1, blocks, isActive(id) ? caretState : {});
+  }
+
+  function changeSelection(id, selection) {
+    const isStale = selection.end === staleCaret;
+    staleCaret = null;
+    if (isActive(id) && !isStale) store.setState({ selection, requestedSelection: undefined });
   }
 
   function handleBackspace() {
     const { blocks, block, index, selection } = findBlock();
-    if (!block || selection.end > 0 || Date.now() - lastChangeTime < KEY_EVENT_LATENCY_MS)
-      return false;
-    if (block.type === "image") return false;
+    const isPartOfChange =
+      Platform.OS === "android" && Date.now() - lastChangeTime < ANDROID_KEY_LATENCY_MS;
+    if (!block || block.type === "image" || selection.end > 0 || isPartOfChange) return false;
 
     const previousBlock = blocks[index - 1];
     if (block.type !== "paragraph") {
@@ -102,7 +125,7 @@ export function createBlockCommands({ store, applyEdit, flushEdits }) {
     const { id, ...fields } = block;
     const neighborIndex = index > 0 ? index - 1 : 1;
 
-    if (id === store.getState().activeBlockId) {
+    if (isActive(id)) {
       const neighbor = { ...(blocks[neighborIndex] ?? createBlock()), id };
       const caret = createCaret(neighbor.text.length);
       spliceBlocks(Math.min(index, neighborIndex), 2, [neighbor], requestSelection(caret));
@@ -120,7 +143,7 @@ export function createBlockCommands({ store, applyEdit, flushEdits }) {
     handleBackspace,
     moveBlock,
     removeBlock,
-    changeSelection: (selection) => store.setState({ selection, requestedSelection: undefined }),
+    changeSelection,
     handleFocus: (id) => store.setState({ focusedBlockId: id }),
     closeLinkPicker: () => store.setState({ isTyping: false }),
     startLink: () => editActiveText(startLink, { isTyping: true }),
@@ -128,7 +151,7 @@ export function createBlockCommands({ store, applyEdit, flushEdits }) {
       editActiveText((text, selection) => toggleMarker(text, selection, marker)),
 
     handleBlur(id) {
-      if (store.getState().activeBlockId === id) stopEditing();
+      if (isActive(id)) stopEditing();
     },
 
     completeLink({ id, title }) {

@@ -1,0 +1,138 @@
+import * as fc from "fast-check";
+
+import { buildBlocksFromText } from "../../domain/notes/blocks";
+import { joinSpanText } from "../../domain/textSpans";
+import { listNotePage, listNoteSuggestions } from "../../storage/noteLists";
+import { deleteNote } from "../../storage/notes";
+import { searchItems } from "../../storage/search";
+import { createTestDatabase } from "../../test/database";
+import { markupText, PROPERTY_OPTIONS } from "../../test/markupText";
+import { createTestNote, editTestNote } from "../../test/noteFactories";
+
+let database;
+
+beforeEach(async () => {
+  database = await createTestDatabase();
+});
+
+async function listResults(searchText) {
+  const groups = await database.runRead(searchItems, { searchText, limit: 5 });
+  return groups.flatMap((group) => group.results);
+}
+
+test.each([
+  ["今天去花园浇水", "花园", "花园"],
+  ["明日はトマトを植える", "トマト", "トマト"],
+  ["วันนี้ไปรดน้ำต้นไม้", "น้ำ", "น้ำ"],
+  ["정원에 물을 주다", "정원", "정원에"],
+  ["Đường phố", "duong", "Đường"],
+  ["Ο ΚΉΠΟΣ", "κηπος", "ΚΉΠΟΣ"],
+  ["🪴repot", "repot", "repot"],
+  ["seed list", '"seed', "seed"],
+  ["**Seedlings** first", "see", "Seedlings"],
+  ["do NOT dig", "NOT", "NOT"],
+  ["see title:beds", "title:beds", "title:beds"],
+])("the body %j is found by %j, with %j highlighted", async (text, searchText, expectedText) => {
+  await createTestNote(database, "Diary", `Monday\n${text}`);
+
+  const [result] = await listResults(searchText);
+
+  expect(result.snippetSpans).toContainEqual({ text: expectedText, isHighlighted: true });
+});
+
+test("a title is found without its accents", async () => {
+  const note = await createTestNote(database, "Plantação");
+
+  expect(await listResults("plantacao")).toMatchObject([{ id: note.id }]);
+});
+
+test("the characters of a Chinese word must be adjacent", async () => {
+  await createTestNote(database, "Diary", "公园里有花");
+
+  expect(await listResults("花园")).toEqual([]);
+});
+
+test("results of every type come grouped", async () => {
+  const [start, end] = ["2027-01-04T09:00:00.000Z", "2027-01-04T10:00:00.000Z"];
+  await database.saveRecord("calendarBlocks", { title: "Kale", start, end });
+  await database.saveRecord("reminders", { text: "Kale", fireAt: start });
+  await database.saveRecord("habits", { name: "Kale" });
+  await database.saveRecord("captures", { kind: "link", url: "https://example.org/kale" });
+  await database.saveRecord("tasks", { title: "Sow", description: "Kale" });
+  await database.saveRecord("projects", { title: "Garden", w5h1: { what: "Kale" } });
+  await createTestNote(database, "Kale");
+
+  const results = await listResults("kale");
+
+  expect(results.map(({ type }) => type).join(" ")).toBe(
+    "note project task capture habit reminder calendarBlock",
+  );
+});
+
+test("a title ranks first, then the body with more matches", async () => {
+  await createTestNote(database, "Once", "kale and peas");
+  await createTestNote(database, "Twice", "kale and kale");
+  await createTestNote(database, "Kale");
+
+  const results = await listResults("kale");
+
+  expect(results.map((result) => joinSpanText(result.titleSpans))).toEqual([
+    "Kale",
+    "Twice",
+    "Once",
+  ]);
+});
+
+test("replaced text is no longer found", async () => {
+  const note = await createTestNote(database, "Beds", "kale");
+
+  await editTestNote(database, note, { blocks: buildBlocksFromText("peas") });
+
+  expect(await listResults("kale")).toEqual([]);
+});
+
+test("the text of a deleted note does not find a later one", async () => {
+  const note = await createTestNote(database, "Beds", "kale");
+
+  await database.runWrite(deleteNote, note.id);
+  await createTestNote(database, "Pots", "peas");
+
+  expect(await listResults("kale")).toEqual([]);
+});
+
+test("the Notes tab searches within the selected category", async () => {
+  await createTestNote(database, "Kale soup", "", { category: "Recipes" });
+  await createTestNote(database, "Beds", "kale", { category: "Garden" });
+
+  const page = await database.runRead(listNotePage, {
+    searchText: "kale",
+    category: "Garden",
+    limit: 1,
+  });
+
+  expect(page).toMatchObject({ notes: [{ title: "Beds" }], hasMore: false });
+});
+
+test.each([
+  ["so", "so"],
+  ["SOIL", null],
+])(
+  "for %j the picker lists matching titles, and the new title %j",
+  async (searchText, expectedTitle) => {
+    await createTestNote(database, "Soil");
+    await createTestNote(database, "Beds", "soil");
+
+    const suggestions = await database.runRead(listNoteSuggestions, { searchText, limit: 5 });
+
+    expect(suggestions).toMatchObject({ notes: [{ title: "Soil" }], newTitle: expectedTitle });
+  },
+);
+
+test("no search text makes the query throw", async () => {
+  await createTestNote(database, "Soil", "花 AND title: https://a.b/");
+  const property = fc.asyncProperty(markupText, async (searchText) => {
+    await expect(listResults(searchText)).resolves.toBeInstanceOf(Array);
+  });
+
+  await fc.assert(property, PROPERTY_OPTIONS);
+});
