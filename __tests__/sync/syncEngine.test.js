@@ -8,6 +8,7 @@ let syncEngine;
 
 beforeEach(async () => {
   jest.useFakeTimers();
+  jest.spyOn(console, "info").mockImplementation();
   database = await createTestDatabase();
   apiClient = {
     pushChanges: jest.fn(async () => ({})),
@@ -52,4 +53,48 @@ test("a stopped engine does not sync", async () => {
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(apiClient.pushChanges).not.toHaveBeenCalled();
+});
+
+test("a local write does not shorten the backoff", async () => {
+  apiClient.pullChanges.mockRejectedValue(new Error("offline"));
+  await syncEngine.requestSync();
+
+  await database.saveRecord("tasks", { title: "Dig" });
+  await jest.advanceTimersByTimeAsync(700);
+
+  expect(apiClient.pushChanges).not.toHaveBeenCalled();
+});
+
+test.each([
+  [29_000, 1],
+  [30_000, 2],
+])(
+  "%i ms into a Retry-After of 30 seconds, the request count is %i",
+  async (elapsedMs, requestCount) => {
+    apiClient.pullChanges.mockRejectedValueOnce({
+      response: { headers: new Headers({ "Retry-After": "30" }) },
+    });
+    await syncEngine.requestSync();
+
+    await syncEngine.requestSync();
+    await jest.advanceTimersByTimeAsync(elapsedMs);
+
+    expect(apiClient.pullChanges).toHaveBeenCalledTimes(requestCount);
+  },
+);
+
+test("a failed cycle is logged", async () => {
+  apiClient.pullChanges.mockRejectedValue(new Error("Network Error"));
+
+  await syncEngine.requestSync();
+
+  expect(console.info).toHaveBeenLastCalledWith("Sync failed (attempt 1):", "Network Error");
+});
+
+test("a cursor that is already pulled starts no cycle", async () => {
+  await syncEngine.requestSync();
+
+  await syncEngine.syncToCursor("cursor");
+
+  expect(apiClient.pullChanges).toHaveBeenCalledTimes(1);
 });
