@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { DEVICE_COUNT, replayHistory, TASK_IDS } from "../../test/syncHistory";
 
