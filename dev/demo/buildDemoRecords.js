@@ -1,5 +1,6 @@
 import { createDemoBuilder } from "./demoBuilder";
 import { addDemoCaptures } from "./demoCaptures";
+import { addDemoConflicts } from "./demoConflicts";
 import { addDemoHabits } from "./demoHabits";
 import { addDemoNotes } from "./demoNotes";
 import { addDemoProjects } from "./demoProjects";
@@ -13,5 +14,6 @@ export function buildDemoRecords() {
   addDemoNotes(builder);
   addDemoHabits(builder);
   addDemoReminders(builder);
+  addDemoConflicts(builder);
   return builder.records;
 }
