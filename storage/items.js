@@ -1,6 +1,8 @@
 // Reads records of any `ITEM_TYPES` type as `{type, id, title}`.
 import { ITEM_TYPES } from "../constants/itemTypes";
+import { parseSearchPhrases } from "../domain/search/searchText";
 import { JSON_LIST } from "./recordTables";
+import { searchRecords } from "./search";
 
 const MAX_TITLE_LENGTH = 200;
 
@@ -26,7 +28,18 @@ export async function findItems(reader, references) {
   return items;
 }
 
-/** Returns the `limit` items of `type` that this device stored last. */
-export function listRecentItems(reader, { type, limit }) {
-  return selectItems(reader, type, "ORDER BY rowid DESC LIMIT ?", [limit]);
+/** Returns the items of `type` that match `searchText`, or the last stored ones while it is blank. */
+export async function listItemOptions(reader, { type, searchText, limit }) {
+  const phrases = parseSearchPhrases(searchText);
+  if (phrases.length === 0)
+    return selectItems(reader, type, "ORDER BY rowid DESC LIMIT ?", [limit]);
+  const records = await searchRecords(reader, ITEM_TYPES[type].collection, {
+    phrases,
+    isTitleOnly: true,
+    limit,
+  });
+  return findItems(
+    reader,
+    records.map(({ id }) => ({ type, id })),
+  );
 }

@@ -1,3 +1,4 @@
+import { listProjectNotes } from "./noteLists";
 import { JSON_LIST, selectRecords } from "./recordTables";
 import { listLinkedReminders } from "./reminderLists";
 
@@ -13,10 +14,7 @@ export async function listProjectLinks(reader, { projectId, now, today }) {
     "SELECT * FROM habits WHERE projectId = ? ORDER BY archived, createdAt",
     [projectId],
   );
-  const notes = await reader.selectRows(
-    "SELECT id, title, category FROM notes WHERE projectId = ? ORDER BY updatedAt DESC LIMIT ?",
-    [projectId, MAX_LISTED_COUNT],
-  );
+  const notes = await listProjectNotes(reader, projectId);
   const tasks = await reader.selectRows("SELECT id FROM tasks WHERE projectId = ?", [projectId]);
   const taskIds = tasks.map((task) => task.id);
   const calendarBlocks = await selectRecords(

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { spacing } from "../../design";
 import { ConflictNotice } from "../conflicts";
+import { LinkedReminders } from "../reminders";
 import { ListGroup, ListRow, ScreenScrollView } from "../ui";
 import { CaptureContent } from "./CaptureContent";
 import { TargetRow } from "./TargetRow";
@@ -32,6 +33,7 @@ export function CaptureDetail({ capture, actions }) {
           <TargetRow capture={capture} onOpen={actions.openTarget} />
         </ListGroup>
       )}
+      <LinkedReminders itemId={capture.id} />
     </ScreenScrollView>
   );
 }

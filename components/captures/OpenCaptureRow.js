@@ -5,9 +5,8 @@ import { StyleSheet } from "react-native";
 
 import { spacing } from "../../design";
 import { getCaptureTitle } from "../../domain/captures/captureText";
-import { Card, IconButton } from "../ui";
+import { Card, IconButton, SwipeRow } from "../ui";
 import { CapturePreview } from "./CapturePreview";
-import { SwipeToConvert } from "./SwipeToConvert";
 
 const ACCESSIBILITY_ACTIONS = [
   { name: "convert", label: "Sort" },
@@ -19,7 +18,7 @@ function OpenCaptureRowContent({ capture, actions }) {
   const openMenu = () => actions.openMenu(capture);
 
   return (
-    <SwipeToConvert onSwipe={openConversion}>
+    <SwipeRow icon={Split} label="Sort" onSwipe={openConversion} style={styles.row} tone="growth">
       <Card style={styles.card}>
         <CapturePreview
           accessibilityActions={ACCESSIBILITY_ACTIONS}
@@ -37,7 +36,7 @@ function OpenCaptureRowContent({ capture, actions }) {
           variant="plain"
         />
       </Card>
-    </SwipeToConvert>
+    </SwipeRow>
   );
 }
 
@@ -45,6 +44,7 @@ function OpenCaptureRowContent({ capture, actions }) {
 export const OpenCaptureRow = memo(OpenCaptureRowContent, isEqual);
 
 const styles = StyleSheet.create({
+  row: { marginBottom: 10 },
   card: {
     alignItems: "center",
     flexDirection: "row",

@@ -3,6 +3,7 @@ import { useBlockActions } from "../../hooks/notes/useBlockActions";
 import { useNoteActions } from "../../hooks/notes/useNoteActions";
 import { useNoteEditor } from "../../hooks/notes/useNoteEditor";
 import { SourceCapture } from "../captures";
+import { LinkedReminders } from "../reminders";
 import { Screen } from "../ui";
 import { BacklinksPanel } from "./BacklinksPanel";
 import { BlockList } from "./BlockList";
@@ -35,6 +36,7 @@ export function NoteEditor({ note, onChangeNewNote }) {
         editor={editor}
         footer={
           <>
+            <LinkedReminders itemId={note.id} />
             <SourceCapture targetId={note.id} />
             <BacklinksPanel noteId={note.id} />
           </>

@@ -5,9 +5,10 @@ import { useController } from "react-hook-form";
 
 import { ITEM_ICONS } from "../../constants/itemIcons";
 import { MAX_LENGTH } from "../../constants/limits";
-import { openSheet } from "../../context/sheets";
+import { openSheet, useCloseSheet } from "../../context/sheets";
 import { REPEAT_LABELS } from "../../domain/reminders";
 import { useReminderForm } from "../../hooks/reminders/useReminderForm";
+import { ConflictNotice } from "../conflicts";
 import {
   DateTimeRow,
   FieldError,
@@ -23,6 +24,7 @@ const REPEAT_OPTIONS = Object.entries(REPEAT_LABELS).map(([value, label]) => ({ 
 const REVALIDATES_TIME = { deps: ["time"] };
 
 export function ReminderFormSheet({ reminder, linkedItem }) {
+  const closeSheet = useCloseSheet();
   const form = useReminderForm({ reminder, linkedItem });
   const { field: date } = useController({
     control: form.control,
@@ -43,6 +45,9 @@ export function ReminderFormSheet({ reminder, linkedItem }) {
       submitLabel={reminder ? "Save" : "Add reminder"}
       title={reminder ? "Edit reminder" : "New reminder"}
     >
+      {reminder && (
+        <ConflictNotice onRestored={form.isDirty ? undefined : closeSheet} recordId={reminder.id} />
+      )}
       <FormTextField
         autoFocus={!reminder && !linkedItem}
         form={form}

@@ -3,6 +3,7 @@ import { useCloseSheet } from "../../context/sheets";
 import { useTaskForm } from "../../hooks/tasks/taskForms";
 import { SourceCapture } from "../captures";
 import { ConflictNotice } from "../conflicts";
+import { LinkedReminders } from "../reminders";
 import { FormSheet, FormTextField, ListGroup } from "../ui";
 import { TaskDueRows } from "./TaskDueRows";
 
@@ -29,6 +30,7 @@ export function TaskFormSheet({ task }) {
       <ListGroup>
         <TaskDueRows form={form} />
       </ListGroup>
+      <LinkedReminders itemId={task.id} />
       <SourceCapture targetId={task.id} />
     </FormSheet>
   );

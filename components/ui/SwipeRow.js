@@ -1,6 +1,6 @@
 import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { useServices } from "../../context/services";
 import { useColors } from "../../context/theme";
@@ -8,15 +8,15 @@ import { radius, spacing } from "../../design";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-const PANEL_WIDTH = 84;
+const PANEL_WIDTH = 80;
 
-/** Swiping the card in `children` to the right reveals a panel, calls `onSwipe` and springs back. */
-export function SwipeRow({ icon, label, tone, onSwipe, children }) {
+/** A swipe of the card in `children` to either side reveals a panel, calls `onSwipe` and springs back. */
+export function SwipeRow({ icon, label, tone, onSwipe, style, children }) {
   const colors = useColors();
   const { haptics } = useServices();
   const swipeableRef = useRef(null);
 
-  function handleOpen() {
+  function handleSwipe() {
     haptics.playSelection();
     swipeableRef.current.close();
     onSwipe();
@@ -25,11 +25,8 @@ export function SwipeRow({ icon, label, tone, onSwipe, children }) {
   function renderPanel() {
     return (
       <View aria-hidden style={styles.panel}>
-        <View style={[styles.panelSurface, { backgroundColor: colors[`${tone}Soft`] }]} />
-        <View>
-          <Icon color={tone} icon={icon} />
-        </View>
-        <Text color={tone} maxFontSizeMultiplier={1.5} variant="captionStrong">
+        <Icon color={tone} icon={icon} />
+        <Text allowFontScaling={false} color={tone} variant="captionStrong">
           {label}
         </Text>
       </View>
@@ -37,29 +34,25 @@ export function SwipeRow({ icon, label, tone, onSwipe, children }) {
   }
 
   return (
-    <ReanimatedSwipeable
-      containerStyle={styles.container}
-      leftThreshold={PANEL_WIDTH * 0.7}
-      onSwipeableWillOpen={handleOpen}
-      overshootLeft={false}
-      ref={swipeableRef}
-      renderLeftActions={renderPanel}
-    >
-      {children}
-    </ReanimatedSwipeable>
+    <View style={style}>
+      <View style={[styles.underlay, { backgroundColor: colors[`${tone}Soft`] }]} />
+      <Swipeable
+        containerStyle={styles.container}
+        onSwipeableWillOpen={handleSwipe}
+        overshootFriction={4}
+        ref={swipeableRef}
+        renderLeftActions={renderPanel}
+        renderRightActions={renderPanel}
+      >
+        {children}
+      </Swipeable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // The inset keeps the color from showing through the antialiased corners of the card at rest.
+  underlay: { borderRadius: radius.lg, inset: 1, position: "absolute" },
   container: { overflow: "visible" },
   panel: { alignItems: "center", gap: spacing.xs, justifyContent: "center", width: PANEL_WIDTH },
-  // The surface continues under the card's rounded corners.
-  panelSurface: {
-    borderRadius: radius.lg,
-    bottom: 0,
-    left: 0,
-    position: "absolute",
-    right: -2 * radius.lg,
-    top: 0,
-  },
 });

@@ -17,11 +17,27 @@ function keepInputFocus(event) {
   if (event.target.closest('[role="toolbar"]')) event.preventDefault();
 }
 
+function cancelClicksAfterDrags() {
+  let start = null;
+  document.addEventListener("pointerdown", (event) => (start = event), { capture: true });
+  document.addEventListener(
+    "click",
+    (event) => {
+      const isPointerClick = start !== null && event.detail > 0;
+      if (isPointerClick && Math.hypot(event.x - start.x, event.y - start.y) > MAX_TAP_MOVEMENT)
+        event.stopPropagation();
+    },
+    { capture: true },
+  );
+}
+
 /**
- * Matches three behaviors of a phone: a multiline input grows with its text, a view that clips its
- * content does not scroll to reveal a focused input, and a tap on a toolbar leaves an input focused.
+ * Matches four behaviors of a phone: a multiline input grows with its text, a view that clips its
+ * content does not scroll to reveal a focused input, a tap on a toolbar leaves an input focused,
+ * and a swipe does not end in a press.
  */
 export function applyNativeLayoutBehavior() {
+  cancelClicksAfterDrags();
   document.head.append(
     Object.assign(document.createElement("style"), { textContent: STYLE_SHEET }),
   );

@@ -33,13 +33,14 @@ export function buildHabitHistory({ habit, logs, today }) {
   });
   if (states.at(-1) === "missed") states[states.length - 1] = "open";
 
-  const isInRange = (day) => day >= startDay && day <= todayNumber;
-  for (const day of logs.doneDays.filter(isInRange)) {
+  for (const day of logs.doneDays) {
     const state = states[day - startDay];
-    if (!isDoneState(state)) states[day - startDay] = state === "unscheduled" ? "extra" : "done";
+    if (state === "missed" || state === "open") states[day - startDay] = "done";
+    if (state === "unscheduled") states[day - startDay] = "extra";
   }
-  for (const day of logs.skippedDays.filter(isInRange)) {
-    if (!isDoneState(states[day - startDay])) states[day - startDay] = "skipped";
+  for (const day of logs.skippedDays) {
+    const state = states[day - startDay];
+    if (state && !isDoneState(state)) states[day - startDay] = "skipped";
   }
   return { startDay, states };
 }

@@ -2,6 +2,7 @@ import {
   AccountSection,
   AppearanceSection,
   DataSection,
+  PermissionsSection,
   SessionSection,
 } from "../../../components/profile";
 import { NavigationHeader, QueryBoundary, Screen, ScreenScrollView } from "../../../components/ui";
@@ -14,6 +15,7 @@ export default function ProfileScreen() {
         {(counts) => (
           <ScreenScrollView>
             <AccountSection counts={counts} />
+            <PermissionsSection />
             <AppearanceSection />
             <DataSection />
             <SessionSection />

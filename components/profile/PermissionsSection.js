@@ -1,0 +1,37 @@
+import { router } from "expo-router";
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
+import BellRing from "lucide-react-native/icons/bell-ring";
+
+import { ITEM_ICONS } from "../../constants/itemIcons";
+import { useServices } from "../../context/services";
+import { useNotificationPermission } from "../../hooks/notifications/useNotificationPermission";
+import { ListGroup, ListRow } from "../ui";
+
+export function PermissionsSection() {
+  const { notifier } = useServices();
+  const { permission, settingsAction } = useNotificationPermission();
+
+  return (
+    <ListGroup title="Reminders and permissions">
+      <ListRow
+        icon={ITEM_ICONS.reminder}
+        label="Reminders"
+        onPress={() => router.navigate("/reminders")}
+      />
+      <ListRow
+        icon={BellRing}
+        label="Notifications"
+        onPress={settingsAction.onPress}
+        value={permission && (permission.isGranted ? "Allowed" : "Off")}
+      />
+      {notifier.hasExactAlarmSetting && (
+        <ListRow
+          description="Allow them, or reminders can ring up to an hour late"
+          icon={AlarmClock}
+          label="Exact alarms"
+          onPress={notifier.openExactAlarmSettings}
+        />
+      )}
+    </ListGroup>
+  );
+}
