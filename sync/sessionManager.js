@@ -41,6 +41,7 @@ export function createSessionManager(services) {
   const enqueueTransition = createOperationQueue();
   const getAccount = () => stateStore.getState().account;
   let sessionStore;
+  let signingOutAccount = null;
 
   async function canDeleteData(account, signOutReason) {
     if (signOutReason !== "requested") return signOutReason === "deleted";
@@ -64,13 +65,15 @@ export function createSessionManager(services) {
     });
   }
 
+  function handleUnauthorized(account, code) {
+    if (code === ACCOUNT_DELETED_CODE) endSession(account, "deleted");
+    // A request that is open during a sign-out gets a 401, which is no expiry.
+    else if (account !== signingOutAccount) endSession(account, "expired");
+  }
+
   async function startSession(session) {
-    const account = await openAccount({
-      services,
-      session,
-      onUnauthorized: (code) =>
-        endSession(account, code === ACCOUNT_DELETED_CODE ? "deleted" : "expired"),
-    });
+    const onUnauthorized = (code) => handleUnauthorized(account, code);
+    const account = await openAccount({ services, session, onUnauthorized });
     stateStore.setState({ status: "signedIn", account, signOutReason: null });
   }
 
@@ -123,6 +126,7 @@ export function createSessionManager(services) {
     /** Works offline. The user's data stays on this device if any of it is not on the server. */
     async signOut() {
       const account = getAccount();
+      signingOutAccount = account;
       account.stopSync();
       await endSession(account, await revokeSession(account.apiClient));
     },

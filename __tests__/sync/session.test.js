@@ -1,4 +1,5 @@
 import { createApiClient } from "../../api/apiClient";
+import { saveCaptureDraft } from "../../storage/captures";
 import { runBackgroundSync } from "../../sync/backgroundSync";
 import { createTestDatabase } from "../../test/database";
 import {
@@ -69,6 +70,26 @@ test("a sign-out with an unfinished upload keeps the database and media", async 
   await device.sessionManager.signOut();
 
   expect(await readLocalData(device)).toEqual({ taskCount: 1, fileCount: 1, secretCount: 0 });
+});
+
+test("a sign-out with a half-typed capture keeps the database", async () => {
+  await device.getAccount().syncAll();
+  await device.getDatabase().runWrite(saveCaptureDraft, { text: "Buy tw", isLink: false });
+
+  await device.sessionManager.signOut();
+
+  expect(await readLocalData(device)).toMatchObject({ taskCount: 1 });
+});
+
+test("a 401 during a sign-out does not keep the device from being cleared", async () => {
+  const { apiClient, syncAll } = device.getAccount();
+  const { deleteSession } = apiClient;
+  await syncAll();
+  apiClient.deleteSession = () => deleteSession().then(() => apiClient.pullChanges(null));
+
+  await device.sessionManager.signOut();
+
+  expect(await readLocalData(device)).toEqual(NO_DATA);
 });
 
 test("a record that is pending at sign-out syncs after the next sign-in", async () => {

@@ -15,8 +15,8 @@ export function RejectedItemList({ items }) {
       keyExtractor={(item) => item.id}
       ListHeaderComponent={
         <Text color="textSecondary" style={styles.introduction} variant="supporting">
-          These are safe on this phone, and everything else keeps syncing. An item is sent again
-          when you edit it.
+          These are safe on this phone, and everything else keeps syncing. Edit one to send it
+          again.
         </Text>
       }
       renderItem={({ item }) => <RejectedItemCard item={item} />}

@@ -1,6 +1,7 @@
 /** One task that was also edited on another device. */
 export function addDemoConflicts(builder) {
   const task = builder.records.tasks.find(({ title }) => title === "Start the lettuce");
+  task.updatedAt = builder.getInstant(-1, "07:40");
   builder.addRecord("conflictCopies", task.title, {
     collection: "tasks",
     recordId: task.id,
