@@ -40,10 +40,27 @@ test.each([
   expect(result.snippetSpans).toContainEqual({ text: expectedText, isHighlighted: true });
 });
 
+test("the snippet of a long paragraph starts near its match", async () => {
+  await createTestNote(database, "Diary", `${"watering ".repeat(1000)}kale`);
+
+  const [result] = await listResults("kale");
+
+  expect(joinSpanText(result.snippetSpans)).toBe("…watering watering watering kale");
+});
+
 test("a title is found without its accents", async () => {
   const note = await createTestNote(database, "Plantação");
 
   expect(await listResults("plantacao")).toMatchObject([{ id: note.id }]);
+});
+
+test.each([
+  ["int m", 1],
+  ["in method", 0],
+])("%j finds Interview method %i times", async (searchText, expectedCount) => {
+  await createTestNote(database, "Interview method");
+
+  expect(await listResults(searchText)).toHaveLength(expectedCount);
 });
 
 test("the characters of a Chinese word must be adjacent", async () => {

@@ -50,7 +50,7 @@ export function EditorToolbar({ editor, onAddImage }) {
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
+        persistentScrollbar
       >
         <IconButton
           {...BUTTON_PROPS}

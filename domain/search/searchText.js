@@ -1,5 +1,6 @@
 // Indexed text and queries are normalized alike, so that they meet in FTS5's tokenizer.
 const MAX_QUERY_LENGTH = 200;
+const SHORT_WORD_PATTERN = /^[a-z]{1,2}$/;
 const NON_ASCII_PATTERN = /[^\0-\x7F]+/g;
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and variation selectors.
 const IGNORED_MARK_PATTERN = /[\u0300-\u036F\u05B0-\u05BD\u064B-\u0652\uFE00-\uFE0F]/g;
@@ -52,15 +53,22 @@ export function listTokens(text) {
   return tokens;
 }
 
-/** Returns a phrase, which is a list of tokens, for each word of `searchText`. */
+/**
+ * Returns a phrase `{tokens, isPrefix}` for each word of `searchText`. A short word such as "a" is
+ * a prefix only while it is the last one.
+ */
 export function parseSearchPhrases(searchText) {
   return foldText(searchText.slice(0, MAX_QUERY_LENGTH))
     .split(/\s+/)
     .map((word) => listTokens(word).map(({ token }) => token))
-    .filter((phrase) => phrase.length > 0);
+    .filter((tokens) => tokens.length > 0)
+    .map((tokens, index, words) => ({
+      tokens,
+      isPrefix: index === words.length - 1 || !SHORT_WORD_PATTERN.test(tokens.at(-1)),
+    }));
 }
 
-/** Returns an FTS5 query for all `phrases` as prefixes. A token holds no quote or operator. */
+/** Returns an FTS5 query for all `phrases`. A token holds no quote or operator. */
 export function buildMatchQuery(phrases) {
-  return phrases.map((phrase) => `"${phrase.join(" ")}"*`).join(" ");
+  return phrases.map(({ tokens, isPrefix }) => `"${tokens.join(" ")}"${isPrefix ? "*" : ""}`).join(" ");
 }

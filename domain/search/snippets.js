@@ -1,10 +1,14 @@
 import { clipSpans } from "../textSpans";
 import { foldText, listTokens } from "./searchText";
 
+// A long text is searched a section at a time, so that the work ends at its first match.
+const SECTION_PATTERN = /[^]{1,2000}\S{0,40}/gu;
+
 function matchesPhrase(tokens, startIndex, phrase) {
-  return phrase.every((phraseToken, offset) => {
+  return phrase.tokens.every((phraseToken, offset) => {
     const token = tokens[startIndex + offset]?.token;
-    return offset === phrase.length - 1 ? token?.startsWith(phraseToken) : token === phraseToken;
+    const isPrefix = phrase.isPrefix && offset === phrase.tokens.length - 1;
+    return isPrefix ? token?.startsWith(phraseToken) : token === phraseToken;
   });
 }
 
@@ -16,7 +20,7 @@ export function highlightMatches(text, phrases) {
   tokens.forEach(({ start }, index) => {
     const phrase = phrases.find((candidate) => matchesPhrase(tokens, index, candidate));
     if (!phrase || start < offset) return;
-    const { end } = tokens[index + phrase.length - 1];
+    const { end } = tokens[index + phrase.tokens.length - 1];
     spans.push({ text: text.slice(offset, start), isHighlighted: false });
     spans.push({ text: text.slice(start, end), isHighlighted: true });
     offset = end;
@@ -25,16 +29,25 @@ export function highlightMatches(text, phrases) {
   return spans.filter((span) => span.text !== "");
 }
 
+function findMatchingSection(text, phrases) {
+  return text.match(SECTION_PATTERN)?.find((section) => {
+    // The substring test rejects most sections without tokenizing them.
+    const foldedText = foldText(section);
+    if (!phrases.some(({ tokens }) => foldedText.includes(tokens[0]))) return false;
+    return highlightMatches(section, phrases).some((span) => span.isHighlighted);
+  });
+}
+
 export function hasMatch(text, phrases) {
-  // The substring test rejects most texts without tokenizing them.
-  const foldedText = foldText(text);
-  if (!phrases.some(([token]) => foldedText.includes(token))) return false;
-  return highlightMatches(text, phrases).some((span) => span.isHighlighted);
+  return findMatchingSection(text, phrases) !== undefined;
 }
 
 /** Returns the highlighted spans of `text` around its first match, on one line. */
 export function buildSnippet(text, phrases) {
-  return clipSpans(highlightMatches(text.replace(/\s+/g, " ").trim(), phrases));
+  const line = text.replace(/\s+/g, " ").trim();
+  const [firstSection = "", nextSection] = line.match(SECTION_PATTERN) ?? [];
+  const section = (nextSection && findMatchingSection(line, phrases)) ?? firstSection;
+  return clipSpans(highlightMatches(section, phrases));
 }
 
 /** Returns the start of `text` on one line, with a dot between lines that end without punctuation. */
