@@ -47,11 +47,7 @@ export function EditorToolbar({ editor, onAddImage }) {
 
   return (
     <View style={styles.toolbar}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        persistentScrollbar
-      >
+      <ScrollView horizontal keyboardShouldPersistTaps="always" persistentScrollbar>
         <IconButton
           {...BUTTON_PROPS}
           icon={Brackets}

@@ -70,5 +70,7 @@ export function parseSearchPhrases(searchText) {
 
 /** Returns an FTS5 query for all `phrases`. A token holds no quote or operator. */
 export function buildMatchQuery(phrases) {
-  return phrases.map(({ tokens, isPrefix }) => `"${tokens.join(" ")}"${isPrefix ? "*" : ""}`).join(" ");
+  return phrases
+    .map(({ tokens, isPrefix }) => `"${tokens.join(" ")}"${isPrefix ? "*" : ""}`)
+    .join(" ");
 }
