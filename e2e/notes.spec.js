@@ -42,7 +42,7 @@ test("typing continues in a block that the toolbar moved and converted", async (
   await page.keyboard.type(" first");
   await closeNote(page);
 
-  await expect(getText(page, "peas first beans")).toBeVisible();
+  await expect(getText(page, "peas first · beans")).toBeVisible();
 });
 
 test("the caret stays visible after a long paste", async ({ page }) => {
