@@ -1,19 +1,21 @@
 // Three string types are used throughout: an instant (ISO 8601 in UTC), a local date (YYYY-MM-DD)
 // and a local time (HH:mm). Hermes caches the system time zone, so the zone is always a parameter.
-import { TZDate, tzOffset } from "@date-fns/tz";
-import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+import { TZDate } from "@date-fns/tz";
+import { millisecondsInDay } from "date-fns/constants";
+
+import { getZoneOffsetMs } from "./zoneOffsets";
 
 /**
  * Returns `timeZone`, or `fallbackZone` if it is missing or unknown here. Platforms disagree on
  * renamed zones, such as Asia/Calcutta, so a zone that another device stored can be unknown.
  */
 export function resolveTimeZone(timeZone, fallbackZone) {
-  return timeZone && !Number.isNaN(tzOffset(timeZone, new Date(0))) ? timeZone : fallbackZone;
+  return timeZone && !Number.isNaN(getZoneOffsetMs(timeZone, 0)) ? timeZone : fallbackZone;
 }
 
 function toWallClockString(instant, timeZone) {
-  const date = new Date(instant);
-  return new Date(date.getTime() + tzOffset(timeZone, date) * millisecondsInMinute).toISOString();
+  const timestamp = new Date(instant).getTime();
+  return new Date(timestamp + getZoneOffsetMs(timeZone, timestamp)).toISOString();
 }
 
 export function toLocalDate(instant, timeZone) {
@@ -26,6 +28,12 @@ export function toLocalTime(instant, timeZone) {
 
 /** A `localTime` that a daylight saving change skips moves forward by the length of the gap. */
 export function toInstant(localDate, localTime, timeZone) {
+  const wallClockMs = Date.parse(`${localDate}T${localTime}Z`);
+  const offsetMs = getZoneOffsetMs(timeZone, wallClockMs - millisecondsInDay);
+  const isNearOffsetChange =
+    offsetMs !== getZoneOffsetMs(timeZone, wallClockMs + millisecondsInDay);
+  if (!isNearOffsetChange) return new Date(wallClockMs - offsetMs).toISOString();
+
   const [year, month, day] = localDate.split("-").map(Number);
   const [hour, minute] = localTime.split(":").map(Number);
   return new Date(new TZDate(year, month - 1, day, hour, minute, timeZone).getTime()).toISOString();

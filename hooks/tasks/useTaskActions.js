@@ -5,8 +5,10 @@ import { useMemo } from "react";
 
 import { openMenu, openSheet } from "../../context/sheets";
 import { deleteTask, setTaskDone } from "../../storage/tasks";
+import { buildScheduleAction } from "../calendar/blockActions";
 import { buildRemindAction } from "../common/itemActions";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
+import { buildFocusAction } from "../focus/focusActions";
 
 function openTask(task) {
   openSheet("task", { taskId: task.id });
@@ -24,6 +26,8 @@ export function useTaskActions() {
         actions: [
           { label: "Edit", icon: Pencil, onPress: () => openTask(task) },
           { label: "Move", icon: FolderInput, onPress: () => openSheet("moveTask", { task }) },
+          buildScheduleAction({ title: task.title, taskId: task.id }),
+          !task.done && buildFocusAction(task),
           buildRemindAction({ type: "task", id: task.id, title: task.title }),
           { label: "Delete", icon: Trash2, isDestructive: true, onPress: () => runDelete(task.id) },
         ],

@@ -1,3 +1,4 @@
+import { CREATE_CALENDAR_INDEXES } from "./createCalendarIndexes";
 import { CREATE_DEVICE_STATE_TABLE } from "./createDeviceStateTable";
 import { CREATE_HABIT_AND_REMINDER_INDEXES } from "./createHabitAndReminderIndexes";
 import { CREATE_MEDIA_FILES_TABLE } from "./createMediaFilesTable";
@@ -18,6 +19,7 @@ export const USER_MIGRATIONS = [
   CREATE_NOTE_INDEX_TABLES,
   CREATE_HABIT_AND_REMINDER_INDEXES,
   CREATE_SEARCH_TABLES,
+  CREATE_CALENDAR_INDEXES,
 ];
 
 export async function applyMigrations(driver, migrations) {

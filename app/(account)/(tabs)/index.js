@@ -1,3 +1,4 @@
+import { FocusButton } from "../../../components/focus";
 import { ProjectGrid, ProjectListEmptyState, StageFilter } from "../../../components/projects";
 import { TabScreen } from "../../../components/shell";
 import { QueryBoundary } from "../../../components/ui";
@@ -10,6 +11,7 @@ export default function ProjectListScreen() {
   return (
     <TabScreen
       createAction={{ label: "New project", onPress: openCreateForm }}
+      headerAction={<FocusButton />}
       subtitle={controller.dateLabel}
       title="Forest"
     >

@@ -1,0 +1,1 @@
+export { FocusButton } from "./FocusButton";
