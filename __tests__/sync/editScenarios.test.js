@@ -179,20 +179,26 @@ test("three edits of a future note leave two copies", async () => {
   expect((await listCopyTexts(deviceC)).sort()).toEqual(["From B", "From C"]);
 });
 
-test("an edit during a losing push keeps the other device's text as a copy", async () => {
-  const note = await createSyncedNote();
-  await editNote(deviceA, note, "From A");
-  deviceB.setNow(ELEVEN_O_CLOCK);
-  await editNote(deviceB, note, "From B");
-  await deviceB.syncChanges();
-  deviceA.setNow(NOON);
-  runDuringNextPush(deviceA, () => editNote(deviceA, note, "From A again"));
+test.each([
+  ["later", ELEVEN_O_CLOCK],
+  ["simultaneous", TEN_O_CLOCK],
+])(
+  "an edit during a losing push keeps the other device's %s text as a copy",
+  async (_name, editTime) => {
+    const note = await createSyncedNote();
+    await editNote(deviceA, note, "From A");
+    deviceB.setNow(editTime);
+    await editNote(deviceB, note, "From B");
+    await deviceB.syncChanges();
+    deviceA.setNow(NOON);
+    runDuringNextPush(deviceA, () => editNote(deviceA, note, "From A again"));
 
-  await syncInOrder(deviceA, deviceA);
+    await syncInOrder(deviceA, deviceA);
 
-  expect(await listNoteTexts(deviceA)).toEqual(["From A again"]);
-  expect(await listCopyTexts(deviceA)).toContain("From B");
-});
+    expect(await listNoteTexts(deviceA)).toEqual(["From A again"]);
+    expect(await listCopyTexts(deviceA)).toContain("From B");
+  },
+);
 
 test("an undo in the same millisecond as a synced delete restores the note everywhere", async () => {
   const note = await createSyncedNote();
