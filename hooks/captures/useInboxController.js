@@ -13,13 +13,18 @@ function describeOpenCount(openCount) {
 
 export function useInboxController() {
   const { database } = useAccount();
-  const [options, setOptions] = useState({ status: "open", limit: CAPTURE_PAGE_SIZE });
-  const pageQuery = useCapturePageQuery(options);
+  const [status, setStatus] = useState("open");
+  const [limit, setLimit] = useState(CAPTURE_PAGE_SIZE);
+  const pageQuery = useCapturePageQuery({ status, limit });
   const page = pageQuery.data;
 
   function loadNextPage() {
-    if (page?.captures.length !== options.limit) return;
-    setOptions({ ...options, limit: options.limit + CAPTURE_PAGE_SIZE });
+    if (page?.captures.length === limit) setLimit(limit + CAPTURE_PAGE_SIZE);
+  }
+
+  function selectStatus(nextStatus) {
+    setStatus(nextStatus);
+    setLimit(CAPTURE_PAGE_SIZE);
   }
 
   async function convertAllCaptures() {
@@ -30,7 +35,7 @@ export function useInboxController() {
     pageQuery,
     subtitle: page && describeOpenCount(page.openCount),
     actions: useCaptureActions(),
-    selectStatus: (status) => setOptions({ status, limit: CAPTURE_PAGE_SIZE }),
+    selectStatus,
     loadNextPage,
     convertAllCaptures,
   };
