@@ -2,7 +2,6 @@ import { TextInput } from "react-native";
 
 import { createConnectivity } from "./connectivity";
 import { DatePicker } from "./DatePicker";
-import { cancelClicksAfterDrag } from "./dragClicks";
 import { exportFiles } from "./exportFiles";
 import { images } from "./images";
 import { createIncomingShares } from "./incomingShares";
@@ -18,7 +17,6 @@ import { createSqlite } from "./sqlite";
 /** Stand-ins for what a browser lacks, in the shape of `createDeviceServices`. */
 export function createBrowserServices(apiUrl) {
   applyNativeLayoutBehavior();
-  cancelClicksAfterDrag();
   return {
     apiUrl,
     audio,
