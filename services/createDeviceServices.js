@@ -5,6 +5,7 @@ import { backgroundTask } from "./backgroundTask";
 import { camera } from "./camera";
 import { createConnectivity } from "./connectivity";
 import { DatePicker } from "./DatePicker";
+import { deviceCalendar } from "./deviceCalendar";
 import { exportFiles } from "./exportFiles";
 import { googleSignIn } from "./googleSignIn";
 import { haptics } from "./haptics";
@@ -27,6 +28,7 @@ export function createDeviceServices(apiUrl) {
     camera,
     connectivity: createConnectivity(apiUrl),
     DatePicker,
+    deviceCalendar,
     exportFiles,
     googleSignIn,
     haptics,

@@ -7,7 +7,8 @@ import {
   findOccurrenceOnDate,
   getRangeBounds,
 } from "../domain/calendar/recurrence";
-import { toLocalDate } from "../domain/dates";
+import { toDayNumber, toLocalDate } from "../domain/dates";
+import { LOG_DAY } from "./habitLogs";
 import { findRecord, findRecords, JSON_LIST, selectRecords } from "./recordTables";
 
 const MAX_LINKED_OCCURRENCE_COUNT = 100;
@@ -23,10 +24,14 @@ function indexById(records) {
 async function findDoneHabitKeys(reader, occurrences, timeZone) {
   const habitDays = occurrences
     .filter(({ block }) => block.habitId)
-    .map(({ key, block, start }) => [key, block.habitId, toLocalDate(start, timeZone)]);
+    .map(({ key, block, start }) => [
+      key,
+      block.habitId,
+      toDayNumber(toLocalDate(start, timeZone)),
+    ]);
   const rows = await reader.selectRows(
     `SELECT value ->> 0 AS occurrenceKey FROM json_each(?) WHERE EXISTS
-     (SELECT 1 FROM habitLogs WHERE habitId = value ->> 1 AND date = value ->> 2 AND done)`,
+     (SELECT 1 FROM habitLogs WHERE habitId = value ->> 1 AND ${LOG_DAY} = value ->> 2 AND done)`,
     [JSON.stringify(habitDays)],
   );
   return new Set(rows.map((row) => row.occurrenceKey));

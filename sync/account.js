@@ -3,6 +3,7 @@ import { createNotificationScheduler } from "../notifications/notificationSchedu
 import { clearUploadRejections, resetTransferDelays } from "../storage/mediaFiles";
 import { clearRejections } from "../storage/pendingChanges";
 import { openUserDatabase } from "../storage/users";
+import { createCalendarMirror } from "./calendarMirror";
 import { createLiveConnection } from "./liveConnection";
 import { createMediaQueue } from "./mediaQueue";
 import { createMediaStore } from "./mediaStore";
@@ -10,7 +11,7 @@ import { createSyncEngine } from "./syncEngine";
 
 /** Opens everything that belongs to one signed-in user: the database, the API client and sync. */
 export async function openAccount({ services, session, onUnauthorized }) {
-  const { apiUrl, connectivity, locale, mediaFiles, notifier, sqlite } = services;
+  const { apiUrl, connectivity, deviceCalendar, locale, mediaFiles, notifier, sqlite } = services;
   const { user, sessionToken } = session;
   const database = await openUserDatabase(sqlite, user);
   const apiClient = createApiClient({ apiUrl, sessionToken, mediaFiles, onUnauthorized });
@@ -23,6 +24,7 @@ export async function openAccount({ services, session, onUnauthorized }) {
   });
   const liveConnection = createLiveConnection({ apiClient, syncEngine });
   const notificationScheduler = createNotificationScheduler({ database, notifier, locale });
+  const calendarMirror = createCalendarMirror({ database, deviceCalendar, locale });
 
   /** Syncs records, then media, without any backoff. Resolves to whether the records synced. */
   async function syncAll() {
@@ -58,12 +60,14 @@ export async function openAccount({ services, session, onUnauthorized }) {
     mediaStore,
     mediaQueue,
     notificationScheduler,
+    calendarMirror,
     syncAll,
     retryAll,
     stopSync,
     async close() {
       stopSync();
       await notificationScheduler.stop();
+      await calendarMirror.stop();
       await database.close();
     },
   };

@@ -7,5 +7,6 @@ export async function runBackgroundSync(sessionManager) {
   const isSynced = await account.syncAll();
   // A reminder from another device must be scheduled before the app is suspended again.
   await account.notificationScheduler.waitUntilIdle();
+  await account.calendarMirror.requestUpdate();
   return isSynced;
 }

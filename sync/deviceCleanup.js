@@ -9,13 +9,18 @@ async function settleSteps(steps) {
   }
 }
 
+async function deleteMirroredEvents(deviceCalendar) {
+  if ((await deviceCalendar.getPermission()).isGranted) await deviceCalendar.deleteMirror();
+}
+
 /**
  * Removes what a user has on this phone outside their database and media. It runs on sign-out, on
  * account deletion and when another user signs in.
  */
-export function releaseDevice({ exportFiles, notifier, secretStore }, userId) {
+export function releaseDevice({ deviceCalendar, exportFiles, notifier, secretStore }, userId) {
   return settleSteps([
     notifier.rescheduleAll([]),
+    deleteMirroredEvents(deviceCalendar),
     exportFiles.deleteAllFiles(),
     secretStore.deleteAllSecrets(getSecretPrefix(userId)),
   ]);

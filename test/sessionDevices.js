@@ -3,6 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import { WebSocket } from "ws";
 
+import { createMemoryCalendar } from "../dev/fakes/memoryCalendar";
 import { createSessionManager } from "../sync/sessionManager";
 import { addTestShortcuts } from "./database";
 import { createFakeExportFiles } from "./fakes/exportFiles";
@@ -24,8 +25,10 @@ export async function createSessionDevice(email = createEmail()) {
   const services = {
     apiUrl: process.env.TEST_API_URL,
     connectivity: { isOnline: () => true },
+    deviceCalendar: createMemoryCalendar(),
     exportFiles: createFakeExportFiles(),
     googleSignIn: { requestIdToken: jest.fn(async () => `dev:${email}`) },
+    locale: { getSettings: () => ({ timeZone: "UTC" }) },
     mediaFiles: createFakeMediaFiles(),
     notifier: { getPermission: async () => ({ isGranted: false }), rescheduleAll: jest.fn() },
     secretStore: createFakeSecretStore(),

@@ -5,21 +5,12 @@ import { ITEM_ICONS } from "../../constants/itemIcons";
 import { ITEM_TYPES } from "../../constants/itemTypes";
 import { useClock } from "../../context/clock";
 import { openSheet } from "../../context/sheets";
-import { formatLocalDate, formatLocalTime, formatRelativeDate } from "../../domain/dateFormat";
-import { toLocalDate, toLocalTime } from "../../domain/dates";
 import { formatWeekdays } from "../../domain/habits/habitSchedule";
 import { buildRemindAction, openItem } from "../../hooks/common/itemActions";
 import { useProjectLinksQuery } from "../../hooks/projects/useProjectLinksQuery";
+import { OccurrenceGroup } from "../calendar";
 import { ReminderRow } from "../reminders";
 import { Banner, ListGroup, ListRow } from "../ui";
-
-function describeBlockTime(block, { today, timeZone, uses24HourClock }) {
-  const date = toLocalDate(block.start, timeZone);
-  const day = block.repeatWeekly
-    ? `Every ${formatLocalDate(date, "EEEE")}`
-    : formatRelativeDate(date, today);
-  return `${day} at ${formatLocalTime(toLocalTime(block.start, timeZone), uses24HourClock)}`;
-}
 
 function renderItemRow(type, record, description) {
   return (
@@ -50,7 +41,7 @@ export function LinkedSection({ project, isReadOnly }) {
     );
   if (query.isPending) return null;
 
-  const { habits, notes, reminders, calendarBlocks } = query.data;
+  const { habits, notes, reminders, occurrences } = query.data;
   const remindAction = buildRemindAction({ type: "project", id: project.id, title: project.title });
   return (
     <>
@@ -78,13 +69,7 @@ export function LinkedSection({ project, isReadOnly }) {
         ))}
         {renderAddRow("Add a reminder", remindAction.onPress)}
       </ListGroup>
-      {calendarBlocks.length > 0 && (
-        <ListGroup title="Time blocks">
-          {calendarBlocks.map((block) =>
-            renderItemRow("calendarBlock", block, describeBlockTime(block, clock)),
-          )}
-        </ListGroup>
-      )}
+      <OccurrenceGroup occurrences={occurrences} />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { spacing } from "../../design";
 import { formatLocalTime } from "../../domain/dateFormat";
 import { formatWeekdays } from "../../domain/habits/habitSchedule";
 import { formatRate } from "../../domain/habits/habitStats";
+import { LinkedBlocks } from "../calendar";
 import { ConflictNotice } from "../conflicts";
 import { LinkedReminders } from "../reminders";
 import { Banner, Icon, ScreenScrollView, StatsCard, Text } from "../ui";
@@ -57,6 +58,7 @@ export function HabitDetail({ detail, onPressDay, onRestore }) {
       {project && <LinkedProjectCard project={project} />}
       <YearHeatmapCard history={history} />
       <WeekdayChartCard ratesByWeekday={stats.ratesByWeekday} />
+      <LinkedBlocks itemId={habit.id} />
       <LinkedReminders itemId={habit.id} />
     </ScreenScrollView>
   );

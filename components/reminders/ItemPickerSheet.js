@@ -8,10 +8,10 @@ import { Button, Chip, ChipRow, ListGroup, ListRow, SearchField, Sheet, Text } f
 
 const LINKABLE_TYPES = ["project", "task", "note", "habit", "capture", "calendarBlock"];
 
-/** Picks an item of any type. `onSelect` gets `{type, id, title}`, or null to remove the link. */
-export function ItemPickerSheet({ selectedItem, onSelect }) {
+/** Picks an item of one of `types`. `onSelect` gets `{type, id, title}`, or null to remove the link. */
+export function ItemPickerSheet({ types = LINKABLE_TYPES, selectedItem, onSelect }) {
   const closeSheet = useCloseSheet();
-  const [type, setType] = useState(selectedItem?.type ?? LINKABLE_TYPES[0]);
+  const [type, setType] = useState(selectedItem?.type ?? types[0]);
   const [searchText, setSearchText] = useState("");
   const items = useItemOptions({ type, searchText });
   const typeName = ITEM_TYPES[type].pluralLabel.toLowerCase();
@@ -32,7 +32,7 @@ export function ItemPickerSheet({ selectedItem, onSelect }) {
     >
       <SearchField label={`Search ${typeName}`} onChangeText={setSearchText} value={searchText} />
       <ChipRow>
-        {LINKABLE_TYPES.map((option) => (
+        {types.map((option) => (
           <Chip
             isSelected={option === type}
             key={option}

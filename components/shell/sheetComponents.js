@@ -1,3 +1,4 @@
+import { CALENDAR_SHEETS } from "../calendar/sheets";
 import { CAPTURE_SHEETS } from "../captures/sheets";
 import { CONFLICT_SHEETS } from "../conflicts/sheets";
 import { HABIT_SHEETS } from "../habits/sheets";
@@ -12,6 +13,7 @@ import { MenuSheet, PickerSheet } from "../ui";
 export const SHEET_COMPONENTS = {
   menu: MenuSheet,
   picker: PickerSheet,
+  ...CALENDAR_SHEETS,
   ...CAPTURE_SHEETS,
   ...CONFLICT_SHEETS,
   ...HABIT_SHEETS,

@@ -1,6 +1,7 @@
 import { MAX_LENGTH } from "../../constants/limits";
 import { useCloseSheet } from "../../context/sheets";
 import { useTaskForm } from "../../hooks/tasks/taskForms";
+import { LinkedBlocks } from "../calendar";
 import { SourceCapture } from "../captures";
 import { ConflictNotice } from "../conflicts";
 import { LinkedReminders } from "../reminders";
@@ -30,6 +31,7 @@ export function TaskFormSheet({ task }) {
       <ListGroup>
         <TaskDueRows form={form} />
       </ListGroup>
+      <LinkedBlocks itemId={task.id} />
       <LinkedReminders itemId={task.id} />
       <SourceCapture targetId={task.id} />
     </FormSheet>

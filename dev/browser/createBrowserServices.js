@@ -2,6 +2,7 @@ import { TextInput } from "react-native";
 
 import { createConnectivity } from "./connectivity";
 import { DatePicker } from "./DatePicker";
+import { createDeviceCalendar } from "./deviceCalendar";
 import { exportFiles } from "./exportFiles";
 import { images } from "./images";
 import { createIncomingShares } from "./incomingShares";
@@ -24,6 +25,7 @@ export function createBrowserServices(apiUrl) {
     camera,
     connectivity: createConnectivity(apiUrl),
     DatePicker,
+    deviceCalendar: createDeviceCalendar(),
     exportFiles,
     haptics: { playSelection() {}, playSuccess() {}, playWarning() {} },
     images,

@@ -1,3 +1,4 @@
+import { useCalendarMirrorTriggers } from "../calendar/useCalendarMirrorTriggers";
 import { useCaptureDraftPersistence } from "../captures/captureDraft";
 import { useIncomingShares } from "../captures/useIncomingShares";
 import { useNotificationEffects } from "../notifications/useNotificationEffects";
@@ -9,4 +10,5 @@ export function useAccountEffects() {
   useCaptureDraftPersistence();
   useIncomingShares();
   useNotificationEffects();
+  useCalendarMirrorTriggers();
 }

@@ -14,6 +14,7 @@ import { formatLongDate } from "../../domain/dateFormat";
 import { formatCount } from "../../domain/text";
 import { setHabitLog } from "../../storage/habitLogs";
 import { deleteHabit, setHabitArchived } from "../../storage/habits";
+import { buildScheduleAction } from "../calendar/blockActions";
 import { buildRemindAction } from "../common/itemActions";
 import { navigateBack } from "../common/navigation";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
@@ -50,6 +51,7 @@ export function useHabitDetailController() {
       title: habit.name,
       actions: [
         { label: "Edit", icon: Pencil, onPress: () => openSheet("habitForm", { habit }) },
+        !habit.archived && buildScheduleAction({ title: habit.name, habitId: id }),
         buildRemindAction({ type: "habit", id, title: habit.name }),
         !habit.archived && {
           label: "Archive",

@@ -3,10 +3,11 @@ import { listProjectLinks } from "../../storage/projectLinks";
 import { useDatabaseQuery } from "../common/useDatabaseQuery";
 
 export function useProjectLinksQuery(projectId) {
-  const { today } = useClock();
+  const { today, timeZone } = useClock();
   return useDatabaseQuery({
-    queryKey: ["projects", "links", projectId, today],
+    queryKey: ["projects", "links", projectId, today, timeZone],
     tables: ["habits", "notes", "tasks", "reminders", "calendarBlocks"],
-    read: (reader) => listProjectLinks(reader, { projectId, today, now: new Date().toISOString() }),
+    read: (reader) =>
+      listProjectLinks(reader, { projectId, timeZone, now: new Date().toISOString() }),
   });
 }

@@ -2,11 +2,28 @@ import assert from "node:assert/strict";
 
 import { runExpo } from "./runExpo";
 
-function checkCaptureConfig({ ios, android }) {
-  const { manifest } = android.manifest;
-  const permissions = manifest["uses-permission"]
+function assertAndroidPermissions(android, names) {
+  const permissions = android.manifest.manifest["uses-permission"]
     .filter((permission) => permission.$["tools:node"] !== "remove")
     .map((permission) => permission.$["android:name"]);
+  for (const name of names) {
+    assert.ok(
+      permissions.includes(`android.permission.${name}`),
+      `The Android manifest lacks ${name}`,
+    );
+  }
+}
+
+function checkCalendarConfig({ ios, android }) {
+  assertAndroidPermissions(android, ["READ_CALENDAR", "WRITE_CALENDAR"]);
+  assert.match(ios.infoPlist.NSCalendarsUsageDescription, /^Heartwood /);
+  assert.match(ios.infoPlist.NSCalendarsFullAccessUsageDescription, /^Heartwood /);
+  const reminderKeys = Object.keys(ios.infoPlist).filter((key) => key.startsWith("NSReminders"));
+  assert.deepEqual(reminderKeys, [], "Info.plist must not ask for Reminders");
+}
+
+function checkCaptureConfig({ ios, android }) {
+  const { manifest } = android.manifest;
   const sharedMimeTypes = manifest.application[0].activity[0]["intent-filter"]
     .filter((filter) => filter.action[0].$["android:name"] === "android.intent.action.SEND")
     .flatMap((filter) => filter.data.map((data) => data.$["android:mimeType"]));
@@ -17,9 +34,7 @@ function checkCaptureConfig({ ios, android }) {
   for (const resource of ["Camera", "Microphone", "PhotoLibrary"]) {
     assert.match(ios.infoPlist[`NS${resource}UsageDescription`], /^Heartwood /);
   }
-  for (const name of ["android.permission.CAMERA", "android.permission.RECORD_AUDIO"]) {
-    assert.ok(permissions.includes(name), `The Android manifest lacks ${name}`);
-  }
+  assertAndroidPermissions(android, ["CAMERA", "RECORD_AUDIO"]);
   assert.ok(!ios.infoPlist.UIBackgroundModes?.includes("audio"), "Background audio must be off");
   assert.deepEqual(sharedMimeTypes, ["text/plain", "image/*"]);
   // expo-sharing copies the app's `scheme` as it is, so that must be one string and not a list.
@@ -44,4 +59,5 @@ export function checkNativeConfig() {
   }
   assert.equal(application.$["android:allowBackup"], "false");
   checkCaptureConfig({ ios, android });
+  checkCalendarConfig({ ios, android });
 }

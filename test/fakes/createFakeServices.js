@@ -1,6 +1,7 @@
 import { TextInput } from "react-native";
 import { createStore } from "zustand/vanilla";
 
+import { createMemoryCalendar } from "../../dev/fakes/memoryCalendar";
 import { createRecordingNotifier } from "../../dev/fakes/recordingNotifier";
 import { createNodeSqlite } from "../nodeSqlite";
 import { createFakeAudio } from "./audio";
@@ -28,6 +29,7 @@ export function createFakeServices() {
     DatePicker: ({ label, onChange }) => (
       <TextInput aria-label={`${label} picker`} onChangeText={onChange} />
     ),
+    deviceCalendar: createMemoryCalendar(),
     exportFiles: createFakeExportFiles(),
     googleSignIn: { requestIdToken: jest.fn() },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playWarning: jest.fn() },

@@ -2,6 +2,7 @@ import {
   AccountSection,
   AppearanceSection,
   DataSection,
+  DeviceCalendarSection,
   PermissionsSection,
   SessionSection,
 } from "../../../components/profile";
@@ -16,6 +17,7 @@ export default function ProfileScreen() {
           <ScreenScrollView>
             <AccountSection counts={counts} />
             <PermissionsSection />
+            <DeviceCalendarSection />
             <AppearanceSection />
             <DataSection />
             <SessionSection />

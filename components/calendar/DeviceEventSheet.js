@@ -1,0 +1,24 @@
+import Clock from "lucide-react-native/icons/clock";
+import Lock from "lucide-react-native/icons/lock";
+
+import { useClock } from "../../context/clock";
+import { formatTimeRange } from "../../domain/calendar/blockText";
+import { formatLongDate } from "../../domain/dateFormat";
+import { toLocalDate } from "../../domain/dates";
+import { Banner, ListGroup, ListRow, Sheet } from "../ui";
+
+export function DeviceEventSheet({ event }) {
+  const clock = useClock();
+  return (
+    <Sheet title={event.title}>
+      <ListGroup>
+        <ListRow
+          description={event.isAllDay ? "All day" : formatTimeRange(event, clock)}
+          icon={Clock}
+          label={formatLongDate(toLocalDate(event.start, clock.timeZone))}
+        />
+      </ListGroup>
+      <Banner icon={Lock} message="From your phone's calendar. Change it there." />
+    </Sheet>
+  );
+}

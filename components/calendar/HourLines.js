@@ -1,0 +1,44 @@
+import { range } from "es-toolkit/math/range";
+import { View } from "react-native";
+
+import { useClock } from "../../context/clock";
+import { createThemedStyles } from "../../context/theme";
+import { formatHour } from "../../domain/calendar/blockText";
+import { GridText } from "./GridText";
+
+const ROW_HEIGHT = 24;
+
+export function HourLines({ grid }) {
+  const styles = useStyles();
+  const { uses24HourClock } = useClock();
+
+  return range(25).map((hour) => (
+    <View
+      aria-hidden
+      key={hour}
+      style={[styles.row, { top: hour * 60 * grid.minuteHeight - ROW_HEIGHT / 2 }]}
+    >
+      <GridText
+        color="textMuted"
+        style={{ width: grid.gutterWidth }}
+        variant={grid.dayCount > 1 ? "tab" : "caption"}
+      >
+        {formatHour(hour % 24, uses24HourClock)}
+      </GridText>
+      <View style={styles.line} />
+    </View>
+  ));
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    alignItems: "center",
+    flexDirection: "row",
+    height: ROW_HEIGHT,
+    left: 0,
+    pointerEvents: "none",
+    position: "absolute",
+    right: 0,
+  },
+  line: { backgroundColor: colors.border, flex: 1, height: 1 },
+}));

@@ -1,0 +1,89 @@
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import Clock from "lucide-react-native/icons/clock";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Pencil from "lucide-react-native/icons/pencil";
+import Repeat from "lucide-react-native/icons/repeat";
+import Timer from "lucide-react-native/icons/timer";
+
+import { ITEM_ICONS } from "../../constants/itemIcons";
+import { ITEM_TYPES } from "../../constants/itemTypes";
+import { useClock } from "../../context/clock";
+import { useCloseSheet } from "../../context/sheets";
+import { getLinkedItem } from "../../domain/calendar/blockForm";
+import { formatTimeRange } from "../../domain/calendar/blockText";
+import { formatLocalDate, formatMinutes, formatShortDate } from "../../domain/dateFormat";
+import { toLocalDate } from "../../domain/dates";
+import { joinCaption } from "../../domain/text";
+import { useOccurrenceActions } from "../../hooks/calendar/useOccurrenceActions";
+import { ConflictNotice } from "../conflicts";
+import { LinkedReminders } from "../reminders";
+import { Button, ButtonRow, Checkbox, IconButton, ListGroup, ListRow, Sheet } from "../ui";
+
+export function OccurrenceSheet({ occurrence }) {
+  const { block, start, end, project, isDone } = occurrence;
+  const clock = useClock();
+  const closeSheet = useCloseSheet();
+  const actions = useOccurrenceActions(occurrence);
+  const linkedItem = getLinkedItem(occurrence);
+  const tone = occurrence.task ? "growth" : "habit";
+  const date = toLocalDate(start, clock.timeZone);
+  const weekday = formatLocalDate(date, "EEEE");
+
+  return (
+    <Sheet
+      footer={
+        <ButtonRow>
+          <Button icon={Pencil} label="Edit" onPress={actions.openEditForm} variant="secondary" />
+          {actions.canNavigate && (
+            <Button icon={Timer} label="Start focus" onPress={actions.startFocus} />
+          )}
+        </ButtonRow>
+      }
+      title={block.title}
+      titleAccessory={
+        <IconButton
+          icon={Ellipsis}
+          label="Block menu"
+          onPress={actions.openBlockMenu}
+          variant="plain"
+        />
+      }
+    >
+      <ConflictNotice onRestored={closeSheet} recordId={block.id} />
+      <ListGroup>
+        <ListRow
+          description={`${weekday}, ${formatShortDate(date, clock.today)}`}
+          icon={Clock}
+          label={formatTimeRange(occurrence, clock)}
+          value={formatMinutes(differenceInMinutes(end, start))}
+        />
+        {block.repeatWeekly && (
+          <ListRow
+            icon={Repeat}
+            label={`Every ${weekday}`}
+            value={block.repeatUntil && `until ${formatShortDate(block.repeatUntil, clock.today)}`}
+          />
+        )}
+        {linkedItem && (
+          <ListRow
+            description={joinCaption([ITEM_TYPES[linkedItem.type].label, project?.title])}
+            icon={ITEM_ICONS[linkedItem.type]}
+            iconColor={tone}
+            label={linkedItem.title}
+            onPress={actions.canNavigate ? actions.openLinkedItem : undefined}
+            trailing={
+              <Checkbox
+                isChecked={isDone}
+                label={linkedItem.title}
+                onChange={actions.canSetDone ? actions.setDone : undefined}
+                size={28}
+                tone={tone}
+              />
+            }
+          />
+        )}
+      </ListGroup>
+      <LinkedReminders itemId={block.id} />
+    </Sheet>
+  );
+}

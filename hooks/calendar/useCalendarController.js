@@ -1,0 +1,110 @@
+import { useMemo, useState } from "react";
+
+import { useClock } from "../../context/clock";
+import { openSheet } from "../../context/sheets";
+import {
+  applyDrag,
+  fromMinuteOfDay,
+  getDefaultStart,
+  toMinuteOfDay,
+} from "../../domain/calendar/blockTimes";
+import { countPlannedMinutes, layOutDays } from "../../domain/calendar/dayLayout";
+import { formatLocalDate } from "../../domain/dateFormat";
+import { addLocalDays, getWeekStart, toLocalDate } from "../../domain/dates";
+import { editOccurrence } from "../../storage/calendarBlocks";
+import { useDatabaseAction } from "../common/useDatabaseMutation";
+import { useDeviceState } from "../common/useDeviceState";
+import { usePageLayout } from "../common/usePageLayout";
+import { requestChangeTarget } from "./blockActions";
+import { useCalendarPageQuery } from "./calendarQueries";
+import { useDeviceEvents } from "./useDeviceEvents";
+
+const VIEW_KEY = "calendarView";
+const MIN_FULL_MONTH_WIDTH = 345;
+
+function buildDays(page, deviceEvents, range) {
+  const timedEvents = deviceEvents.filter((event) => !event.isAllDay);
+  const allDayLayout = layOutDays(
+    deviceEvents.filter((event) => event.isAllDay),
+    range,
+  );
+  return layOutDays([...(page?.occurrences ?? []), ...timedEvents], range).map((day, index) => ({
+    ...day,
+    dueTasks: page?.dueTasksByDate[day.date] ?? [],
+    allDayEvents: allDayLayout[index].segments.map((segment) => segment.item),
+  }));
+}
+
+export function useCalendarController() {
+  const { today, timeZone, firstWeekday } = useClock();
+  const { contentWidth, hasLargeText } = usePageLayout();
+  const { value: view, setValue: selectView } = useDeviceState(VIEW_KEY, "day");
+  // While no date is chosen, the calendar follows today across midnight.
+  const [chosenDate, setChosenDate] = useState(null);
+  const [scrollTarget, setScrollTarget] = useState(() => ({
+    minute: toMinuteOfDay(Date.now(), timeZone),
+  }));
+  const runMove = useDatabaseAction(editOccurrence, { undoMessage: "Block rescheduled" });
+
+  const selectedDate = chosenDate ?? today;
+  const weekStart = getWeekStart(selectedDate, firstWeekday);
+  const startDate = view === "week" ? weekStart : selectedDate;
+  const dayCount = view === "week" ? 7 : 1;
+  const range = useMemo(() => ({ startDate, dayCount, timeZone }), [startDate, dayCount, timeZone]);
+  const pageQuery = useCalendarPageQuery(range);
+  const deviceEvents = useDeviceEvents(range);
+  const days = useMemo(
+    () => buildDays(pageQuery.data, deviceEvents, range),
+    [pageQuery.data, deviceEvents, range],
+  );
+
+  function selectDate(date) {
+    setChosenDate(date === today ? null : date);
+  }
+
+  function showInstant(instant) {
+    selectDate(toLocalDate(instant, timeZone));
+    setScrollTarget({ minute: toMinuteOfDay(instant, timeZone) });
+  }
+
+  function openCreateForm(start) {
+    openSheet("calendarBlockForm", { start, onSaved: (block) => showInstant(block.start) });
+  }
+
+  async function saveDrag(occurrence, drag) {
+    const target = await requestChangeTarget(occurrence, { title: "Change a weekly block" });
+    if (!target) return;
+    await runMove({
+      ...target,
+      values: applyDrag(occurrence, drag, timeZone),
+      loadedValues: occurrence,
+      timeZone,
+    });
+  }
+
+  return {
+    view,
+    selectedDate,
+    weekStart,
+    monthLabel: formatLocalDate(
+      selectedDate,
+      contentWidth < MIN_FULL_MONTH_WIDTH || hasLargeText ? "MMM" : "MMMM",
+    ),
+    pageQuery,
+    days,
+    plannedMinutes: countPlannedMinutes(days),
+    isEmpty: !pageQuery.isPlaceholderData && days.every((day) => day.segments.length === 0),
+    scrollTarget,
+    selectView,
+    selectDate,
+    saveDrag,
+    showDay(date) {
+      selectDate(date);
+      selectView("day");
+    },
+    showToday: () => showInstant(Date.now()),
+    changePage: (direction) => selectDate(addLocalDays(selectedDate, direction * dayCount)),
+    createBlock: () => openCreateForm(getDefaultStart(selectedDate, { now: Date.now(), timeZone })),
+    createBlockAt: (date, minute) => openCreateForm(fromMinuteOfDay(date, minute, timeZone)),
+  };
+}
