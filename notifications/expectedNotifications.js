@@ -2,6 +2,7 @@ import { sortBy } from "es-toolkit/array/sortBy";
 
 import { addLocalDays, toLocalDate } from "../domain/dates";
 import { getNextScheduledTime, getReminderSeries } from "../domain/reminders";
+import { listFocusNotifications } from "./focusNotifications";
 import { buildDateTrigger, buildSeriesTriggers } from "./seriesTriggers";
 
 // iOS keeps at most 64 pending requests.
@@ -74,8 +75,12 @@ function listReminderNotifications(reminder, clock) {
  * @param {{now: string, timeZone: string}} clock
  * @returns {ExpectedNotification[]}
  */
-export function computeExpectedNotifications({ habits, habitSnoozes, reminders }, clock) {
+export function computeExpectedNotifications(
+  { focusTimer, habits, habitSnoozes, reminders },
+  clock,
+) {
   const notifications = [
+    ...listFocusNotifications(focusTimer, clock),
     ...habits.flatMap((habit) => listHabitNotifications(habit, habitSnoozes[habit.id], clock)),
     ...reminders.flatMap((reminder) => listReminderNotifications(reminder, clock)),
   ];

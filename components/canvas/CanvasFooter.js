@@ -1,9 +1,13 @@
 import Apple from "lucide-react-native/icons/apple";
 import Plus from "lucide-react-native/icons/plus";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import Timer from "lucide-react-native/icons/timer";
+import { StyleSheet, View } from "react-native";
 
+import { spacing } from "../../design";
 import { canHarvestProject } from "../../domain/growth";
-import { Button, ButtonRow, Text } from "../ui";
+import { openFocus } from "../../hooks/focus/focusActions";
+import { Button, ButtonRow, IconButton, Text } from "../ui";
 
 export function CanvasFooter({ project, actions, onAddTask }) {
   if (project.harvestedAt) {
@@ -22,18 +26,31 @@ export function CanvasFooter({ project, actions, onAddTask }) {
     );
   }
 
-  const canHarvest = canHarvestProject(project);
+  const startFocus = () => openFocus({ projectId: project.id });
+  if (!canHarvestProject(project)) {
+    return (
+      <ButtonRow>
+        <Button icon={Timer} label="Focus" onPress={startFocus} variant="secondary" />
+        <Button icon={Plus} label="Add leaf" onPress={onAddTask} />
+      </ButtonRow>
+    );
+  }
   return (
-    <ButtonRow>
+    <View style={styles.row}>
+      <IconButton icon={Timer} label="Focus" onPress={startFocus} />
+      <IconButton icon={Plus} label="Add leaf" onPress={onAddTask} />
       <Button
-        icon={Plus}
-        label="Add leaf"
-        onPress={onAddTask}
-        variant={canHarvest ? "secondary" : "primary"}
+        icon={Apple}
+        label="Harvest"
+        onPress={actions.openHarvestForm}
+        style={styles.harvestButton}
+        variant="harvest"
       />
-      {canHarvest && (
-        <Button icon={Apple} label="Harvest" onPress={actions.openHarvestForm} variant="harvest" />
-      )}
-    </ButtonRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { alignItems: "center", flexDirection: "row", gap: spacing.md },
+  harvestButton: { flex: 1 },
+});

@@ -1,11 +1,13 @@
+import Timer from "lucide-react-native/icons/timer";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../design";
+import { formatMinutes } from "../../domain/dateFormat";
 import { getStageProgress } from "../../domain/growth";
 import { describeNextStage, STAGE_LABELS } from "../../domain/projectText";
 import { HabitDoneBadge } from "../projects";
 import { STAGE_ICONS } from "../tree";
-import { Badge, ProgressBar, Text } from "../ui";
+import { Badge, Icon, ProgressBar, Text } from "../ui";
 
 export function GrowthSummary({ project }) {
   const { stage, growthScore } = project;
@@ -20,6 +22,14 @@ export function GrowthSummary({ project }) {
         <Text variant="section">{growthScore}</Text>
       </View>
       <ProgressBar label="Growth" ratio={getStageProgress(growthScore).ratio} />
+      {project.focusMinutes > 0 && (
+        <View style={styles.focusTotal}>
+          <Icon color="textMuted" icon={Timer} size={14} />
+          <Text color="textMuted" variant="caption">
+            {formatMinutes(project.focusMinutes)} in focus
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -27,5 +37,6 @@ export function GrowthSummary({ project }) {
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
   row: { alignItems: "center", flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  focusTotal: { alignItems: "center", flexDirection: "row", gap: spacing.xs },
   nextStage: { flexGrow: 1 },
 });

@@ -4,15 +4,10 @@ import { useNotificationPermission } from "../../hooks/notifications/useNotifica
 import { Banner } from "../ui";
 
 /** Renders nothing while notifications are allowed. */
-export function NotificationPermissionBanner() {
+export function NotificationPermissionBanner({
+  message = "Notifications are off, so reminders won't ring.",
+}) {
   const { permission, settingsAction } = useNotificationPermission();
   if (!permission || permission.isGranted) return null;
-  return (
-    <Banner
-      action={settingsAction}
-      icon={BellOff}
-      message="Notifications are off, so reminders won't ring."
-      tone="harvest"
-    />
-  );
+  return <Banner action={settingsAction} icon={BellOff} message={message} tone="harvest" />;
 }

@@ -7,12 +7,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { answerDialog } from "../../context/dialog";
 import { removeAllSheets, useSheetStore } from "../../context/sheets";
 import { hideToast } from "../../context/toast";
-import { spacing } from "../../design";
+import { layout, spacing } from "../../design";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
+import { useFocusState } from "../../hooks/focus/focusQueries";
 import { Dialog, Toast } from "../ui";
 import { SheetHost } from "./SheetHost";
 
-// The toast stays clear of a screen's footer, and on a tab also of the tab bar.
+// The toast stays clear of a screen's footer, and on a tab also of the tab bar and the focus bar.
 const TOAST_OFFSET = 84;
 const TAB_TOAST_OFFSET = 148;
 
@@ -29,7 +30,8 @@ export function OverlayHost({ children }) {
   const isOnTab = useSegments().includes("(tabs)");
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const hasSheet = useSheetStore((state) => state.sheets.some((sheet) => !sheet.isClosing));
-  const bottom = insets.bottom + (isOnTab ? TAB_TOAST_OFFSET : TOAST_OFFSET);
+  const focusBarHeight = useFocusState().timer ? layout.touchTarget : 0;
+  const bottom = insets.bottom + (isOnTab ? TAB_TOAST_OFFSET + focusBarHeight : TOAST_OFFSET);
   const toastPosition =
     hasSheet || isKeyboardVisible ? { top: insets.top + spacing.md } : { bottom };
 

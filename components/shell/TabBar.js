@@ -9,6 +9,7 @@ import { useServices } from "../../context/services";
 import { createThemedStyles } from "../../context/theme";
 import { layout, radius, spacing } from "../../design";
 import { useOpenCaptureCount } from "../../hooks/captures/captureQueries";
+import { FocusBar } from "../focus";
 import { Icon, Text, Touchable } from "../ui";
 import { TabBadge } from "./TabBadge";
 
@@ -33,6 +34,7 @@ export function TabBar({ state, navigation, insets }) {
 
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+      <FocusBar />
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, label, icon }) => {
           const isSelected = name === selectedName;

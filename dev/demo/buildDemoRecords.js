@@ -1,4 +1,5 @@
 import { createDemoBuilder } from "./demoBuilder";
+import { addDemoCalendarBlocks } from "./demoCalendarBlocks";
 import { addDemoCaptures } from "./demoCaptures";
 import { addDemoConflicts } from "./demoConflicts";
 import { addDemoHabits } from "./demoHabits";
@@ -14,6 +15,7 @@ export function buildDemoRecords() {
   addDemoNotes(builder);
   addDemoHabits(builder);
   addDemoReminders(builder);
+  addDemoCalendarBlocks(builder);
   addDemoConflicts(builder);
   return builder.records;
 }

@@ -1,6 +1,7 @@
 import { useCalendarMirrorTriggers } from "../calendar/useCalendarMirrorTriggers";
 import { useCaptureDraftPersistence } from "../captures/captureDraft";
 import { useIncomingShares } from "../captures/useIncomingShares";
+import { useFocusTimerEffects } from "../focus/useFocusTimerEffects";
 import { useNotificationEffects } from "../notifications/useNotificationEffects";
 import { useSyncTriggers } from "./useSyncTriggers";
 
@@ -11,4 +12,5 @@ export function useAccountEffects() {
   useIncomingShares();
   useNotificationEffects();
   useCalendarMirrorTriggers();
+  useFocusTimerEffects();
 }

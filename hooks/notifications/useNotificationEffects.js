@@ -9,6 +9,7 @@ import { findReminder } from "../../storage/reminderLists";
 import { openItem } from "../common/itemActions";
 import { useAppStateChange } from "../common/useAppStateChange";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
+import { openFocus } from "../focus/focusActions";
 
 /** Reschedules at launch, on foreground and in a new time zone, and handles taps on notifications. */
 export function useNotificationEffects() {
@@ -33,7 +34,8 @@ export function useNotificationEffects() {
   }
 
   const handleResponse = useEffectEvent(async (response) => {
-    if (response.action === "open") await openTarget(response.target);
+    if (response.target.type === "focus") openFocus();
+    else if (response.action === "open") await openTarget(response.target);
     else if (response.action === "done") await runDone({ ...response, timeZone });
     else if (await runSnooze({ ...response, timeZone }))
       showToast({ message: `Snoozed for ${SNOOZE_MINUTES} minutes` });

@@ -26,11 +26,15 @@ export function useNotificationPermission() {
     return permission;
   }
 
+  /** Shows the system's prompt if it still can be shown, and returns the permission. */
+  async function requestIfUnasked() {
+    const current = await notifier.getPermission();
+    return !current.isGranted && current.canAsk ? requestPermission() : current;
+  }
+
   /** Call it after saving an item that must notify. A denial is explained, and the item stays saved. */
   async function requestAfterSave() {
-    const current = await notifier.getPermission();
-    const { isGranted } =
-      !current.isGranted && current.canAsk ? await requestPermission() : current;
+    const { isGranted } = await requestIfUnasked();
     if (isGranted) return;
     showToast({
       message: "Saved. Notifications are off, so it won't ring.",
@@ -42,5 +46,5 @@ export function useNotificationPermission() {
   const settingsAction = canRequest
     ? { label: "Turn on", onPress: requestPermission }
     : { label: "Open settings", onPress: notifier.openSettings };
-  return { permission: query.data, settingsAction, requestAfterSave };
+  return { permission: query.data, settingsAction, requestIfUnasked, requestAfterSave };
 }

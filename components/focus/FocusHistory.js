@@ -1,0 +1,88 @@
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import Timer from "lucide-react-native/icons/timer";
+import { StyleSheet, View } from "react-native";
+
+import { useClock } from "../../context/clock";
+import { spacing } from "../../design";
+import { formatMinutes, formatRelativeDate } from "../../domain/dateFormat";
+import { buildHistoryRows } from "../../domain/focus/historyRows";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
+import { CardRow, EmptyState, SegmentedControl, Text } from "../ui";
+import { FocusIllustration } from "./FocusIllustration";
+import { ProjectMinutesChart } from "./ProjectMinutesChart";
+import { SessionRow } from "./SessionRow";
+
+const PERIOD_OPTIONS = [
+  { value: 7, label: "7 days" },
+  { value: 30, label: "30 days" },
+  { value: null, label: "All time" },
+];
+
+export function FocusHistory({ history, dayCount, onSelectDayCount, onOpenMenu, onEndReached }) {
+  const { today, timeZone } = useClock();
+  const { pagePadding } = usePageLayout();
+
+  function renderRow({ item: row }) {
+    if (row.type === "session") {
+      return (
+        <CardRow isFirst={row.isFirst} isLast={row.isLast}>
+          <SessionRow onOpenMenu={onOpenMenu} session={row.session} />
+        </CardRow>
+      );
+    }
+    return (
+      <View style={styles.day}>
+        <Text role="heading" variant="cardTitle">
+          {formatRelativeDate(row.date, today)}
+        </Text>
+        <Text color="textMuted" variant="label">
+          {formatMinutes(row.minuteCount)}
+        </Text>
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      contentContainerStyle={{ paddingBottom: spacing.xxl, paddingHorizontal: pagePadding }}
+      data={buildHistoryRows(history.sessions, timeZone)}
+      getItemType={(row) => row.type}
+      keyExtractor={(row) => row.key}
+      ListEmptyComponent={
+        <EmptyState
+          action={{
+            label: "Open the timer",
+            icon: Timer,
+            onPress: () => router.dismissTo("/focus"),
+          }}
+          illustration={<FocusIllustration />}
+          message="Finish one to see where your time goes."
+          title={dayCount ? `No sessions in ${dayCount} days` : "No sessions yet"}
+        />
+      }
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <SegmentedControl onChange={onSelectDayCount} options={PERIOD_OPTIONS} value={dayCount} />
+          {history.projectTotals.length > 0 && (
+            <ProjectMinutesChart totals={history.projectTotals} />
+          )}
+        </View>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={onEndReached}
+      renderItem={renderRow}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xl },
+  day: {
+    alignItems: "baseline",
+    flexDirection: "row",
+    justifyContent: "space-between",
+    paddingBottom: spacing.sm,
+    paddingTop: spacing.xl,
+  },
+});

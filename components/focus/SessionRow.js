@@ -1,0 +1,33 @@
+import { useClock } from "../../context/clock";
+import { formatLocalTime, formatMinutes } from "../../domain/dateFormat";
+import { toLocalTime } from "../../domain/dates";
+import { joinCaption } from "../../domain/text";
+import { ListRow, MenuButton, Text } from "../ui";
+
+export function SessionRow({ session, onOpenMenu }) {
+  const { timeZone, uses24HourClock } = useClock();
+  const startTime = formatLocalTime(toLocalTime(session.startedAt, timeZone), uses24HourClock);
+  const length = session.completed ? formatMinutes(session.plannedMin) : "Stopped early";
+
+  return (
+    <ListRow
+      description={joinCaption([startTime, length, session.taskTitle])}
+      label={session.projectTitle ?? "Deleted project"}
+      trailing={
+        <>
+          {session.completed && (
+            <Text color="growth" variant="label">
+              +{session.pointsAwarded}
+            </Text>
+          )}
+          {!session.harvestedAt && (
+            <MenuButton
+              itemName={`the session at ${startTime}`}
+              onPress={() => onOpenMenu(session)}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}

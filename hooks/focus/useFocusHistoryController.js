@@ -1,0 +1,49 @@
+import FolderInput from "lucide-react-native/icons/folder-input";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import { useState } from "react";
+
+import { useClock } from "../../context/clock";
+import { openMenu, openSheet } from "../../context/sheets";
+import { deleteFocusSession, moveFocusSession } from "../../storage/focusSessions";
+import { useDatabaseAction } from "../common/useDatabaseMutation";
+import { useProjectOptions } from "../projects/projectQueries";
+import { useFocusHistoryQuery } from "./focusQueries";
+
+const PAGE_SIZE = 50;
+const DEFAULT_DAY_COUNT = 7;
+
+export function useFocusHistoryController() {
+  const { today, timeZone } = useClock();
+  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const historyQuery = useFocusHistoryQuery({ dayCount, limit, today, timeZone });
+  const projectOptions = useProjectOptions();
+  const runMove = useDatabaseAction(moveFocusSession, { undoMessage: "Session moved" });
+  const runDelete = useDatabaseAction(deleteFocusSession, { undoMessage: "Session deleted" });
+
+  function openSessionMenu({ id, projectId, plannedMin }) {
+    const options = projectOptions.filter((option) => option.value !== projectId);
+    const picker = {
+      title: "Move to",
+      options,
+      onSelect: (value) => runMove({ id, projectId: value }),
+    };
+    openMenu({
+      title: `${plannedMin}-minute session`,
+      actions: [
+        options.length > 0 && {
+          label: "Move",
+          icon: FolderInput,
+          onPress: () => openSheet("picker", picker),
+        },
+        { label: "Delete", icon: Trash2, isDestructive: true, onPress: () => runDelete(id) },
+      ],
+    });
+  }
+
+  function loadNextPage() {
+    if (historyQuery.data?.hasMore) setLimit(historyQuery.data.sessions.length + PAGE_SIZE);
+  }
+
+  return { historyQuery, dayCount, selectDayCount: setDayCount, loadNextPage, openSessionMenu };
+}

@@ -1,0 +1,55 @@
+import { test } from "../../e2e/support/fixtures";
+import { getControl, getText, pressControl } from "../../e2e/support/steps";
+import { openDemoAccount, saveScreenshot, SCREENSHOT_TIME } from "./support";
+
+test("the calendar and a block", { tag: "@main" }, async ({ openDevice }) => {
+  const page = await openDemoAccount(openDevice);
+  await pressControl(page, "Profile");
+  await pressControl(page, "Show my events", "switch");
+  await saveScreenshot(page, "profile-calendar");
+  await pressControl(page, "Back");
+  await pressControl(page, "Calendar", "tab");
+  await saveScreenshot(page, "calendar-day");
+  await pressControl(page, "Week", "tab");
+  await saveScreenshot(page, "calendar-week");
+  await pressControl(page, /^Write 300 words, Tuesday/);
+  await saveScreenshot(page, "calendar-block");
+  await pressControl(page, "Edit");
+  await saveScreenshot(page, "calendar-block-form");
+  await pressControl(page, "45m", "radio");
+  await pressControl(page, "Save");
+  await saveScreenshot(page, "calendar-scope");
+});
+
+test("a focus session and its history", { tag: "@main" }, async ({ openDevice }) => {
+  const page = await openDemoAccount(openDevice);
+  await pressControl(page, "Calendar", "tab");
+  await pressControl(page, /^Draft the methods chapter, /);
+  await pressControl(page, "Start focus");
+  await saveScreenshot(page, "focus-setup");
+  await pressControl(page, "Start");
+  await getControl(page, "Pause").waitFor();
+  await page.clock.fastForward("15:30");
+  await saveScreenshot(page, "focus");
+  await pressControl(page, "Back");
+  await saveScreenshot(page, "focus-bar");
+  await pressControl(page, /^Focus timer/);
+  await page.clock.fastForward("10:30");
+  await getText(page, "Take a break").waitFor();
+  await saveScreenshot(page, "focus-break");
+  await page.goto("/focus/history");
+  await pressControl(page, "30 days", "tab");
+  await saveScreenshot(page, "focus-history");
+});
+
+test("no blocks and no sessions", async ({ openDevice }) => {
+  const page = await openDevice({ now: SCREENSHOT_TIME, locale: "en-US" });
+  await pressControl(page, "Calendar", "tab");
+  await getText(page, "A clear day. Tap a time to plan.").waitFor();
+  await saveScreenshot(page, "calendar-empty");
+  await pressControl(page, "Forest", "tab");
+  await pressControl(page, "Focus");
+  await saveScreenshot(page, "focus-empty");
+  await pressControl(page, "Focus history");
+  await saveScreenshot(page, "focus-history-empty");
+});
