@@ -7,6 +7,13 @@ export function createBlobMediaFiles(store) {
       return blob.size;
     },
 
+    writeFile: async (path, bytes) => store.setBlob(path, new Blob([bytes])),
+
+    async readFile(path) {
+      const blob = await store.getBlob(path);
+      return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
+    },
+
     async findFileUri(path) {
       const blob = await store.getBlob(path);
       return blob ? store.getUri(path, blob) : null;

@@ -10,6 +10,7 @@ import { exportFiles } from "./exportFiles";
 import { googleSignIn } from "./googleSignIn";
 import { haptics } from "./haptics";
 import { images } from "./images";
+import { importFiles } from "./importFiles";
 import { incomingShares } from "./incomingShares";
 import { locale } from "./locale";
 import { mediaFiles } from "./mediaFiles";
@@ -33,6 +34,7 @@ export function createDeviceServices(apiUrl) {
     googleSignIn,
     haptics,
     images,
+    importFiles,
     incomingShares,
     locale,
     notifier: createNotifier(),

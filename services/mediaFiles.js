@@ -22,6 +22,18 @@ export const mediaFiles = {
     return file.size;
   },
 
+  async writeFile(path, bytes) {
+    const file = getFile(path);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(bytes);
+  },
+
+  /** Resolves to the file's bytes, or to null if no file is at `path`. */
+  async readFile(path) {
+    const file = getFile(path);
+    return file.exists ? file.bytes() : null;
+  },
+
   /** Resolves to null if no file is at `path`. */
   async findFileUri(path) {
     const file = getFile(path);

@@ -2,6 +2,7 @@
 import { pick } from "es-toolkit/object/pick";
 import { v5 as createNameUuid } from "uuid";
 
+import { EXPORT_VERSION } from "../constants/import";
 import { getMediaRemoteUrl } from "../domain/media";
 import { COLLECTION_NAMES } from "../domain/recordSchemas";
 import { applyCurrentLinkTitles } from "./noteLinks";
@@ -10,7 +11,6 @@ import { findProjectSummaries } from "./projectSummaries";
 import { selectRecords } from "./recordTables";
 import { getUser } from "./users";
 
-export const EXPORT_VERSION = 1;
 const PAGE_SIZE = 250;
 const NOTE_LINK_NAMESPACE = "3b6f1c0e-52a4-4f0b-8d57-9c2e7a41d6b8";
 const USER_FIELDS = ["id", "displayName", "email", "aiProvider", "lastSyncAt"];

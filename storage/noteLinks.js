@@ -1,10 +1,10 @@
 // A NoteLink `{toNoteId, title}` binds the title written in a note's text to a note. It resolves by
 // id, then by a note's title, then by a former title, which a note keeps as a NoteLink to itself.
-import { uniqBy } from "es-toolkit/array/uniqBy";
-
 import { toPlainText } from "../domain/notes/richText";
 import { getTitleKey } from "../domain/notes/titles";
 import {
+  buildNoteLinks,
+  deduplicateLinks,
   indexLinks,
   listLinkTargets,
   resolveLinkTarget,
@@ -54,10 +54,6 @@ export async function resolveNoteLinks(reader, notes) {
   return resolutions;
 }
 
-function deduplicateLinks(links) {
-  return uniqBy(links, (link) => getTitleKey(link.title));
-}
-
 /**
  * Returns `notes` with the `links` to save for their `blocks`. A title that a note's `links` already
  * binds to an existing note keeps that note.
@@ -66,11 +62,7 @@ export async function bindNoteLinks(reader, notes) {
   const resolutions = await resolveNoteLinks(reader, notes);
   return notes.map((note, index) => {
     const { targets, linksByKey } = resolutions[index];
-    const links = targets.map((target) => {
-      const { toNoteId, fragment } = resolveLinkTarget(target, linksByKey);
-      return { toNoteId, title: target.slice(0, target.length - fragment.length) };
-    });
-    return { ...note, links: deduplicateLinks(links) };
+    return { ...note, links: buildNoteLinks(targets, linksByKey) };
   });
 }
 

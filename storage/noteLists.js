@@ -8,6 +8,9 @@ import { listPlainTexts } from "./noteLinks";
 import { JSON_LIST, selectRecords } from "./recordTables";
 import { listNoteSnippets, searchRecords } from "./search";
 
+// An imported note is stamped 1970 until its first edit (docs/sync.md, A8).
+const NOTE_EDITED_AT = "max(updatedAt, createdAt)";
+
 /** Returns `{name, noteCount}` for each category, in alphabetical order. */
 export async function listCategories(reader) {
   const categories = await reader.selectRows(
@@ -20,9 +23,9 @@ export async function listCategories(reader) {
 async function listRecentNotes(reader, { category, limit }) {
   const notes = await selectRecords(
     reader,
-    `SELECT id, title, category, projectId, updatedAt, links, excerpt AS text
+    `SELECT id, title, category, projectId, links, excerpt AS text
      FROM notes CROSS JOIN noteSummaries USING (id) ${category ? "WHERE category = ?" : ""}
-     ORDER BY updatedAt DESC LIMIT ?`,
+     ORDER BY ${NOTE_EDITED_AT} DESC LIMIT ?`,
     category ? [category, limit] : [limit],
   );
   const excerpts = await listPlainTexts(reader, notes);
@@ -37,17 +40,18 @@ async function listMatchingNotes(reader, options) {
 
 async function buildNoteRows(reader, notes, phrases) {
   const summaries = await reader.selectRows(
-    `SELECT id, ${BACKLINK_COUNT} AS backlinkCount, ${HAS_DUPLICATE_TITLE} AS hasDuplicateTitle
+    `SELECT id, ${BACKLINK_COUNT} AS backlinkCount, ${HAS_DUPLICATE_TITLE} AS hasDuplicateTitle,
+       (SELECT ${NOTE_EDITED_AT} FROM notes WHERE id = target.id) AS editedAt
      FROM noteSummaries AS target WHERE id IN ${JSON_LIST}`,
     [JSON.stringify(notes.map((note) => note.id))],
   );
   const summariesById = new Map(summaries.map((summary) => [summary.id, summary]));
-  return notes.map(({ id, title, category, projectId, updatedAt, excerptSpans }) => ({
+  return notes.map(({ id, title, category, projectId, excerptSpans }) => ({
     id,
     title,
     category,
     projectId,
-    updatedAt,
+    editedAt: summariesById.get(id).editedAt,
     excerptSpans,
     titleSpans: highlightMatches(title, phrases),
     backlinkCount: summariesById.get(id).backlinkCount,

@@ -52,8 +52,11 @@ export async function requireRecord(reader, collection, id) {
 /**
  * Creates or replaces whole records, and returns them. A draft holds content fields, and may hold
  * an `id` and a `createdAt`. Omitted content fields get their defaults.
+ *
+ * With `keepsUpdatedAt`, a draft's own `updatedAt` is stored, unless its id was deleted. The caller
+ * passes only drafts that are newer than the stored records.
  */
-export async function saveRecords(transaction, collection, drafts) {
+export async function saveRecords(transaction, collection, drafts, { keepsUpdatedAt } = {}) {
   const ids = drafts.map((draft) => draft.id ?? createUuid());
   const previousTimes = await findVersionTimes(transaction, collection, ids);
   const storedRecords = await findRecords(transaction, collection, [...previousTimes.keys()]);
@@ -62,10 +65,12 @@ export async function saveRecords(transaction, collection, drafts) {
   const records = drafts.map((draft, index) => {
     const id = ids[index];
     const before = storedById.get(id) ?? null;
+    const isDeleted = !before && previousTimes.has(id);
+    const nextUpdatedAt = getNextUpdatedAt(transaction.now, previousTimes.get(id));
     const after = {
       id,
       createdAt: before?.createdAt ?? draft.createdAt ?? transaction.now,
-      updatedAt: getNextUpdatedAt(transaction.now, previousTimes.get(id)),
+      updatedAt: keepsUpdatedAt && !isDeleted ? draft.updatedAt : nextUpdatedAt,
       ...parseContent(collection, draft),
     };
     transaction.localChanges.push({ collection, before, after });

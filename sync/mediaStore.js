@@ -24,6 +24,13 @@ export function createMediaStore({ database, mediaFiles, userId }) {
     /** Resolves to null unless the file is on this device. */
     findFileUri: (mediaPath) => mediaFiles.findFileUri(getFilePath(mediaPath)),
 
+    /** Resolves to the file's bytes, or to null unless it is on this device. */
+    readFile: (mediaPath) => mediaFiles.readFile(getFilePath(mediaPath)),
+
+    /** Writes only the file. The caller queues its upload, or deletes it with `deleteFile`. */
+    writeFile: (mediaPath, bytes) => mediaFiles.writeFile(getFilePath(mediaPath), bytes),
+    deleteFile: (mediaPath) => mediaFiles.deleteFile(getFilePath(mediaPath)),
+
     /** Copies the file at `uri`, queues its upload and resolves to its `mediaPath`. */
     async saveFile({ uri, extension }) {
       if (!Object.hasOwn(MEDIA_MIME_TYPES, extension)) {

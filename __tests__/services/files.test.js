@@ -56,3 +56,9 @@ test("an export file takes text and bytes", async () => {
 
   expect(await new File(uri).text()).toBe("ab");
 });
+
+test("written bytes are read back", async () => {
+  await mediaFiles.writeFile("user/media/a.png", Uint8Array.of(1, 2));
+
+  expect([...(await mediaFiles.readFile("user/media/a.png"))]).toEqual([1, 2]);
+});

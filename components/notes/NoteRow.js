@@ -14,7 +14,7 @@ const MENU_ACTIONS = [{ name: "longpress", label: "Open menu" }];
 
 export function NoteRow({ note, onPress, onOpenMenu }) {
   const { title, titleSpans, excerptSpans, category, backlinkCount, hasDuplicateTitle } = note;
-  const editTime = formatEditTime(note.updatedAt, useClock());
+  const editTime = formatEditTime(note.editedAt, useClock());
   const backlinkLabel = backlinkCount > 0 && formatCount(backlinkCount, "backlink");
   const details = [
     { key: "category", icon: Tag, value: category },

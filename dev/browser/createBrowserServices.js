@@ -5,6 +5,7 @@ import { DatePicker } from "./DatePicker";
 import { createDeviceCalendar } from "./deviceCalendar";
 import { exportFiles } from "./exportFiles";
 import { images } from "./images";
+import { importFiles } from "./importFiles";
 import { createIncomingShares } from "./incomingShares";
 import { locale } from "./locale";
 import { audio, camera } from "./mediaDevices";
@@ -29,6 +30,7 @@ export function createBrowserServices(apiUrl) {
     exportFiles,
     haptics: { playSelection() {}, playSuccess() {}, playWarning() {} },
     images,
+    importFiles,
     incomingShares: createIncomingShares(),
     locale,
     notifier: createNotifier(),

@@ -1,15 +1,9 @@
 import { JPEG_QUALITY, MAX_IMAGE_SIDE_PX } from "../../domain/images";
+import { pickBrowserFile } from "./filePicker";
 
-function pickImage() {
-  return new Promise((resolve) => {
-    const input = Object.assign(document.createElement("input"), {
-      type: "file",
-      accept: "image/*",
-      onchange: () => resolve({ uri: URL.createObjectURL(input.files[0]) }),
-      oncancel: () => resolve(null),
-    });
-    input.click();
-  });
+async function pickImage() {
+  const file = await pickBrowserFile("image/*");
+  return file && { uri: URL.createObjectURL(file) };
 }
 
 async function reduceImage(uri) {

@@ -6,7 +6,7 @@ const FENCE_PATTERN = /```|~~~/;
 const WIKI_LINK_PATTERN =
   /!?\[\[([^[\]\n]*(?:\[[^[\]\n]*\][^[\]\n]*)+|(?:(?!\[\[|\]\]).){1,1000})\]\]/y;
 
-function tokenizeWikiLink(state, isSilent) {
+export function tokenizeWikiLink(state, isSilent) {
   WIKI_LINK_PATTERN.lastIndex = state.pos;
   const match = WIKI_LINK_PATTERN.exec(state.src);
   if (!match || WIKI_LINK_PATTERN.lastIndex > state.posMax) return false;

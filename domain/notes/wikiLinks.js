@@ -49,6 +49,19 @@ export function resolveLinkTarget(target, linksByKey) {
   return link?.toNoteId ? { ...link, fragment } : { toNoteId: null, title, fragment };
 }
 
+export function deduplicateLinks(links) {
+  return uniqBy(links, (link) => getTitleKey(link.title));
+}
+
+/** Returns the NoteLinks to save for the written `targets`. */
+export function buildNoteLinks(targets, linksByKey) {
+  const links = targets.map((target) => {
+    const { toNoteId, fragment } = resolveLinkTarget(target, linksByKey);
+    return { toNoteId, title: target.slice(0, target.length - fragment.length) };
+  });
+  return deduplicateLinks(links);
+}
+
 /** Rewrites each link of `text` with the title that `linksByKey` gives it. Labels stay. */
 export function rewriteLinkTitles(text, linksByKey) {
   let rewrittenText = "";

@@ -34,6 +34,7 @@ export function createFakeServices() {
     googleSignIn: { requestIdToken: jest.fn() },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playWarning: jest.fn() },
     images: createFakeImages(),
+    importFiles: { pickFile: jest.fn(async () => null) },
     incomingShares: createFakeIncomingShares(),
     locale: { getSettings: () => ({ timeZone: "UTC", uses24HourClock: true, firstWeekday: 1 }) },
     mediaFiles: createFakeMediaFiles(),

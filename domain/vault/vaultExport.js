@@ -1,0 +1,85 @@
+// Turns notes into the files of an Obsidian vault.
+import { parsePath } from "../import/paths";
+import { isBlankBlock } from "../notes/blocks";
+import { splitFencedCode } from "../notes/markdown";
+import { getTitleKey } from "../notes/titles";
+import { countUtf8Bytes } from "../text";
+import { addExportedNames, hasFrontMatter } from "./frontMatter";
+
+export const ATTACHMENT_DIRECTORY = "Attachments";
+
+// File systems forbid the first of these characters, and Obsidian's links the last four.
+const UNSAFE_CHARACTER_PATTERN = /[\p{Cc}<>:"/\\|?*#^[\]]/gu;
+const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
+// A name has at most 255 bytes, which must leave room for a number and the extension.
+const MAX_NAME_BYTES = 200;
+const BLOCK_MARKER_PATTERN = /^(?=#{1,6}(?: |$)|>|[-*+] \[[ xX]\])/gm;
+
+function toSafeName(text) {
+  const characters = Array.from(text.normalize("NFC").replace(UNSAFE_CHARACTER_PATTERN, " "));
+  while (countUtf8Bytes(characters.join("")) > MAX_NAME_BYTES) characters.pop();
+  const name = characters
+    .join("")
+    .replace(/\s+/g, " ")
+    .replace(/^[. ]+|[. ]+$/g, "")
+    .replace(/\.(md|markdown)$/i, " $1")
+    .replace(WINDOWS_DEVICE_PATTERN, "$1_");
+  return name || "Untitled";
+}
+
+/** Returns each note's path by id. Names are unique in the vault, so a link needs no directory. */
+export function assignNotePaths(notes) {
+  const nameKeys = new Set();
+  const entries = notes.map(({ id, title, category }) => {
+    const safeName = toSafeName(title);
+    let name = safeName;
+    for (let number = 2; nameKeys.has(getTitleKey(name)); number += 1) {
+      name = `${safeName} ${number}`;
+    }
+    nameKeys.add(getTitleKey(name));
+    return [id, category ? `${toSafeName(category)}/${name}.md` : `${name}.md`];
+  });
+  return new Map(entries);
+}
+
+export function getAttachmentPath(mediaPath) {
+  return `${ATTACHMENT_DIRECTORY}/${parsePath(mediaPath).fileName}`;
+}
+
+/** Keeps a paragraph's line from being read as a heading, a quote or a checklist item. */
+function escapeBlockMarkers(text) {
+  return splitFencedCode(text)
+    .map((segment) =>
+      segment.isCode ? segment.text : segment.text.replace(BLOCK_MARKER_PATTERN, "\\"),
+    )
+    .join("");
+}
+
+function formatBlock({ type, text, checked, mediaPath }, rootPath) {
+  if (type === "heading") return `## ${text.replace(/\n/g, " ")}`;
+  if (type === "quote") return `> ${text.replace(/\n/g, "\n> ")}`;
+  if (type === "checklist") return `- [${checked ? "x" : " "}] ${text.replace(/\n/g, "\n  ")}`;
+  if (type === "image" && mediaPath) {
+    const label = text.replace(/[[\]\\]/g, "\\$&").replace(/\n/g, " ");
+    return `![${label}](${rootPath}${getAttachmentPath(mediaPath)})`;
+  }
+  return hasFrontMatter(text) ? text : escapeBlockMarkers(text);
+}
+
+/** Returns the text of the file at `path`. The links of `blocks` must already be file names. */
+export function formatNoteFile({ title, category, blocks }, path) {
+  const { directories, baseName } = parsePath(path);
+  const text = blocks
+    .filter((block) => !isBlankBlock(block))
+    .map((block, index, writtenBlocks) => {
+      const nextBlock = writtenBlocks[index + 1];
+      const isInChecklist = block.type === "checklist" && nextBlock?.type === "checklist";
+      const separator = !nextBlock || isInChecklist ? "\n" : "\n\n";
+      return formatBlock(block, "../".repeat(directories.length)) + separator;
+    })
+    .join("");
+
+  const names = { title, category: category || undefined };
+  const isPathExact = baseName === title && directories[0] === names.category;
+  return isPathExact ? text : addExportedNames(text, names);
+}

@@ -1,0 +1,103 @@
+// Writes every note as a zipped Obsidian vault (docs/data-formats.md), a page of notes at a time.
+import { chunk } from "es-toolkit/array/chunk";
+import { sumBy } from "es-toolkit/math/sumBy";
+import { strToU8, Zip, ZipDeflate, ZipPassThrough } from "fflate";
+
+import { parsePath } from "../domain/import/paths";
+import { rewriteLinkTitles } from "../domain/notes/wikiLinks";
+import {
+  assignNotePaths,
+  ATTACHMENT_DIRECTORY,
+  formatNoteFile,
+  getAttachmentPath,
+} from "../domain/vault/vaultExport";
+import { resolveNoteLinks } from "./noteLinks";
+import { findRecords } from "./recordTables";
+
+const PAGE_SIZE = 100;
+const VAULT_SETTINGS = JSON.stringify({ attachmentFolderPath: ATTACHMENT_DIRECTORY });
+
+export function listNoteNames(reader) {
+  return reader.selectRows("SELECT id, title, category FROM notes ORDER BY id");
+}
+
+/** Returns `{id, path, text, mediaPaths}` for the notes with these `ids`. */
+export async function readNoteFiles(reader, ids, pathsById) {
+  const notes = await findRecords(reader, "notes", ids);
+  const resolutions = await resolveNoteLinks(reader, notes);
+  return notes.map((note, index) => {
+    const { linksByKey } = resolutions[index];
+    for (const link of linksByKey.values()) {
+      const targetPath = pathsById.get(link.toNoteId);
+      if (targetPath) link.title = parsePath(targetPath).baseName;
+    }
+    const blocks = note.blocks.map((block) => ({
+      ...block,
+      text: rewriteLinkTitles(block.text, linksByKey),
+    }));
+    const path = pathsById.get(note.id);
+    const mediaPaths = blocks.map((block) => block.mediaPath).filter(Boolean);
+    return { id: note.id, path, mediaPaths, text: formatNoteFile({ ...note, blocks }, path) };
+  });
+}
+
+function concatenateChunks(chunks) {
+  const bytes = new Uint8Array(sumBy(chunks, ({ length }) => length));
+  let offset = 0;
+  for (const part of chunks) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}
+
+/** Uses fflate's synchronous streams, since Hermes has no workers. */
+function createZipWriter(appendChunk) {
+  const chunks = [];
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error;
+    chunks.push(bytes);
+  });
+  const flushChunks = () => appendChunk(concatenateChunks(chunks.splice(0)));
+
+  return {
+    flushChunks,
+    addEntry(stream, bytes) {
+      zip.add(stream);
+      stream.push(bytes, true);
+    },
+    endArchive() {
+      zip.end();
+      return flushChunks();
+    },
+  };
+}
+
+/** Passes the zip to `appendChunk` in pieces. Images that are not on this device are counted. */
+export async function writeMarkdownExport({ database, mediaStore, appendChunk }) {
+  const pathsById = assignNotePaths(await database.read(listNoteNames));
+  const { addEntry, flushChunks, endArchive } = createZipWriter(appendChunk);
+  const mediaPaths = new Set();
+
+  addEntry(new ZipPassThrough(".obsidian/app.json"), strToU8(VAULT_SETTINGS));
+  for (const ids of chunk([...pathsById.keys()], PAGE_SIZE)) {
+    for (const file of await database.read((reader) => readNoteFiles(reader, ids, pathsById))) {
+      addEntry(new ZipDeflate(file.path), strToU8(file.text));
+      file.mediaPaths.forEach((mediaPath) => mediaPaths.add(mediaPath));
+    }
+    await flushChunks();
+  }
+
+  let missingImageCount = 0;
+  for (const mediaPath of mediaPaths) {
+    const bytes = await mediaStore.readFile(mediaPath);
+    if (bytes) {
+      addEntry(new ZipPassThrough(getAttachmentPath(mediaPath)), bytes);
+      await flushChunks();
+    } else {
+      missingImageCount += 1;
+    }
+  }
+  await endArchive();
+  return { noteCount: pathsById.size, missingImageCount };
+}
