@@ -5,6 +5,7 @@ import { pickBy } from "es-toolkit/object/pickBy";
 import {
   findNextOccurrence,
   findOccurrenceOnDate,
+  isMovedByGap,
   toBlockDate,
 } from "../domain/calendar/recurrence";
 import { addLocalDays, countDaysBetween } from "../domain/dates";
@@ -52,6 +53,23 @@ function shiftRepeatFields({ block, date }, start, timeZone) {
   };
 }
 
+/**
+ * A series takes its wall-clock time from its first occurrence. If a daylight saving gap has moved
+ * `occurrence`, the series starts with the previous week instead, and excludes it.
+ */
+function avoidGapStart(fields, { block, date, start, end }, timeZone) {
+  const keepsTimes = fields.repeatWeekly && fields.start === start && fields.end === end;
+  if (!keepsTimes || !isMovedByGap({ block, start, end }, timeZone)) return fields;
+
+  const previous = findOccurrenceOnDate(
+    { ...block, excludedDates: [] },
+    addLocalDays(date, -7),
+    timeZone,
+  );
+  const excludedDates = [previous.date, ...fields.excludedDates];
+  return { ...fields, start: previous.start, end: previous.end, excludedDates };
+}
+
 /** Saves the `values` that differ from `loadedValues`; both describe the occurrence on `date`. */
 export async function editOccurrence(
   transaction,
@@ -77,7 +95,7 @@ export async function editOccurrence(
     scope === "following" && edited.repeatWeekly
       ? shiftRepeatFields(occurrence, edited.start, timeZone)
       : { repeatWeekly: false, repeatUntil: null, excludedDates: [] };
-  const fields = { ...edited, ...repeatFields };
+  const fields = avoidGapStart({ ...edited, ...repeatFields }, occurrence, timeZone);
 
   const remainingSeries = buildRemainingSeries(block, { date, scope, timeZone });
   if (remainingSeries) {

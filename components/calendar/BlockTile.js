@@ -32,10 +32,10 @@ function getTone({ task, habit }) {
 }
 
 /** A dragged block takes the whole width of the column under it. */
-function getDraggedFrame(segment, dayIndex, grid, { mode, minuteOffset, dayOffset }) {
-  const top = mode === "move" ? segment.top + minuteOffset : segment.top;
+function getDraggedFrame({ origin, mode, minuteOffset, dayOffset }, dayIndex, grid) {
+  const top = mode === "move" ? origin.top + minuteOffset : origin.top;
   return getTileFrame(
-    { left: 0, width: 1, top, bottom: segment.bottom + minuteOffset },
+    { left: 0, width: 1, top, bottom: origin.bottom + minuteOffset },
     dayIndex + dayOffset,
     grid,
   );
@@ -58,10 +58,10 @@ export function BlockTile({ segment, date, dayIndex, grid, onDrop }) {
   const tone = getTone(occurrence);
   const contentColor = drag ? "onPrimary" : tone;
   const frame = drag
-    ? getDraggedFrame(segment, dayIndex, grid, drag)
+    ? getDraggedFrame(drag, dayIndex, grid)
     : getTileFrame(segment, dayIndex, grid);
   const timeRange = formatTimeRange(
-    drag ? applyDrag(occurrence, drag, clock.timeZone) : occurrence,
+    drag ? applyDrag(drag.origin.item, drag, clock.timeZone) : occurrence,
     clock,
   );
   const details = [timeRange, block.repeatWeekly ? "weekly" : project?.title];

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   stacked: { paddingHorizontal: 10, paddingTop: VERTICAL_PADDING },
   inline: { alignItems: "center", flex: 1, flexDirection: "row", gap: 6, paddingHorizontal: 10 },
   inlineCaption: { flex: 1 },
-  compact: { paddingLeft: 3, paddingTop: 3 },
+  compact: { paddingLeft: 3, paddingRight: 1, paddingTop: 3 },
   rotated: {
     justifyContent: "center",
     paddingHorizontal: 4,

@@ -35,7 +35,7 @@ export function FocusContent({ page, controller }) {
         <EmptyState
           action={{ label: "Plant a seed", icon: Plus, onPress: () => openSheet("projectForm") }}
           illustration={<FocusIllustration />}
-          message="Each minute of focus gives a project one point."
+          message="Each minute gives a project one point."
           title="Focus needs a tree to grow"
         />
       </ScreenScrollView>

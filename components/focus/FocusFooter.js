@@ -1,58 +1,20 @@
-import Pause from "lucide-react-native/icons/pause";
-import Play from "lucide-react-native/icons/play";
-import SkipForward from "lucide-react-native/icons/skip-forward";
-import Square from "lucide-react-native/icons/square";
+import { BREAK_MINUTES } from "../../domain/focus/focusTimer";
+import { Text } from "../ui";
+import { TimerButtons } from "./TimerButtons";
 
-import { openSheet } from "../../context/sheets";
-import { BREAK_MINUTES, canReceivePoints } from "../../domain/focus/focusTimer";
-import { useProjectOptions } from "../../hooks/projects/projectQueries";
-import { Button, ButtonRow, Text } from "../ui";
+function describeNextStep(timer, plannedMin) {
+  if (!timer) return `+${plannedMin} points, then a ${BREAK_MINUTES}-minute break`;
+  if (timer.phase === "break") return "Stand up and stretch";
+  return timer.pausedAt ? "Paused" : `Then a ${BREAK_MINUTES}-minute break`;
+}
 
-export function FocusFooter({ page: { timer, project }, controller }) {
-  const options = useProjectOptions();
-  if (!timer) return <Button icon={Play} label="Start" onPress={controller.startSession} />;
-  if (timer.phase === "break") {
-    return (
-      <Button
-        icon={SkipForward}
-        label="Skip break"
-        onPress={controller.skipBreak}
-        variant="secondary"
-      />
-    );
-  }
-
-  function chooseProject() {
-    if (options.length === 0) openSheet("projectForm");
-    else
-      openSheet("picker", {
-        title: "Give this time to",
-        options,
-        onSelect: controller.reassignProject,
-      });
-  }
-
-  const isPaused = Boolean(timer.pausedAt);
+export function FocusFooter({ page, controller }) {
   return (
     <>
       <Text align="center" color="textMuted" variant="label">
-        {isPaused ? "Paused" : `Then a ${BREAK_MINUTES}-minute break`}
+        {describeNextStep(page.timer, controller.plannedMin)}
       </Text>
-      <ButtonRow>
-        <Button icon={Square} label="Stop" onPress={controller.stopSession} variant="secondary" />
-        {canReceivePoints(project) ? (
-          <Button
-            icon={isPaused ? Play : Pause}
-            label={isPaused ? "Resume" : "Pause"}
-            onPress={() => controller.setPaused(!isPaused)}
-          />
-        ) : (
-          <Button
-            label={options.length === 0 ? "Plant a seed" : "Choose project"}
-            onPress={chooseProject}
-          />
-        )}
-      </ButtonRow>
+      <TimerButtons controller={controller} page={page} />
     </>
   );
 }

@@ -59,6 +59,12 @@ function buildOccurrence({ block, timeZone, firstDate, startTime, endTime, endDa
   return { key: `${block.id}:${date}`, block, date, start, end };
 }
 
+/** Tells whether a daylight saving gap has moved an occurrence from its series' wall-clock times. */
+export function isMovedByGap({ block, start, end }, deviceZone) {
+  const { timeZone, startTime, endTime } = getSeries(block, deviceZone);
+  return toLocalTime(start, timeZone) !== startTime || toLocalTime(end, timeZone) !== endTime;
+}
+
 /** Yields, in order, the occurrences of `block` that end after `instant`. */
 function* iterateOccurrences(block, instant, deviceZone) {
   if (!block.repeatWeekly) {

@@ -11,7 +11,7 @@ const MAX_END_HANDLE_HEIGHT = 24;
 
 /**
  * A long press drags the block of `segment`, or its end if the press is on its bottom edge.
- * `drag` is `{mode, minuteOffset, dayOffset}` from the press until `onDrop(drag)` settles.
+ * `drag` is `{origin, mode, minuteOffset, dayOffset}` from the press until `onDrop(drag)` settles.
  */
 export function useBlockDrag({ segment, dayIndex, grid, onDrop }) {
   const { haptics } = useServices();
@@ -26,15 +26,16 @@ export function useBlockDrag({ segment, dayIndex, grid, onDrop }) {
   function startDrag({ y }) {
     const height = (segment.bottom - segment.top) * grid.minuteHeight;
     const isOnEnd = segment.includesEnd && y > height - Math.min(MAX_END_HANDLE_HEIGHT, height / 3);
-    showDrag({ mode: isOnEnd ? "resize" : "move", minuteOffset: 0, dayOffset: 0 });
+    showDrag({ origin: segment, mode: isOnEnd ? "resize" : "move", minuteOffset: 0, dayOffset: 0 });
   }
 
   function measureDrag({ translationX, translationY }) {
-    const { mode } = drag;
+    const { origin, mode } = drag;
     const columnOffset = mode === "move" ? Math.round(translationX / grid.dayWidth) : 0;
     return {
+      origin,
       mode,
-      minuteOffset: snapDragMinutes(segment, mode, translationY / grid.minuteHeight),
+      minuteOffset: snapDragMinutes(origin, mode, translationY / grid.minuteHeight),
       dayOffset: clamp(dayIndex + columnOffset, 0, grid.dayCount - 1) - dayIndex,
     };
   }

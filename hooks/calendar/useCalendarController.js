@@ -80,6 +80,8 @@ export function useCalendarController() {
       loadedValues: occurrence,
       timeZone,
     });
+    // The block stays where it was dropped until its new time has been read.
+    await pageQuery.refetch({ cancelRefetch: false });
   }
 
   return {

@@ -61,6 +61,11 @@ export function useOccurrenceActions(occurrence) {
     });
   }
 
+  function startFocus() {
+    closeSheet();
+    openFocus({ projectId: project?.id, taskId: task?.id });
+  }
+
   function openLinkedItem() {
     closeSheet();
     openItem(getLinkedItem(occurrence));
@@ -71,7 +76,7 @@ export function useOccurrenceActions(occurrence) {
     canSetDone: task ? !project?.harvestedAt : date <= today && !habit?.archived,
     setDone: (done) =>
       task ? taskActions.setDone(task, done) : runSetLog({ habitId: habit.id, date, done }),
-    startFocus: () => openFocus({ projectId: project?.id, taskId: task?.id }),
+    startFocus,
     openEditForm,
     openBlockMenu,
     openLinkedItem,

@@ -1,11 +1,8 @@
 import { router } from "expo-router";
 import Timer from "lucide-react-native/icons/timer";
 
-import { removeAllSheets } from "../../context/sheets";
-
 /** Opens the timer, with `projectId` and `taskId` preselected unless a session is running. */
 export function openFocus({ projectId, taskId } = {}) {
-  removeAllSheets();
   router.navigate({
     pathname: "/focus",
     params: { ...(projectId && { projectId }), ...(taskId && { taskId }) },

@@ -1,0 +1,154 @@
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { startFocusTimer } from "../../storage/focusTimer";
+import { deleteProject } from "../../storage/projects";
+import { createProjectWithTasks } from "../../test/factories";
+import { advanceTime, createTestApp, fillField, pressControl } from "../../test/renderApp";
+
+const TIMES = { start: "2027-01-12T10:00:00.000Z", end: "2027-01-12T11:00:00.000Z" };
+let app;
+let project;
+let task;
+
+function createBlock(fields) {
+  return app.database.saveRecord("calendarBlocks", { title: "Dig", ...TIMES, ...fields });
+}
+
+function startSession() {
+  return app.database.runWrite(startFocusTimer, { projectId: project.id, plannedMin: 25 });
+}
+
+beforeEach(async () => {
+  app = await createTestApp({ now: "2027-01-12T09:00:00.000Z" });
+  const records = await createProjectWithTasks(app.database, { openCount: 1 });
+  project = records.project;
+  [task] = records.tasks;
+});
+
+test("Schedule in a task's menu creates a linked block in the next slot", async () => {
+  await app.renderAt(`/projects/${project.id}`);
+  await pressControl("Menu for Task 1");
+  await pressControl("Schedule");
+
+  await pressControl("Add block");
+
+  expect(await app.database.listRecords("calendarBlocks")).toMatchObject([
+    { title: "Task 1", taskId: task.id, start: "2027-01-12T09:30:00.000Z" },
+  ]);
+});
+
+test("an end before the start shows an error", async () => {
+  await app.renderAt("/calendar");
+  await pressControl("New block");
+  await fillField("Title", "Dig");
+  await pressControl("End, 10:30");
+  await fillField("End picker", "09:00");
+
+  await pressControl("Add block");
+
+  expect(await screen.findByText("End must be after start.")).toBeOnTheScreen();
+});
+
+test("a linked block checks off its task", async () => {
+  await createBlock({ taskId: task.id });
+  await app.renderAt("/calendar");
+  await pressControl("Dig, 10:00 – 11:00, Garden");
+
+  await pressControl("Task 1", "checkbox");
+
+  expect(await app.database.findRecord("tasks", task.id)).toMatchObject({ done: true });
+});
+
+test("a screen reader's action moves a block", async () => {
+  await createBlock();
+  await app.renderAt("/calendar");
+
+  fireEvent(await screen.findByRole("button", { name: /^Dig/ }), "accessibilityAction", {
+    nativeEvent: { actionName: "later" },
+  });
+
+  expect(await screen.findByRole("button", { name: "Dig, 10:15 – 11:15" })).toBeOnTheScreen();
+});
+
+test("closing the scope question keeps the form ready to save", async () => {
+  await createBlock({ repeatWeekly: true });
+  await app.renderAt("/calendar");
+  await pressControl(/^Dig/);
+  await pressControl("Edit");
+  await fillField("Title", "Weed");
+  await pressControl("Save");
+  await pressControl("Close");
+
+  await pressControl("Save");
+  await pressControl("This and later ones");
+
+  expect(await app.database.listRecords("calendarBlocks")).toMatchObject([{ title: "Weed" }]);
+});
+
+test("a denied calendar permission leaves the mirror off, and says so", async () => {
+  app.services.deviceCalendar.answerPrompt = () => false;
+  await app.renderAt("/profile");
+
+  await pressControl("Mirror time blocks", "switch");
+
+  expect(
+    await screen.findByText("Calendar access is off, so everything stays in Heartwood."),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole("switch", { name: "Mirror time blocks" })).not.toBeChecked();
+});
+
+test("the mirror's switch copies the existing blocks", async () => {
+  await createBlock();
+  await app.renderAt("/profile");
+
+  await pressControl("Mirror time blocks", "switch");
+
+  expect(app.services.deviceCalendar.mirroredEvents).toEqual([{ title: "Dig", ...TIMES }]);
+});
+
+test("the phone's events are drawn without being stored", async () => {
+  app.services.deviceCalendar.otherEvents = [{ key: "1", title: "Dentist", ...TIMES }];
+  await app.renderAt("/profile");
+  await pressControl("Show my events", "switch");
+  await pressControl("Back");
+
+  await pressControl("Calendar", "tab");
+
+  expect(await screen.findByRole("button", { name: /^Dentist/ })).toBeOnTheScreen();
+  expect(await app.database.listRecords("calendarBlocks")).toEqual([]);
+});
+
+test("a session that ends on another screen announces its points", async () => {
+  await startSession();
+  await app.renderAt("/notes");
+  await screen.findByRole("button", { name: "Focus timer: Garden" });
+
+  jest.setSystemTime(new Date("2027-01-12T09:25:00.000Z"));
+  await advanceTime(500);
+
+  expect(await screen.findByText("Session finished. +25 for Garden")).toBeOnTheScreen();
+});
+
+test("a tap on the timer's notification opens Focus", async () => {
+  app.services.notifier.sendResponse({ action: "open", target: { type: "focus", id: "1" } });
+
+  await app.renderAt("/");
+
+  expect(screen).toHavePathname("/focus");
+});
+
+test("the time of a deleted project goes to the project that the user picks", async () => {
+  const otherProject = await app.database.saveRecord("projects", { title: "Thesis" });
+  await startSession();
+  await app.database.runWrite(deleteProject, project.id);
+  await app.renderAt("/focus");
+  jest.setSystemTime(new Date("2027-01-12T10:00:00.000Z"));
+  await pressControl("Choose project");
+
+  await pressControl("Thesis", "radio");
+  await advanceTime(1000);
+
+  expect(await app.database.listRecords("focusSessions")).toMatchObject([
+    { projectId: otherProject.id, pointsAwarded: 25 },
+  ]);
+});

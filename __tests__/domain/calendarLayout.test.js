@@ -1,0 +1,134 @@
+import * as fc from "fast-check";
+
+import {
+  addInstantMinutes,
+  applyDrag,
+  getDefaultStart,
+  snapDragMinutes,
+} from "../../domain/calendar/blockTimes";
+import { countPlannedMinutes, layOutDays } from "../../domain/calendar/dayLayout";
+
+const DAY = { startDate: "2027-01-12", dayCount: 1, timeZone: "UTC" };
+const EPSILON = 1e-9;
+
+function buildItem(startTime, endTime) {
+  return {
+    block: {},
+    start: `2027-01-12T${startTime}:00.000Z`,
+    end: `2027-01-12T${endTime}:00.000Z`,
+  };
+}
+
+function hasOverlap(first, second) {
+  return (
+    first.top < second.bottom &&
+    second.top < first.bottom &&
+    first.left + EPSILON < second.left + second.width &&
+    second.left + EPSILON < first.left + first.width
+  );
+}
+
+function isInsideColumn({ top, bottom, left, width }) {
+  return (
+    top >= 0 &&
+    top < bottom &&
+    bottom <= 1440 &&
+    left >= 0 &&
+    width > 0 &&
+    left + width <= 1 + EPSILON
+  );
+}
+
+// Each week but the first holds a daylight saving change.
+const weekLayout = fc
+  .tuple(
+    fc.constantFrom(
+      { startDate: "2027-01-11", timeZone: "Asia/Kathmandu" },
+      { startDate: "2027-03-13", timeZone: "America/New_York" },
+      { startDate: "2027-09-03", timeZone: "America/Santiago" },
+      { startDate: "2027-10-30", timeZone: "Europe/Berlin" },
+    ),
+    fc.array(
+      fc.tuple(
+        fc.integer({ min: -1440, max: 4 * 1440 }),
+        fc.oneof(fc.integer({ min: 1, max: 90 }), fc.integer({ min: 1, max: 3000 })),
+      ),
+      { maxLength: 40, size: "max" },
+    ),
+  )
+  .map(([week, spans]) => {
+    const items = spans.map(([minuteOffset, durationMinutes]) => {
+      const start = addInstantMinutes(`${week.startDate}T00:00Z`, minuteOffset);
+      return { start, end: addInstantMinutes(start, durationMinutes) };
+    });
+    return layOutDays(items, { ...week, dayCount: 7 });
+  });
+
+test("laid-out blocks never cover each other", () => {
+  const property = fc.property(weekLayout, (days) => {
+    const coveredSegments = days.flatMap(({ segments }) =>
+      segments.filter((segment) =>
+        segments.some((other) => other !== segment && hasOverlap(segment, other)),
+      ),
+    );
+    expect(coveredSegments).toEqual([]);
+  });
+  fc.assert(property, { seed: 1, numRuns: 300 });
+});
+
+test("laid-out blocks never leave their day's column", () => {
+  const property = fc.property(weekLayout, (days) => {
+    expect(
+      days.flatMap((day) => day.segments).filter((segment) => !isInsideColumn(segment)),
+    ).toEqual([]);
+  });
+  fc.assert(property, { seed: 1, numRuns: 300 });
+});
+
+test("overlapping blocks share the width, and an adjacent one keeps all of it", () => {
+  const items = [
+    buildItem("10:00", "12:00"),
+    buildItem("11:00", "12:30"),
+    buildItem("12:30", "13:00"),
+  ];
+
+  expect(layOutDays(items, DAY)[0].segments).toMatchObject([
+    { left: 0, width: 0.5 },
+    { left: 0.5, width: 0.5 },
+    { left: 0, width: 1 },
+  ]);
+});
+
+test("planned time counts an overlap once", () => {
+  const days = layOutDays([buildItem("10:00", "12:00"), buildItem("11:00", "12:30")], DAY);
+
+  expect(countPlannedMinutes(days)).toBe(150);
+});
+
+test.each([
+  ["move", 38, 45],
+  ["move", -900, -600],
+  ["move", 900, 825],
+  ["resize", -200, -45],
+  ["resize", 900, 780],
+])("a %s of 10:00–11:00 by %i minutes snaps to %i", (mode, minuteCount, expected) => {
+  expect(snapDragMinutes({ startMinute: 600, endMinute: 660 }, mode, minuteCount)).toBe(expected);
+});
+
+test("a drag across a daylight saving change keeps the wall-clock time", () => {
+  const times = { start: "2027-03-13T14:00:00.000Z", end: "2027-03-13T15:00:00.000Z" };
+
+  const moved = applyDrag(
+    times,
+    { mode: "move", minuteOffset: 0, dayOffset: 1 },
+    "America/New_York",
+  );
+
+  expect(moved).toEqual({ start: "2027-03-14T13:00:00.000Z", end: "2027-03-14T14:00:00.000Z" });
+});
+
+test("a new block late in the evening starts at midnight", () => {
+  expect(getDefaultStart("2027-01-12", { now: "2027-01-12T23:45:00.000Z", timeZone: "UTC" })).toBe(
+    "2027-01-13T00:00:00.000Z",
+  );
+});
