@@ -18,3 +18,13 @@ export function requestConfirmation(options) {
   Keyboard.dismiss();
   return new Promise((resolve) => useDialogStore.setState({ dialog: { ...options, resolve } }));
 }
+
+export function confirmDiscard() {
+  return requestConfirmation({
+    title: "Discard your changes?",
+    message: "They haven't been saved.",
+    confirmLabel: "Discard",
+    cancelLabel: "Keep editing",
+    isDestructive: true,
+  });
+}

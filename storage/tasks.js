@@ -1,6 +1,28 @@
+import { v5 as createNameUuid } from "uuid";
+
+import { addLocalDays, toLocalDate } from "../domain/dates";
+import { getLocalDue, toDueFields } from "../domain/taskDue";
+import { buildNextInstance } from "../domain/taskRepeat";
 import { saveEditedFields } from "./editorWrites";
 import { assertProjectEditable } from "./projects";
-import { deleteRecord, requireRecord, saveRecord, updateRecord } from "./writePath";
+import { findRecord, findRecords } from "./recordTables";
+import { listDueTasks } from "./taskLists";
+import {
+  deleteRecord,
+  isUneditedGeneratedRecord,
+  requireRecord,
+  saveGeneratedRecord,
+  saveRecord,
+  saveRecords,
+  updateRecord,
+} from "./writePath";
+
+const NEXT_INSTANCE_NAMESPACE = "5b9d7c1e-3a48-4f62-b0d5-9e27c4a1f836";
+
+/** Two devices that complete the same task create the same record (docs/sync.md, A8). */
+export function getNextInstanceId(taskId) {
+  return createNameUuid(taskId, NEXT_INSTANCE_NAMESPACE);
+}
 
 async function requireEditableTask(reader, id) {
   const task = await requireRecord(reader, "tasks", id);
@@ -24,15 +46,63 @@ export async function createTask(transaction, fields) {
   });
 }
 
+/** A new date or repeat clears the anchor, so the series continues from the task's own date. */
 export async function editTask(transaction, { id, values, loadedValues }) {
   await requireEditableTask(transaction, id);
-  return saveEditedFields(transaction, "tasks", { id, values, loadedValues });
+  const task = await saveEditedFields(transaction, "tasks", { id, values, loadedValues });
+  if (values.dueDate === loadedValues.dueDate && values.repeat === loadedValues.repeat) return task;
+  return updateRecord(transaction, "tasks", id, { repeatAnchorDate: null });
 }
 
-export async function setTaskDone(transaction, { id, done }) {
+async function createNextInstance(transaction, task, timeZone) {
+  const id = getNextInstanceId(task.id);
+  if (await findRecord(transaction, "tasks", id)) return;
+  const today = toLocalDate(transaction.now, timeZone);
+  await saveGeneratedRecord(transaction, "tasks", {
+    id,
+    ...buildNextInstance(task, { today, timeZone }),
+  });
+}
+
+async function deleteUneditedNextInstance(transaction, task) {
+  const instance = await findRecord(transaction, "tasks", getNextInstanceId(task.id));
+  if (instance && isUneditedGeneratedRecord(instance))
+    await deleteRecord(transaction, "tasks", instance.id);
+}
+
+/** `timeZone`, the device's, dates the next instance of a repeating task. */
+export async function setTaskDone(transaction, { id, done, timeZone }) {
   const task = await requireEditableTask(transaction, id);
   if (task.done === done) return task;
+  if (!done) await deleteUneditedNextInstance(transaction, task);
+  else if (task.repeat !== "none") await createNextInstance(transaction, task, timeZone);
   return saveRecord(transaction, "tasks", { ...task, done, doneAt: done ? transaction.now : null });
+}
+
+export async function clearTaskRepeat(transaction, id) {
+  await requireEditableTask(transaction, id);
+  return updateRecord(transaction, "tasks", id, { repeat: "none", repeatAnchorDate: null });
+}
+
+/** Each task keeps its time of day, and a repeating one the weekday or day of the month of its series. */
+function saveDueDates(transaction, tasks, { dueDate, timeZone }) {
+  const drafts = tasks.map((task) => {
+    const due = getLocalDue(task, timeZone);
+    const repeatAnchorDate = task.repeat === "none" ? null : (task.repeatAnchorDate ?? due.dueDate);
+    return { ...task, repeatAnchorDate, ...toDueFields({ ...due, dueDate }, timeZone) };
+  });
+  return saveRecords(transaction, "tasks", drafts);
+}
+
+export async function rescheduleTasks(transaction, { ids, dueDate, timeZone }) {
+  const tasks = await findRecords(transaction, "tasks", ids);
+  for (const task of tasks) await assertProjectEditable(transaction, task.projectId);
+  return saveDueDates(transaction, tasks, { dueDate, timeZone });
+}
+
+export async function rescheduleOverdueTasks(transaction, { today, timeZone }) {
+  const tasks = await listDueTasks(transaction, { lastDate: addLocalDays(today, -1), timeZone });
+  return saveDueDates(transaction, tasks, { dueDate: today, timeZone });
 }
 
 /** Moves the task to the end of another branch or project. Its points move with it. */

@@ -16,6 +16,8 @@ import {
   storeTombstones,
 } from "./recordTables";
 
+const GENERATED_UPDATED_AT = "1970-01-01T00:00:00.000Z";
+
 /** An edit must beat the version that it started from, even if this device's clock is behind. */
 function getNextUpdatedAt(now, previousUpdatedAt) {
   if (!previousUpdatedAt || now > previousUpdatedAt) return now;
@@ -85,6 +87,27 @@ export async function saveRecords(transaction, collection, drafts, { keepsUpdate
 export async function saveRecord(transaction, collection, draft) {
   const [record] = await saveRecords(transaction, collection, [draft]);
   return record;
+}
+
+/**
+ * Creates a record that another device can generate too. If this device has never held `draft.id`,
+ * the record is stamped so that it loses to any edit or delete (docs/sync.md, A8).
+ */
+export async function saveGeneratedRecord(transaction, collection, draft) {
+  const previousTimes = await findVersionTimes(transaction, collection, [draft.id]);
+  const createdAt = getNextUpdatedAt(transaction.now, previousTimes.get(draft.id));
+  const updatedAt = previousTimes.has(draft.id) ? createdAt : GENERATED_UPDATED_AT;
+  const record = { id: draft.id, createdAt, updatedAt, ...parseContent(collection, draft) };
+
+  transaction.localChanges.push({ collection, before: null, after: record });
+  await storeRecords(transaction, collection, [record]);
+  await markPending(transaction, collection, [record], previousTimes);
+  return record;
+}
+
+/** Tells whether `record` still has the stamp that `saveGeneratedRecord` gave it. */
+export function isUneditedGeneratedRecord({ createdAt, updatedAt }) {
+  return updatedAt === GENERATED_UPDATED_AT || updatedAt === createdAt;
 }
 
 /** Changes some fields of an existing record. A change to equal values writes nothing. */

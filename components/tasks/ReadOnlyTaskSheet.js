@@ -5,8 +5,9 @@ import { describeDue } from "../../domain/taskDue";
 import { SourceCapture } from "../captures";
 import { ConflictNotice } from "../conflicts";
 import { Banner, Sheet, Text } from "../ui";
+import { TaskProjectLink } from "./TaskProjectLink";
 
-export function ReadOnlyTaskSheet({ task }) {
+export function ReadOnlyTaskSheet({ task, project }) {
   const due = describeDue(task, useClock());
   return (
     <Sheet title="Leaf">
@@ -23,6 +24,7 @@ export function ReadOnlyTaskSheet({ task }) {
           Due: {due.label}
         </Text>
       )}
+      <TaskProjectLink project={project} />
       <SourceCapture targetId={task.id} />
       <ConflictNotice recordId={task.id} />
       <Banner icon={Lock} message="Harvested. Reopen to make changes." />

@@ -7,8 +7,10 @@ import { ConflictNotice } from "../conflicts";
 import { LinkedReminders } from "../reminders";
 import { FormSheet, FormTextField, ListGroup } from "../ui";
 import { TaskDueRows } from "./TaskDueRows";
+import { TaskProjectLink } from "./TaskProjectLink";
+import { TaskRepeatRow } from "./TaskRepeatRow";
 
-export function TaskFormSheet({ task }) {
+export function TaskFormSheet({ task, project }) {
   const form = useTaskForm(task);
   const closeSheet = useCloseSheet();
   return (
@@ -30,7 +32,9 @@ export function TaskFormSheet({ task }) {
       />
       <ListGroup>
         <TaskDueRows form={form} />
+        <TaskRepeatRow form={form} />
       </ListGroup>
+      <TaskProjectLink isDirty={form.isDirty} project={project} />
       <LinkedBlocks itemId={task.id} />
       <LinkedReminders itemId={task.id} />
       <SourceCapture targetId={task.id} />

@@ -1,3 +1,5 @@
+import Repeat from "lucide-react-native/icons/repeat";
+import Sunrise from "lucide-react-native/icons/sunrise";
 import AlignLeft from "lucide-react-native/icons/text-align-start";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
@@ -6,10 +8,16 @@ import { useClock } from "../../context/clock";
 import { layout, spacing } from "../../design";
 import { POINTS_PER_TASK } from "../../domain/growth";
 import { describeDue } from "../../domain/taskDue";
-import { Checkbox, Icon, MenuButton, Text, Touchable } from "../ui";
+import { Checkbox, Icon, IconButton, MenuButton, Text, Touchable } from "../ui";
 
 /** `actions` comes from `useTaskActions`. `caption` is a second line, such as the project's title. */
-export const TaskRow = memo(function TaskRow({ task, caption, actions, isReadOnly = false }) {
+export const TaskRow = memo(function TaskRow({
+  task,
+  caption,
+  actions,
+  isReadOnly = false,
+  canPostpone = false,
+}) {
   const clock = useClock();
   const due = task.done ? null : describeDue(task, clock);
 
@@ -37,6 +45,7 @@ export const TaskRow = memo(function TaskRow({ task, caption, actions, isReadOnl
                   {due.label}
                 </Text>
               )}
+              {due && task.repeat !== "none" && <Icon color="textMuted" icon={Repeat} size={13} />}
               {caption ? (
                 <Text color="textMuted" numberOfLines={1} style={styles.caption} variant="caption">
                   {caption}
@@ -52,6 +61,15 @@ export const TaskRow = memo(function TaskRow({ task, caption, actions, isReadOnl
           </Text>
         ) : null}
       </Touchable>
+      {canPostpone && !task.done && (
+        <IconButton
+          color="textMuted"
+          icon={Sunrise}
+          label={`Tomorrow, ${task.title}`}
+          onPress={() => actions.postponeTask(task)}
+          variant="plain"
+        />
+      )}
       {!isReadOnly && <MenuButton itemName={task.title} onPress={() => actions.openMenu(task)} />}
     </View>
   );

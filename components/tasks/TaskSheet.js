@@ -8,7 +8,11 @@ export function TaskSheet({ taskId }) {
   return (
     <SheetQueryBoundary query={useTaskQuery(taskId)}>
       {({ task, project }) =>
-        project?.harvestedAt ? <ReadOnlyTaskSheet task={task} /> : <TaskFormSheet task={task} />
+        project?.harvestedAt ? (
+          <ReadOnlyTaskSheet project={project} task={task} />
+        ) : (
+          <TaskFormSheet project={project} task={task} />
+        )
       }
     </SheetQueryBoundary>
   );

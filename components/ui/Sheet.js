@@ -3,7 +3,7 @@ import { use, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { requestConfirmation } from "../../context/dialog";
+import { confirmDiscard } from "../../context/dialog";
 import { SheetEntryContext, useCloseSheet } from "../../context/sheets";
 import { motion, spacing } from "../../design";
 import { useBackButton } from "../../hooks/common/useBackButton";
@@ -17,13 +17,6 @@ import {
 } from "./SheetParts";
 
 const ANIMATION_CONFIG = { duration: motion.durationMs.standard };
-const DISCARD_DIALOG = {
-  title: "Discard your changes?",
-  message: "They haven't been saved.",
-  confirmLabel: "Discard",
-  cancelLabel: "Keep editing",
-  isDestructive: true,
-};
 
 /**
  * The frame of every sheet: a title, scrolling content and a fixed `footer`.
@@ -47,7 +40,7 @@ export function Sheet({
 
   async function dismissSheet() {
     const isSaved = onBeforeDismiss ? await onBeforeDismiss() : !isDirty;
-    if (isSaved || (await requestConfirmation(DISCARD_DIALOG))) closeSheet();
+    if (isSaved || (await confirmDiscard())) closeSheet();
   }
 
   useBackButton(dismissSheet);

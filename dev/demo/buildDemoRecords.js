@@ -6,11 +6,13 @@ import { addDemoHabits } from "./demoHabits";
 import { addDemoNotes } from "./demoNotes";
 import { addDemoProjects } from "./demoProjects";
 import { addDemoReminders } from "./demoReminders";
+import { addDemoTasks } from "./demoTasks";
 
 /** Returns a few months of records by collection, dated relative to today. */
 export function buildDemoRecords() {
   const builder = createDemoBuilder();
   addDemoProjects(builder);
+  addDemoTasks(builder);
   addDemoCaptures(builder);
   addDemoNotes(builder);
   addDemoHabits(builder);

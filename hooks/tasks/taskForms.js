@@ -7,6 +7,7 @@ import { useCloseSheet } from "../../context/sheets";
 import { allowNull, localTime } from "../../domain/fieldSchemas";
 import { taskSchema } from "../../domain/recordSchemas";
 import { getLocalDue, toDueFields } from "../../domain/taskDue";
+import { getDefaultDueDate } from "../../domain/taskRepeat";
 import { createTask, editTask, moveTask } from "../../storage/tasks";
 import { useDatabaseMutation } from "../common/useDatabaseMutation";
 import { useRecordForm } from "../common/useRecordForm";
@@ -15,7 +16,7 @@ import { useSaveForm } from "../common/useSaveForm";
 const titleFormSchema = taskSchema.pick({ title: true });
 const locationFormSchema = taskSchema.pick({ projectId: true, branchId: true });
 const taskFormSchema = taskSchema
-  .pick({ title: true, description: true, dueDate: true })
+  .pick({ title: true, description: true, dueDate: true, repeat: true })
   .extend({ dueTime: allowNull(localTime) });
 
 /** Stays open after each save, ready for the next task. */
@@ -44,18 +45,22 @@ export function useAddTaskForm({ projectId, initialBranchId }) {
 }
 
 export function useTaskForm(task) {
-  const { timeZone } = useClock();
+  const { today, timeZone } = useClock();
   return useRecordForm({
     schema: taskFormSchema,
     recordId: task.id,
     defaultValues: {
       title: task.title,
       description: task.description,
+      repeat: task.repeat,
       ...getLocalDue(task, timeZone),
     },
     toFields: ({ dueDate, dueTime, ...fields }) => ({
       ...fields,
-      ...toDueFields({ dueDate, dueTime }, timeZone),
+      ...toDueFields(
+        { dueDate: dueDate ?? getDefaultDueDate(fields.repeat, today), dueTime },
+        timeZone,
+      ),
     }),
     editRecord: editTask,
   });

@@ -1,10 +1,14 @@
+import CircleStop from "lucide-react-native/icons/circle-stop";
 import FolderInput from "lucide-react-native/icons/folder-input";
 import Pencil from "lucide-react-native/icons/pencil";
+import Sunrise from "lucide-react-native/icons/sunrise";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useMemo } from "react";
 
+import { useClock } from "../../context/clock";
 import { openMenu, openSheet } from "../../context/sheets";
-import { deleteTask, setTaskDone } from "../../storage/tasks";
+import { addLocalDays } from "../../domain/dates";
+import { clearTaskRepeat, deleteTask, rescheduleTasks, setTaskDone } from "../../storage/tasks";
 import { buildScheduleAction } from "../calendar/blockActions";
 import { buildRemindAction } from "../common/itemActions";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
@@ -16,15 +20,29 @@ function openTask(task) {
 
 /** The actions on a task, wherever it is listed. The result is stable, so rows can be memoized. */
 export function useTaskActions() {
+  const { today, timeZone } = useClock();
+  const runReschedule = useDatabaseAction(rescheduleTasks, { undoMessage: "Moved to tomorrow" });
+  const runClearRepeat = useDatabaseAction(clearTaskRepeat, { undoMessage: "It won't repeat" });
   const runSetDone = useDatabaseAction(setTaskDone);
   const runDelete = useDatabaseAction(deleteTask, { undoMessage: "Leaf deleted" });
 
   return useMemo(() => {
+    function postponeTask(task) {
+      return runReschedule({ ids: [task.id], dueDate: addLocalDays(today, 1), timeZone });
+    }
+
     function openTaskMenu(task) {
       openMenu({
         title: task.title,
         actions: [
           { label: "Edit", icon: Pencil, onPress: () => openTask(task) },
+          !task.done && { label: "Tomorrow", icon: Sunrise, onPress: () => postponeTask(task) },
+          !task.done &&
+            task.repeat !== "none" && {
+              label: "Stop repeating",
+              icon: CircleStop,
+              onPress: () => runClearRepeat(task.id),
+            },
           { label: "Move", icon: FolderInput, onPress: () => openSheet("moveTask", { task }) },
           buildScheduleAction({ title: task.title, taskId: task.id }),
           !task.done && buildFocusAction(task),
@@ -36,7 +54,8 @@ export function useTaskActions() {
     return {
       openTask,
       openMenu: openTaskMenu,
-      setDone: (task, done) => runSetDone({ id: task.id, done }),
+      postponeTask,
+      setDone: (task, done) => runSetDone({ id: task.id, done, timeZone }),
     };
-  }, [runDelete, runSetDone]);
+  }, [runClearRepeat, runDelete, runReschedule, runSetDone, timeZone, today]);
 }

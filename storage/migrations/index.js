@@ -1,3 +1,4 @@
+import { CREATE_ACTIVITY_INDEXES } from "./createActivityIndexes";
 import { CREATE_CALENDAR_INDEXES } from "./createCalendarIndexes";
 import { CREATE_DEVICE_STATE_TABLE } from "./createDeviceStateTable";
 import { CREATE_HABIT_AND_REMINDER_INDEXES } from "./createHabitAndReminderIndexes";
@@ -22,6 +23,7 @@ export const USER_MIGRATIONS = [
   CREATE_SEARCH_TABLES,
   CREATE_CALENDAR_INDEXES,
   CREATE_NOTE_EDIT_TIME_INDEXES,
+  CREATE_ACTIVITY_INDEXES,
 ];
 
 export async function applyMigrations(driver, migrations) {
