@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 
+import { createAiProvider } from "../api/aiProvider";
 import { audio } from "./audio";
 import { backgroundTask } from "./backgroundTask";
 import { camera } from "./camera";
@@ -23,6 +24,7 @@ import { systemAppearance } from "./systemAppearance";
 /** Builds the app's interface to the phone. `dev/` and `test/` build objects of the same shape. */
 export function createDeviceServices(apiUrl) {
   return {
+    aiProvider: createAiProvider(),
     apiUrl,
     audio,
     backgroundTask,

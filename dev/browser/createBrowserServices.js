@@ -1,5 +1,6 @@
 import { TextInput } from "react-native";
 
+import { createFakeAiProvider } from "../fakes/aiProvider";
 import { createConnectivity } from "./connectivity";
 import { DatePicker } from "./DatePicker";
 import { createDeviceCalendar } from "./deviceCalendar";
@@ -20,6 +21,7 @@ import { createSqlite } from "./sqlite";
 export function createBrowserServices(apiUrl) {
   applyNativeLayoutBehavior();
   return {
+    aiProvider: createFakeAiProvider(),
     apiUrl,
     audio,
     backgroundTask: { registerTask() {} },

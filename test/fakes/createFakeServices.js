@@ -1,6 +1,7 @@
 import { TextInput } from "react-native";
 import { createStore } from "zustand/vanilla";
 
+import { createFakeAiProvider } from "../../dev/fakes/aiProvider";
 import { createMemoryCalendar } from "../../dev/fakes/memoryCalendar";
 import { createRecordingNotifier } from "../../dev/fakes/recordingNotifier";
 import { createNodeSqlite } from "../nodeSqlite";
@@ -21,6 +22,7 @@ function createFakeConnectivity() {
 /** Fakes in the shape of `createDeviceServices`. */
 export function createFakeServices() {
   return {
+    aiProvider: createFakeAiProvider(),
     apiUrl: process.env.TEST_API_URL,
     audio: createFakeAudio(),
     backgroundTask: { registerTask: jest.fn() },

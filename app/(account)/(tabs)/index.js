@@ -1,6 +1,8 @@
+import { CoachCard } from "../../../components/coach";
 import { FocusButton } from "../../../components/focus";
 import { ProjectGrid, ProjectListEmptyState, StageFilter } from "../../../components/projects";
 import { TabScreen } from "../../../components/shell";
+import { TodayCard } from "../../../components/today";
 import { QueryBoundary } from "../../../components/ui";
 import { useProjectListController } from "../../../hooks/projects/useProjectListController";
 
@@ -26,9 +28,13 @@ export default function ProjectListScreen() {
               />
             }
             header={
-              page.totalCount > 0 && (
-                <StageFilter onChange={controller.selectStageFilter} value={stageFilter} />
-              )
+              <>
+                <TodayCard />
+                <CoachCard />
+                {page.totalCount > 0 && (
+                  <StageFilter onChange={controller.selectStageFilter} value={stageFilter} />
+                )}
+              </>
             }
             includesArchived={controller.includesArchived}
             onEndReached={controller.loadNextPage}

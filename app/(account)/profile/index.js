@@ -1,3 +1,4 @@
+import { CoachSection } from "../../../components/coach";
 import {
   AccountSection,
   AppearanceSection,
@@ -6,6 +7,7 @@ import {
   PermissionsSection,
   SessionSection,
 } from "../../../components/profile";
+import { ReviewLink } from "../../../components/review";
 import { NavigationHeader, QueryBoundary, Screen, ScreenScrollView } from "../../../components/ui";
 import { useSyncCountsQuery } from "../../../hooks/profile/profileQueries";
 
@@ -16,6 +18,8 @@ export default function ProfileScreen() {
         {(counts) => (
           <ScreenScrollView>
             <AccountSection counts={counts} />
+            <ReviewLink />
+            <CoachSection />
             <PermissionsSection />
             <DeviceCalendarSection />
             <AppearanceSection />

@@ -1,0 +1,2 @@
+export { CoachCard } from "./CoachCard";
+export { CoachSection } from "./CoachSection";

@@ -1,0 +1,60 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../design";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
+import { SunriseIllustration } from "../today/SunriseIllustration";
+import { EmptyState, SectionHeader, StatsCard } from "../ui";
+import { HabitRatesCard } from "./HabitRatesCard";
+import { HarvestCard } from "./HarvestCard";
+import { InactiveProjectCard } from "./InactiveProjectCard";
+import { ProjectPointsCard } from "./ProjectPointsCard";
+import { TimeChartCard } from "./TimeChartCard";
+
+export function WeeklyReview({ review, projectActions }) {
+  const { projects, days, habits, harvests, sortedCaptureCount, inactiveProjects } = review;
+  const { pagePadding } = usePageLayout();
+  const hasMinutes = days.some((day) => day.plannedMinutes + day.focusedMinutes > 0);
+  const isEmpty =
+    !hasMinutes && projects.length + habits.length + harvests.length + sortedCaptureCount === 0;
+  const stats = [
+    {
+      value: sortedCaptureCount,
+      label: sortedCaptureCount === 1 ? "capture sorted" : "captures sorted",
+    },
+    { value: harvests.length, label: harvests.length === 1 ? "harvest" : "harvests" },
+  ];
+
+  const header = (
+    <View style={styles.cards}>
+      {projects.length > 0 && <ProjectPointsCard projects={projects} />}
+      {hasMinutes && <TimeChartCard days={days} />}
+      {habits.length > 0 && <HabitRatesCard habits={habits} />}
+      {isEmpty ? (
+        <EmptyState
+          illustration={<SunriseIllustration />}
+          message="Leaves you finish, time in focus and habits you keep show up here."
+          title="A quiet week"
+        />
+      ) : (
+        <StatsCard stats={stats} />
+      )}
+      {harvests.map((project) => (
+        <HarvestCard key={project.id} project={project} />
+      ))}
+      {inactiveProjects.length > 0 && <SectionHeader title="Waiting for you" />}
+    </View>
+  );
+  return (
+    <FlashList
+      contentContainerStyle={{ paddingBottom: spacing.xxl, paddingHorizontal: pagePadding }}
+      data={inactiveProjects}
+      keyExtractor={(project) => project.id}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item }) => <InactiveProjectCard actions={projectActions} project={item} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ cards: { gap: spacing.md } });

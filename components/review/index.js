@@ -1,0 +1,3 @@
+export { ReviewLink } from "./ReviewLink";
+export { WeeklyReview } from "./WeeklyReview";
+export { WeekSwitcher } from "./WeekSwitcher";

@@ -1,0 +1,20 @@
+import { useClock } from "../../context/clock";
+import { formatLocalTime } from "../../domain/dateFormat";
+import { openItem } from "../../hooks/common/itemActions";
+import { useHabitCheck } from "../../hooks/today/useHabitCheck";
+import { CheckRow } from "./CheckRow";
+
+export function AgendaHabitRow({ habit }) {
+  const { uses24HourClock } = useClock();
+  return (
+    <CheckRow
+      isChecked={habit.done}
+      label={habit.name}
+      onChange={useHabitCheck(habit.id)}
+      onPress={() => openItem({ type: "habit", id: habit.id })}
+      color={habit.done ? "textMuted" : "text"}
+      tone="habit"
+      value={habit.remindAt && formatLocalTime(habit.remindAt, uses24HourClock)}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../design";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
+import { useScrollReset } from "../../hooks/common/useScrollReset";
+import { useTaskActions } from "../../hooks/tasks/useTaskActions";
+import { ReminderRow } from "../reminders";
+import { TaskRow } from "../tasks";
+import { CardRow, EmptyState, ScreenScrollView, SectionHeader, TextButton } from "../ui";
+import { AgendaHabitRow } from "./AgendaHabitRow";
+import { SunriseIllustration } from "./SunriseIllustration";
+
+const EMPTY_STATES = {
+  today: {
+    title: "A clear day",
+    message: "Leaves, habits and reminders that are due today gather here.",
+  },
+  upcoming: {
+    title: "Nothing ahead",
+    message: "Add a leaf with a date, like “Call the bank on Friday”.",
+  },
+  anytime: {
+    title: "No loose leaves",
+    message: "Leaves without a date wait here, with or without a project.",
+  },
+  done: { title: "None done yet", message: "Every leaf you check is kept here." },
+};
+
+function buildRows(section) {
+  const { key, itemType, items, moreAction } = section;
+  const cardRows = items.map((item) => ({ key: item.id, type: itemType, item }));
+  if (moreAction) cardRows.push({ key: `more:${key}`, type: "more", item: moreAction });
+  return [
+    { key: `header:${key}`, type: "header", item: section },
+    ...cardRows.map((row, index) => ({
+      ...row,
+      isFirst: index === 0,
+      isLast: index === cardRows.length - 1,
+    })),
+  ];
+}
+
+/** `sections` come from `useTodayController`. */
+export function AgendaList({ view, sections, header, onEndReached }) {
+  const { pagePadding } = usePageLayout();
+  const listRef = useScrollReset(view);
+  const taskActions = useTaskActions();
+
+  function renderContent({ type, item }) {
+    if (type === "habit") return <AgendaHabitRow habit={item} />;
+    if (type === "reminder") return <ReminderRow reminder={item} />;
+    if (type === "more") return <TextButton {...item} />;
+    return (
+      <TaskRow
+        actions={taskActions}
+        canPostpone={view === "today"}
+        caption={view === "anytime" ? null : item.projectTitle}
+        isReadOnly={Boolean(item.projectHarvestedAt)}
+        task={item}
+      />
+    );
+  }
+
+  function renderRow({ item: row }) {
+    if (row.type === "header") {
+      return (
+        <View style={styles.header}>
+          <SectionHeader action={row.item.action} title={row.item.title} />
+        </View>
+      );
+    }
+    return (
+      <CardRow isFirst={row.isFirst} isLast={row.isLast}>
+        {renderContent(row)}
+      </CardRow>
+    );
+  }
+
+  if (sections.length === 0) {
+    return (
+      <ScreenScrollView>
+        {header}
+        <EmptyState {...EMPTY_STATES[view]} illustration={<SunriseIllustration />} />
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <FlashList
+      contentContainerStyle={{ paddingBottom: spacing.lg, paddingHorizontal: pagePadding }}
+      data={sections.flatMap(buildRows)}
+      getItemType={(row) => row.type}
+      keyExtractor={(row) => row.key}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={onEndReached}
+      ref={listRef}
+      renderItem={renderRow}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingTop: spacing.sm } });

@@ -1,0 +1,31 @@
+import { Circle, Path } from "react-native-svg";
+
+import { useColors } from "../../context/theme";
+import { buildLeafPath } from "../../domain/tree/shapes";
+import { Illustration } from "../ui";
+
+/** A sprout that leans toward the sun. */
+export function SunriseIllustration() {
+  const { tree } = useColors();
+  const sunColor = tree.harvestedFoliage[3];
+  return (
+    <Illustration>
+      <Circle cx={218} cy={176} fill={sunColor} r={18} />
+      <Path
+        d="M218 149v-8M218 203v8M191 176h-8M245 176h8M199 157l-6 -6M237 157l6 -6M199 195l-6 6M237 195l6 6"
+        stroke={sunColor}
+        strokeLinecap="round"
+        strokeWidth={3}
+      />
+      <Path
+        d="M164 269q-4 -24 4 -42"
+        fill="none"
+        stroke={tree.stem}
+        strokeLinecap="round"
+        strokeWidth={4}
+      />
+      <Path d={buildLeafPath({ x: 163, y: 245 }, -2.5, 38)} fill={tree.foliage[3]} />
+      <Path d={buildLeafPath({ x: 167, y: 229 }, -0.5, 32)} fill={tree.foliage[4]} />
+    </Illustration>
+  );
+}

@@ -1,0 +1,3 @@
+export { AgendaList } from "./AgendaList";
+export { TodayCard } from "./TodayCard";
+export { UpcomingBlockCard } from "./UpcomingBlockCard";

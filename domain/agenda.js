@@ -1,0 +1,66 @@
+import { groupBy } from "es-toolkit/array/groupBy";
+
+import {
+  formatLocalDate,
+  formatLocalTime,
+  formatRelativeDate,
+  formatShortDate,
+} from "./dateFormat";
+import { countDaysBetween, toLocalDate, toLocalTime } from "./dates";
+import { parseDueDate } from "./dueDateParser";
+import { getLocalDue, toDueFields } from "./taskDue";
+import { formatCount, joinCaption } from "./text";
+
+/** Returns the unfinished block that is running at `now` or starts next, or undefined. */
+export function findUpcomingOccurrence(occurrences, now) {
+  return occurrences.find((occurrence) => occurrence.end > now && !occurrence.isDone);
+}
+
+function formatInstantTime(instant, { timeZone, uses24HourClock }) {
+  return formatLocalTime(toLocalTime(instant, timeZone), uses24HourClock);
+}
+
+/** Returns, for example, "3 leaves · 2 habits · next at 10:00". */
+export function describeAgenda({ openTaskCount, openHabitCount, occurrences }, clock) {
+  const next = occurrences.find(({ start, isDone }) => start > clock.now && !isDone);
+  const caption = joinCaption([
+    openTaskCount > 0 && formatCount(openTaskCount, "leaf", "leaves"),
+    openHabitCount > 0 && formatCount(openHabitCount, "habit"),
+    next && `next at ${formatInstantTime(next.start, clock)}`,
+  ]);
+  return caption || "No leaves or habits due";
+}
+
+function formatDateHeading(localDate, today) {
+  if (Math.abs(countDaysBetween(today, localDate)) <= 1)
+    return formatRelativeDate(localDate, today);
+  return `${formatLocalDate(localDate, "EEEE")}, ${formatShortDate(localDate, today)}`;
+}
+
+function getSectionHeading(task, view, { today, timeZone }) {
+  if (view === "anytime") {
+    if (!task.projectTitle) return { key: "noProject", title: "No project" };
+    return { key: task.projectId, title: task.projectTitle };
+  }
+  if (view === "done" && !task.doneAt) return { key: "noDate", title: "Earlier" };
+  const date =
+    view === "done" ? toLocalDate(task.doneAt, timeZone) : getLocalDue(task, timeZone).dueDate;
+  return { key: date, title: formatDateHeading(date, today) };
+}
+
+/** Groups the sorted `tasks` of the `view` "upcoming", "anytime" or "done" into list sections. */
+export function groupTasks(tasks, view, clock) {
+  const groups = groupBy(tasks, (task) => getSectionHeading(task, view, clock).key);
+  return Object.values(groups).map((items) => ({
+    ...getSectionHeading(items[0], view, clock),
+    itemType: "task",
+    items,
+  }));
+}
+
+/** Returns a task's `{title, dueDate, dueAt}` from `text`, or null unless it has a date and a title. */
+export function parseDatedTask(text, { now, timeZone }) {
+  const match = parseDueDate(text, { now, timeZone });
+  if (!match?.remainingText) return null;
+  return { title: match.remainingText, ...toDueFields(match, timeZone) };
+}

@@ -1,0 +1,49 @@
+import { millisecondsInMinute } from "date-fns/constants";
+import { sortBy } from "es-toolkit/array/sortBy";
+
+import { toInstant } from "./dates";
+
+export const DEFAULT_PLAN_SETTINGS = { startTime: "09:00", endTime: "18:00", durationMin: 30 };
+
+const STEP_MS = 5 * millisecondsInMinute;
+
+function toTimestamps({ start, end }) {
+  return { start: Date.parse(start), end: Date.parse(end) };
+}
+
+/**
+ * Proposes one block a task on `date`, after `now`, within the working hours of `settings` and
+ * outside `busyIntervals`. A task with a due time gets that time if it is free. The others take
+ * the earliest free time, in the order of `tasks`.
+ *
+ * @returns {{blocks: {task: object, start: string, end: string}[], unplacedTasks: object[]}}
+ */
+export function planDay({ tasks, busyIntervals, date, settings, now, timeZone }) {
+  const durationMs = settings.durationMin * millisecondsInMinute;
+  const nextStep = (Math.floor(Date.parse(now) / STEP_MS) + 1) * STEP_MS;
+  const firstStart = Math.max(Date.parse(toInstant(date, settings.startTime, timeZone)), nextStep);
+  const lastStart = Date.parse(toInstant(date, settings.endTime, timeZone)) - durationMs;
+  const takenIntervals = busyIntervals.map(toTimestamps);
+  const blocks = [];
+
+  function isAvailable(start) {
+    if (start < firstStart || start > lastStart) return false;
+    return takenIntervals.every((taken) => taken.end <= start || taken.start >= start + durationMs);
+  }
+
+  function addBlock(task, start) {
+    const end = start + durationMs;
+    takenIntervals.push({ start, end });
+    blocks.push({ task, start: new Date(start).toISOString(), end: new Date(end).toISOString() });
+  }
+
+  const unplacedTasks = [];
+  for (const task of tasks) {
+    if (task.dueAt && isAvailable(Date.parse(task.dueAt))) addBlock(task, Date.parse(task.dueAt));
+    else unplacedTasks.push(task);
+  }
+  for (let start = firstStart; start <= lastStart && unplacedTasks.length > 0; start += STEP_MS) {
+    if (isAvailable(start)) addBlock(unplacedTasks.shift(), start);
+  }
+  return { blocks: sortBy(blocks, ["start"]), unplacedTasks };
+}

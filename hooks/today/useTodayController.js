@@ -1,0 +1,96 @@
+import { useState } from "react";
+
+import { useClock } from "../../context/clock";
+import { openSheet } from "../../context/sheets";
+import { findUpcomingOccurrence, groupTasks } from "../../domain/agenda";
+import { addLocalDays } from "../../domain/dates";
+import { rescheduleOverdueTasks } from "../../storage/tasks";
+import { useDatabaseAction } from "../common/useDatabaseMutation";
+import { useNow } from "../common/useNow";
+import { useTodayPageQuery } from "./todayQueries";
+
+const PAGE_SIZE = 50;
+// A long overdue list must not push today's tasks off the screen.
+const INITIAL_LIMITS = { overdue: 5, due: PAGE_SIZE, tasks: PAGE_SIZE };
+
+/**
+ * @typedef {object} AgendaSection
+ * @property {string} key
+ * @property {string} title
+ * @property {"task" | "habit" | "reminder"} itemType
+ * @property {object[]} items
+ * @property {{label: string, onPress: Function} | false} [action] Shown beside the title.
+ * @property {{label: string, onPress: Function} | false} [moreAction] Shown as the last row.
+ */
+
+export function useTodayController() {
+  const clock = useClock();
+  const { today, timeZone } = clock;
+  const now = useNow();
+  const [{ view, limits }, setPage] = useState({ view: "today", limits: INITIAL_LIMITS });
+  const pageQuery = useTodayPageQuery({ view, limits });
+  const runRescheduleOverdue = useDatabaseAction(rescheduleOverdueTasks, {
+    undoMessage: "Moved to today",
+  });
+
+  function raiseLimit(name) {
+    setPage({ view, limits: { ...limits, [name]: limits[name] + PAGE_SIZE } });
+  }
+
+  function openAddForm() {
+    const defaultDueDates = { today, upcoming: addLocalDays(today, 1), anytime: null, done: today };
+    openSheet("quickTask", { defaultDueDate: defaultDueDates[view] });
+  }
+
+  function buildTaskSection(key, { tasks, unlistedCount }) {
+    const moreAction = unlistedCount > 0 && {
+      label: `Show more · ${unlistedCount.toLocaleString("en")}`,
+      onPress: () => raiseLimit(key),
+    };
+    return { key, itemType: "task", items: tasks, moreAction };
+  }
+
+  /** @returns {AgendaSection[]} */
+  function buildSections(page) {
+    if (page.tasks) return groupTasks(page.tasks, page.view, clock);
+    const { overdue, due, habits, reminders } = page.agenda;
+    const sections = [
+      {
+        ...buildTaskSection("overdue", overdue),
+        title: "Overdue",
+        action: overdue.openCount > 0 && {
+          label: "Move all to today",
+          onPress: () => runRescheduleOverdue({ today, timeZone }),
+        },
+      },
+      {
+        ...buildTaskSection("due", due),
+        ...(due.tasks.length === 0 && {
+          moreAction: { label: "Add a leaf for today", onPress: openAddForm },
+        }),
+        title: "Leaves",
+        action: overdue.openCount + due.openCount > 0 && {
+          label: "Plan my day",
+          onPress: () => openSheet("dayPlan"),
+        },
+      },
+      { key: "habits", title: "Habits", itemType: "habit", items: habits },
+      { key: "reminders", title: "Reminders", itemType: "reminder", items: reminders },
+    ];
+    return sections.filter((section) => section.items.length > 0 || section.action);
+  }
+
+  function loadNextPage() {
+    if (pageQuery.data?.tasks?.length === limits.tasks) raiseLimit("tasks");
+  }
+
+  return {
+    view,
+    pageQuery,
+    upcomingOccurrence: findUpcomingOccurrence(pageQuery.data?.agenda?.occurrences ?? [], now),
+    buildSections,
+    selectView: (nextView) => setPage({ view: nextView, limits: INITIAL_LIMITS }),
+    loadNextPage,
+    openAddForm,
+  };
+}

@@ -1,0 +1,122 @@
+import { millisecondsInMinute } from "date-fns/constants";
+import { orderBy } from "es-toolkit/array/orderBy";
+import { sumBy } from "es-toolkit/math/sumBy";
+
+import { getRangeBounds } from "../domain/calendar/recurrence";
+import { addLocalDays, listLocalDates } from "../domain/dates";
+import { calculateGrowthScore } from "../domain/growth";
+import { getDayState } from "../domain/habits/habitHistory";
+import { calculateCompletionRate } from "../domain/habits/habitStats";
+import { listBlockOccurrences } from "./calendarOccurrences";
+import { readHabitHistory } from "./habitSummaries";
+import { ACTIVITY_TABLES, listInactiveProjects } from "./projectActivity";
+import { findProjectSummaries } from "./projectSummaries";
+import { selectRecords } from "./recordTables";
+
+export const REVIEW_TABLES = [...ACTIVITY_TABLES, "calendarBlocks", "captures"];
+
+const DRAWN_PROJECT_COUNT = 3;
+
+/** Returns the projects that earned points, most first. The leading ones have a `summary` to draw. */
+async function listProjectPoints(reader, { start, end }) {
+  const rows = await reader.selectRows(
+    `SELECT id, title, sum(doneTaskCount) AS doneTaskCount, sum(focusPoints) AS focusPoints
+     FROM (
+       SELECT projectId, 1 AS doneTaskCount, 0 AS focusPoints FROM tasks
+       WHERE done = 1 AND doneAt >= ? AND doneAt < ?
+       UNION ALL SELECT projectId, 0, pointsAwarded FROM focusSessions
+       WHERE completed AND startedAt >= ? AND startedAt < ?
+     ) CROSS JOIN projects ON projects.id = projectId GROUP BY id`,
+    [start, end, start, end],
+  );
+  const projects = orderBy(
+    rows.map((row) => ({ ...row, points: calculateGrowthScore(row) })),
+    ["points", "title"],
+    ["desc", "asc"],
+  );
+  const drawnIds = projects.slice(0, DRAWN_PROJECT_COUNT).map((project) => project.id);
+  const summaries = await findProjectSummaries(reader, drawnIds);
+  return projects.map((project) => ({
+    ...project,
+    summary: summaries.find(({ id }) => id === project.id) ?? null,
+  }));
+}
+
+function countOverlapMinutes(interval, bounds) {
+  const start = Math.max(Date.parse(interval.start), Date.parse(bounds.start));
+  const end = Math.min(Date.parse(interval.end), Date.parse(bounds.end));
+  return Math.max(0, Math.round((end - start) / millisecondsInMinute));
+}
+
+async function listDayMinutes(reader, range) {
+  const { start, end } = getRangeBounds(range);
+  const occurrences = await listBlockOccurrences(reader, range);
+  const sessions = await reader.selectRows(
+    "SELECT startedAt, plannedMin FROM focusSessions WHERE completed AND startedAt >= ? AND startedAt < ?",
+    [start, end],
+  );
+  return listLocalDates(range.startDate, range.dayCount).map((date) => {
+    const day = getRangeBounds({ ...range, startDate: date, dayCount: 1 });
+    const daySessions = sessions.filter(
+      ({ startedAt }) => startedAt >= day.start && startedAt < day.end,
+    );
+    return {
+      date,
+      plannedMinutes: sumBy(occurrences, (occurrence) => countOverlapMinutes(occurrence, day)),
+      focusedMinutes: sumBy(daySessions, (session) => session.plannedMin),
+    };
+  });
+}
+
+function calculateWeekRate(history, startDate) {
+  return calculateCompletionRate(
+    listLocalDates(startDate, 7).map((date) => getDayState(history, date)),
+  );
+}
+
+/** Returns `{id, name, rate, previousRate}` for each habit that was scheduled in either week. */
+async function listHabitRates(reader, { startDate, today }) {
+  const previousStartDate = addLocalDays(startDate, -7);
+  const nextStartDate = addLocalDays(startDate, 7);
+  const historyRange = {
+    firstDate: previousStartDate,
+    today: nextStartDate < today ? nextStartDate : today,
+  };
+
+  const rates = [];
+  for (const habit of await selectRecords(reader, "SELECT * FROM habits ORDER BY createdAt, id")) {
+    const history = await readHabitHistory(reader, habit, historyRange);
+    rates.push({
+      id: habit.id,
+      name: habit.name,
+      rate: calculateWeekRate(history, startDate),
+      previousRate: calculateWeekRate(history, previousStartDate),
+    });
+  }
+  return rates.filter(({ rate, previousRate }) => rate !== null || previousRate !== null);
+}
+
+/** Reads the seven days from `startDate`. `inactiveProjects` is as of `today`, whatever the week. */
+export async function readWeeklyReview(reader, { startDate, today, timeZone }) {
+  const range = { startDate, dayCount: 7, timeZone };
+  const { start, end } = getRangeBounds(range);
+  // A capture stores no conversion time, and the conversion is normally its last change.
+  const { sortedCaptureCount } = await reader.selectRow(
+    `SELECT count(*) AS sortedCaptureCount FROM captures
+     WHERE status = 'sorted' AND updatedAt >= ? AND updatedAt < ?`,
+    [start, end],
+  );
+  const harvests = await reader.selectRows(
+    `SELECT id, title, harvestReflection FROM projects
+     WHERE harvestedAt >= ? AND harvestedAt < ? ORDER BY harvestedAt`,
+    [start, end],
+  );
+  return {
+    sortedCaptureCount,
+    harvests,
+    projects: await listProjectPoints(reader, { start, end }),
+    days: await listDayMinutes(reader, range),
+    habits: await listHabitRates(reader, { startDate, today }),
+    inactiveProjects: await listInactiveProjects(reader, { today, timeZone }),
+  };
+}
