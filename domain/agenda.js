@@ -31,6 +31,17 @@ export function describeAgenda({ openTaskCount, openHabitCount, occurrences }, c
   return caption || "No leaves or habits due";
 }
 
+/** Gives each task that has a block among `occurrences` a `blockLabel`, such as "Planned 10:00". */
+export function addBlockLabels(tasks, occurrences, clock) {
+  return tasks.map((task) => {
+    const occurrence = occurrences.find(
+      ({ block, end }) => block.taskId === task.id && end > clock.now,
+    );
+    if (!occurrence) return task;
+    return { ...task, blockLabel: `Planned ${formatInstantTime(occurrence.start, clock)}` };
+  });
+}
+
 function formatDateHeading(localDate, today) {
   if (Math.abs(countDaysBetween(today, localDate)) <= 1)
     return formatRelativeDate(localDate, today);

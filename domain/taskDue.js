@@ -12,11 +12,12 @@ export function toDueFields({ dueDate, dueTime }, timeZone) {
   return { dueDate, dueAt: dueDate && dueTime ? toInstant(dueDate, dueTime, timeZone) : null };
 }
 
-/** Returns `{label, isOverdue}`, or null for a task with no due date. */
+/** Returns `{label, timeLabel, isOverdue}`, or null for a task with no due date. */
 export function describeDue(task, { today, timeZone, uses24HourClock }) {
   const { dueDate, dueTime } = getLocalDue(task, timeZone);
   if (!dueDate) return null;
   const dateLabel = formatRelativeDate(dueDate, today);
-  const label = dueTime ? `${dateLabel} ${formatLocalTime(dueTime, uses24HourClock)}` : dateLabel;
-  return { label, isOverdue: dueDate < today };
+  const timeLabel = dueTime && formatLocalTime(dueTime, uses24HourClock);
+  const label = timeLabel ? `${dateLabel} ${timeLabel}` : dateLabel;
+  return { label, timeLabel, isOverdue: dueDate < today };
 }

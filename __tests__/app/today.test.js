@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { SHOWS_DEVICE_EVENTS_KEY } from "../../storage/calendarSettings";
 import { setDeviceState } from "../../storage/deviceState";
-import { createTestApp, fillField, pressControl } from "../../test/renderApp";
+import { advanceTime, createTestApp, fillField, pressControl } from "../../test/renderApp";
 
 async function openToday(taskFields, options) {
   const app = await createTestApp(options);
@@ -76,6 +76,37 @@ test("a done task of a harvested project cannot be unchecked", async () => {
 
   expect(await screen.findByText("Paint")).toBeOnTheScreen();
   expect(screen.queryByRole("checkbox")).toBeNull();
+});
+
+test("a task's sheet leads to its project", async () => {
+  const { database, renderAt } = await createTestApp();
+  const project = await database.saveRecord("projects", { title: "Garden" });
+  await database.saveRecord("tasks", {
+    title: "Dig",
+    projectId: project.id,
+    dueDate: "2027-01-12",
+  });
+  await renderAt("/today");
+  await pressControl("Dig, due Today");
+
+  await pressControl("Open project, Garden");
+
+  expect(screen).toHavePathname(`/projects/${project.id}`);
+});
+
+test("a repeat chosen in a task's sheet creates the next instance", async () => {
+  await openToday();
+  await pressControl("Dig, due Today");
+  await pressControl("Repeat, Never");
+  await pressControl("Daily", "radio");
+  await advanceTime(1000);
+  await pressControl("Save");
+  await advanceTime(1000);
+
+  await pressControl("Dig", "checkbox");
+  await pressControl("Upcoming", "tab");
+
+  expect(await screen.findByRole("button", { name: "Dig, due Tomorrow" })).toBeOnTheScreen();
 });
 
 test("a plan avoids the phone's shown events, except all-day ones", async () => {

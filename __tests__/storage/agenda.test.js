@@ -78,7 +78,7 @@ test.each([
   ["2027-01-11", 1],
   ["2027-01-12", 0],
   ["2027-01-20", 0],
-])("a task with a block at noon on %s leaves %i to plan", async (date, expectedCount) => {
+])("a task with a block at noon on %s yields %i tasks to plan", async (date, expectedCount) => {
   const task = await database.saveRecord("tasks", { title: "Dig", dueDate: "2027-01-12" });
   await database.saveRecord("calendarBlocks", {
     title: "Dig",

@@ -10,16 +10,22 @@ import { POINTS_PER_TASK } from "../../domain/growth";
 import { describeDue } from "../../domain/taskDue";
 import { Checkbox, Icon, IconButton, MenuButton, Text, Touchable } from "../ui";
 
-/** `actions` comes from `useTaskActions`. `caption` is a second line, such as the project's title. */
+/**
+ * `actions` comes from `useTaskActions`. `caption` is a second line, such as the project's title.
+ * With `hasDateHeading` the list names the due date, so the row shows only a time.
+ */
 export const TaskRow = memo(function TaskRow({
   task,
   caption,
   actions,
   isReadOnly = false,
   canPostpone = false,
+  hasDateHeading = false,
 }) {
   const clock = useClock();
   const due = task.done ? null : describeDue(task, clock);
+  const dueLabel = hasDateHeading && !due?.isOverdue ? due?.timeLabel : due?.label;
+  const isRepeating = task.repeat !== "none";
 
   return (
     <View style={styles.row}>
@@ -38,14 +44,14 @@ export const TaskRow = memo(function TaskRow({
           <Text color={task.done ? "textMuted" : "text"} numberOfLines={2}>
             {task.title}
           </Text>
-          {Boolean(due || caption || task.description) && (
+          {Boolean(dueLabel || isRepeating || caption || task.description) && (
             <View style={styles.details}>
-              {due && (
+              {dueLabel && (
                 <Text color={due.isOverdue ? "danger" : "textMuted"} variant="caption">
-                  {due.label}
+                  {dueLabel}
                 </Text>
               )}
-              {due && task.repeat !== "none" && <Icon color="textMuted" icon={Repeat} size={13} />}
+              {isRepeating && <Icon color="textMuted" icon={Repeat} size={13} />}
               {caption ? (
                 <Text color="textMuted" numberOfLines={1} style={styles.caption} variant="caption">
                   {caption}

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../design";
+import { joinCaption } from "../../domain/text";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { useScrollReset } from "../../hooks/common/useScrollReset";
 import { useTaskActions } from "../../hooks/tasks/useTaskActions";
@@ -55,7 +56,8 @@ export function AgendaList({ view, sections, header, onEndReached }) {
       <TaskRow
         actions={taskActions}
         canPostpone={view === "today"}
-        caption={view === "anytime" ? null : item.projectTitle}
+        caption={view === "anytime" ? null : joinCaption([item.blockLabel, item.projectTitle])}
+        hasDateHeading
         isReadOnly={Boolean(item.projectHarvestedAt)}
         task={item}
       />

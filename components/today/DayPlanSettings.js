@@ -1,7 +1,7 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Hourglass from "lucide-react-native/icons/hourglass";
+import Moon from "lucide-react-native/icons/moon";
 import Sun from "lucide-react-native/icons/sun";
-import Sunset from "lucide-react-native/icons/sunset";
 
 import { formatMinutes } from "../../domain/dateFormat";
 import { Banner, DateTimeRow, ListGroup, PickerRow } from "../ui";
@@ -23,7 +23,7 @@ export function DayPlanSettings({ settings, onChange }) {
           value={settings.startTime}
         />
         <DateTimeRow
-          icon={Sunset}
+          icon={Moon}
           label="Until"
           mode="time"
           onChange={(endTime) => onChange({ endTime })}

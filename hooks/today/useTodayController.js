@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { useClock } from "../../context/clock";
 import { openSheet } from "../../context/sheets";
-import { findUpcomingOccurrence, groupTasks } from "../../domain/agenda";
+import { addBlockLabels, findUpcomingOccurrence, groupTasks } from "../../domain/agenda";
 import { addLocalDays } from "../../domain/dates";
 import { rescheduleOverdueTasks } from "../../storage/tasks";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
@@ -33,6 +33,8 @@ export function useTodayController() {
     undoMessage: "Moved to today",
   });
 
+  const occurrences = pageQuery.data?.agenda?.occurrences ?? [];
+
   function raiseLimit(name) {
     setPage({ view, limits: { ...limits, [name]: limits[name] + PAGE_SIZE } });
   }
@@ -47,7 +49,8 @@ export function useTodayController() {
       label: `Show more · ${unlistedCount.toLocaleString("en")}`,
       onPress: () => raiseLimit(key),
     };
-    return { key, itemType: "task", items: tasks, moreAction };
+    const items = addBlockLabels(tasks, occurrences, { ...clock, now });
+    return { key, itemType: "task", items, moreAction };
   }
 
   /** @returns {AgendaSection[]} */
@@ -87,7 +90,7 @@ export function useTodayController() {
   return {
     view,
     pageQuery,
-    upcomingOccurrence: findUpcomingOccurrence(pageQuery.data?.agenda?.occurrences ?? [], now),
+    upcomingOccurrence: findUpcomingOccurrence(occurrences, now),
     buildSections,
     selectView: (nextView) => setPage({ view: nextView, limits: INITIAL_LIMITS }),
     loadNextPage,

@@ -18,6 +18,14 @@ test("Today and the weekly review", { tag: "@main" }, async ({ openDevice }) => 
   await saveScreenshot(page, "review-end");
 });
 
+test("Today and the review on a small phone", async ({ openDevice }) => {
+  const page = await openDemoAccount(openDevice, { viewport: { width: 320, height: 640 } });
+  await pressControl(page, /^Today, /);
+  await saveScreenshot(page, "today-small");
+  await pressControl(page, "Review");
+  await saveScreenshot(page, "review-small");
+});
+
 test("planning a day", async ({ openDevice }) => {
   const page = await openDemoAccount(openDevice, { now: "2027-01-12T16:41:00Z" });
   await pressControl(page, /^Today, /);

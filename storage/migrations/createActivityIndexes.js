@@ -5,5 +5,5 @@ CREATE INDEX doneTasksByTime ON tasks (doneAt, projectId) WHERE done = 1;
 CREATE INDEX tasksByActivity ON tasks (projectId, updatedAt);
 CREATE INDEX notesByActivity ON notes (projectId, updatedAt) WHERE projectId IS NOT NULL;
 CREATE INDEX focusSessionsByActivity ON focusSessions (projectId, startedAt);
-CREATE INDEX sortedCapturesByTime ON captures (updatedAt) WHERE status = 'sorted';
+CREATE INDEX habitsByActivity ON habits (projectId, updatedAt);
 `;
