@@ -8,6 +8,7 @@ import { useClock } from "../../context/clock";
 import { layout, spacing } from "../../design";
 import { POINTS_PER_TASK } from "../../domain/growth";
 import { describeDue } from "../../domain/taskDue";
+import { TASK_REPEAT_LABELS } from "../../domain/taskRepeat";
 import { Checkbox, Icon, IconButton, MenuButton, Text, Touchable } from "../ui";
 
 /**
@@ -51,7 +52,14 @@ export const TaskRow = memo(function TaskRow({
                   {dueLabel}
                 </Text>
               )}
-              {isRepeating && <Icon color="textMuted" icon={Repeat} size={13} />}
+              {isRepeating && (
+                <View style={styles.repeat}>
+                  <Icon color="textMuted" icon={Repeat} size={13} />
+                  <Text color="textMuted" variant="caption">
+                    {TASK_REPEAT_LABELS[task.repeat]}
+                  </Text>
+                </View>
+              )}
               {caption ? (
                 <Text color="textMuted" numberOfLines={1} style={styles.caption} variant="caption">
                   {caption}
@@ -94,5 +102,6 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   details: { alignItems: "center", columnGap: spacing.sm, flexDirection: "row", flexWrap: "wrap" },
+  repeat: { alignItems: "center", flexDirection: "row", gap: spacing.xs },
   caption: { flexShrink: 1 },
 });
