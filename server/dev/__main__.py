@@ -8,7 +8,7 @@ import uvicorn
 from dev.app import create_dev_app
 from dev.databases import drop_database, prepare_database, replace_database_name
 from dev.settings import DevSettings
-from heartwood.startup import load_settings
+from heartwood.startup import configure_garbage_collector, load_settings
 
 
 def main() -> None:
@@ -28,6 +28,7 @@ def main() -> None:
         return
 
     prepare_database(database_url)
+    configure_garbage_collector()
     uvicorn.run(
         create_dev_app(),
         # Test logins need no password, so the API binds loopback unless API_HOST is set.

@@ -25,6 +25,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 CONNECT_TIMEOUT_SECONDS = 5
+POOL_RECYCLE_SECONDS = 300
 
 OwnerId = Annotated[
     UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, sort_order=-2)
@@ -59,7 +60,8 @@ def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         parse_database_url(database_url),
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
-        pool_pre_ping=True,
+        # After a PostgreSQL restart, one request gets a 503 and the whole pool is replaced.
+        pool_recycle=POOL_RECYCLE_SECONDS,
         pool_size=10,
         # Statement parameters hold user content, which must not reach a log.
         hide_parameters=True,

@@ -1,5 +1,6 @@
 """Checks that end the process with one line when it is misconfigured."""
 
+import gc
 from typing import TypeVar
 
 from pydantic import ValidationError
@@ -7,6 +8,8 @@ from sqlalchemy.exc import ArgumentError, OperationalError
 
 from heartwood.database import check_connection, create_database_engine
 from heartwood.settings import DatabaseSettings
+
+GC_ALLOCATION_THRESHOLD = 50_000
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
@@ -17,6 +20,12 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     except ValidationError as error:
         faults = [f"{str(fault['loc'][0]).upper()}: {fault['msg']}" for fault in error.errors()]
         raise SystemExit(f"Invalid settings. {'; '.join(faults)}") from None
+
+
+def configure_garbage_collector() -> None:
+    """By default, a large push triggers hundreds of collections that find nothing to free."""
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 def require_database(database_url: str) -> None:

@@ -5,7 +5,7 @@ from sqlalchemy import Connection, delete, insert, select
 from heartwood.account.models import DeletionReceipt
 from heartwood.auth.models import DeletedUser, User
 from heartwood.auth.service import lock_user
-from heartwood.live.notifications import build_notification
+from heartwood.live.notifications import USER_NOTIFICATION
 from heartwood.media.files import delete_user_directory
 from heartwood.settings import Settings
 
@@ -17,6 +17,6 @@ def delete_user(connection: Connection, settings: Settings, user_id: UUID) -> No
     connection.execute(insert(DeletedUser).values(id=user_id))
     if email and settings.smtp_host:
         connection.execute(insert(DeletionReceipt).values(email=email))
-    connection.execute(select(build_notification(user_id)))
+    connection.execute(select(USER_NOTIFICATION), {"user_id": user_id})
     # Files cannot be rolled back, so they go last.
     delete_user_directory(settings, user_id)

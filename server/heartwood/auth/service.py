@@ -10,7 +10,7 @@ from heartwood.auth.models import DeletedUser, User, UserSession
 from heartwood.auth.schemas import UserProfile
 from heartwood.auth.session_tokens import SessionClaims
 from heartwood.errors import AccountDeletedError, UnauthorizedError
-from heartwood.live.notifications import build_notification
+from heartwood.live.notifications import USER_NOTIFICATION
 from heartwood.settings import Settings
 
 SESSION_QUERY = (
@@ -103,7 +103,7 @@ def revoke_session(connection: Connection, session: ActiveSession) -> None:
     connection.execute(
         delete(UserSession).filter_by(user_id=session.user_id, id=session.session_id)
     )
-    connection.execute(select(build_notification(session.user_id)))
+    connection.execute(select(USER_NOTIFICATION), {"user_id": session.user_id})
 
 
 def delete_expired_sessions(connection: Connection) -> None:

@@ -4,11 +4,10 @@ import asyncio
 import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
-from typing import Any
 from uuid import UUID
 
 import psycopg
-from sqlalchemy import Function, func
+from sqlalchemy import Text, Uuid, bindparam, cast, func
 
 from heartwood.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
 
@@ -19,9 +18,8 @@ KEEPALIVE_IDLE_SECONDS = 30
 logger = logging.getLogger(__name__)
 
 
-def build_notification(user_id: UUID) -> Function[Any]:
-    """Return an SQL expression whose notification is delivered when the transaction commits."""
-    return func.pg_notify(CHANNEL, str(user_id))
+# An SQL expression that announces the user of the parameter `user_id` when the transaction commits.
+USER_NOTIFICATION = func.pg_notify(CHANNEL, cast(bindparam("user_id", type_=Uuid()), Text))
 
 
 class ChangeListener:

@@ -19,7 +19,9 @@ def format_instant(instant: datetime, timespec: str = "milliseconds") -> str:
 
 def normalize_instant(instant: datetime) -> datetime:
     """Truncate to milliseconds, in UTC: PostgreSQL refuses an offset of 16 hours or more."""
-    return instant.astimezone(UTC).replace(microsecond=instant.microsecond // 1000 * 1000)
+    if excess := instant.microsecond % 1000:
+        instant = instant.replace(microsecond=instant.microsecond - excess)
+    return instant.astimezone(UTC)
 
 
 def check_json_value(value: JsonValue, depth: int = 0) -> JsonValue:

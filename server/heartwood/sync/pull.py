@@ -34,6 +34,13 @@ SOURCE_TABLES = {
 }
 
 
+# Until statistics reflect a large first push, PostgreSQL prefers a bitmap scan, which reads and
+# sorts all of the user's rows for every page. The setting lasts for the transaction.
+PAGE_SETUP_QUERY = select(
+    User.last_change_at, func.set_config("enable_bitmapscan", "off", True)
+).where(User.id == bindparam("user_id"))
+
+
 @dataclass
 class PageBounds:
     until: datetime
@@ -76,7 +83,7 @@ def find_page_bounds(
     connection: Connection, settings: Settings, user_id: UUID, since: datetime
 ) -> PageBounds:
     bounds = PageBounds(until=since)
-    last_change_at = connection.scalar(select(User.last_change_at).where(User.id == user_id))
+    last_change_at = connection.scalar(PAGE_SETUP_QUERY, {"user_id": user_id})
     if last_change_at is None or last_change_at <= since:
         return bounds
 

@@ -3,11 +3,11 @@
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import Connection, update
+from sqlalchemy import Connection, bindparam, update
 
 from heartwood.auth.models import User
 from heartwood.auth.service import lock_user
-from heartwood.live.notifications import build_notification
+from heartwood.live.notifications import USER_NOTIFICATION
 from heartwood.media.references import mark_referenced_media
 from heartwood.records.collections import CONFLICT_COPIES, Collection
 from heartwood.records.repository import RecordRepository, Version
@@ -15,6 +15,13 @@ from heartwood.records.schemas import Record, Tombstone
 from heartwood.sync.conflicts import build_conflict_copy, is_concurrent, is_retry, is_winner
 from heartwood.sync.schemas import PushResponse, RecordSet
 from heartwood.sync.validation import ValidatedPush
+
+PUBLISH_CHANGE = (
+    update(User)
+    .where(User.id == bindparam("user_id"))
+    .values(last_change_at=bindparam("change_at"))
+    .returning(USER_NOTIFICATION)
+)
 
 
 @dataclass
@@ -87,10 +94,7 @@ def apply_push(connection: Connection, user_id: UUID, push: ValidatedPush) -> Pu
 
     if repository.last_change_at != last_change_at:
         connection.execute(
-            update(User)
-            .where(User.id == user_id)
-            .values(last_change_at=repository.last_change_at)
-            .returning(build_notification(user_id))
+            PUBLISH_CHANGE, {"user_id": user_id, "change_at": repository.last_change_at}
         )
     return PushResponse(
         rejected_records=push.rejected_records,
