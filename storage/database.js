@@ -15,6 +15,15 @@ import { createOperationQueue } from "./operationQueue";
  * @property {boolean} hasLocalChanges Whether the commit added changes that must be pushed.
  */
 
+// Random ids spread a bulk write over many index pages. A 16 MB cache and a 16 MB log keep those
+// pages from being read and checkpointed again for every pulled page.
+const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = NORMAL;
+  PRAGMA cache_size = -16000;
+  PRAGMA wal_autocheckpoint = 4000;
+  PRAGMA temp_store = MEMORY;`;
+
 function createReader(driver) {
   return {
     selectRows: (sql, parameters = []) => driver.selectRows(sql, parameters),
@@ -44,7 +53,7 @@ function createTransaction(driver, now) {
  * @param {{migrations: string[], getNow?: () => Date}} options
  */
 export async function openDatabase(driver, { migrations, getNow = () => new Date() }) {
-  await driver.executeScript("PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL;");
+  await driver.executeScript(CONNECTION_PRAGMAS);
 
   const reader = createReader(driver);
   const commitListeners = new Set();

@@ -1,6 +1,7 @@
 // Converts between records and rows. Local and remote changes both end in `storeRecords` and
 // `storeTombstones`; repositories read through this module and write through `writePath.js`.
 import { RECORD_SCHEMAS } from "../domain/recordSchemas";
+import { indexMedia, unindexMedia } from "./mediaReferences";
 import { indexNotes, unindexNotes } from "./noteIndex";
 import { indexRecords, unindexRecords } from "./searchIndex";
 
@@ -89,12 +90,14 @@ export async function storeRecords(transaction, collection, records) {
     ...Object.keys(RECORD_SCHEMAS[collection].shape),
   ];
   const names = columns.map((column) => `"${column}"`);
-  const values = columns.map((column) => `value ->> '${column}'`);
+  const values = columns.map((column) => `fields ->> '$.${column}'`);
   const assignments = names.slice(1).map((name) => `${name} = excluded.${name}`);
 
+  // Materializing JSONB parses each record once, not once for each column.
   // `WHERE true` keeps SQLite from parsing `ON CONFLICT` as a join constraint.
   await transaction.runStatement(
-    `INSERT INTO ${tableName} (${names}) SELECT ${values} FROM json_each(?) WHERE true
+    `WITH parsed AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?))
+     INSERT INTO ${tableName} (${names}) SELECT ${values} FROM parsed WHERE true
      ON CONFLICT (id) DO UPDATE SET ${assignments}`,
     [JSON.stringify(records)],
   );
@@ -104,6 +107,7 @@ export async function storeRecords(transaction, collection, records) {
   );
   if (collection === "notes") await indexNotes(transaction, records);
   await indexRecords(transaction, collection, records);
+  await indexMedia(transaction, collection, records);
   transaction.changedTables.add(collection);
 }
 
@@ -122,5 +126,6 @@ export async function storeTombstones(transaction, collection, tombstones) {
   const ids = tombstones.map((tombstone) => tombstone.id);
   if (collection === "notes") await unindexNotes(transaction, ids);
   await unindexRecords(transaction, collection, ids);
+  await unindexMedia(transaction, collection, ids);
   transaction.changedTables.add(collection);
 }

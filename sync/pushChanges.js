@@ -7,19 +7,34 @@ import { getUser } from "../storage/users";
 const MAX_BATCH_RECORDS = 1000;
 // A UTF-16 code unit takes at most 3 bytes, so a batch stays far below the server's 16 MB limit.
 const MAX_BATCH_CODE_UNITS = 1_000_000;
+// With two requests in flight, the server validates one batch while it stores the other.
+const CONCURRENT_REQUEST_COUNT = 2;
 
-function limitBatchSize(changes) {
-  let codeUnitCount = 0;
-  const lastIndex = changes.findIndex((change) => {
+function splitBySize(changes) {
+  const batches = [];
+  let codeUnitCount = Infinity;
+  for (const change of changes) {
+    if (codeUnitCount >= MAX_BATCH_CODE_UNITS) {
+      batches.push([]);
+      codeUnitCount = 0;
+    }
+    batches.at(-1).push(change);
     codeUnitCount += JSON.stringify(change.record).length;
-    return codeUnitCount >= MAX_BATCH_CODE_UNITS;
-  });
-  return lastIndex === -1 ? changes : changes.slice(0, lastIndex + 1);
+  }
+  return batches;
 }
 
-async function readBatch(database, afterSequence) {
-  const range = { afterSequence, limit: MAX_BATCH_RECORDS };
-  return limitBatchSize(await database.read((reader) => listPendingChanges(reader, range)));
+/** A record is in at most one batch, so batches can be pushed in any order. */
+async function* readBatches(database) {
+  let afterSequence = 0;
+  let changes;
+  do {
+    changes = await database.read((reader) =>
+      listPendingChanges(reader, { afterSequence, limit: MAX_BATCH_RECORDS }),
+    );
+    afterSequence = changes.at(-1)?.sequence;
+    yield* splitBySize(changes);
+  } while (changes.length === MAX_BATCH_RECORDS);
 }
 
 function buildPushRequest(deviceId, changes) {
@@ -53,17 +68,23 @@ async function pushBatch(context, batch) {
   await database.write((transaction) => applyPushResponse(transaction, batch, response));
 }
 
-/** Pushes every pending change, one batch at a time. */
+/** Pushes every pending change. It settles only when no request is in flight, even on failure. */
 export async function pushPendingChanges({ database, apiClient, onProgress }) {
-  const { deviceId } = await database.read(getUser);
   const { pendingCount } = await database.read(countPendingChanges);
+  if (pendingCount === 0) return;
+  const { deviceId } = await database.read(getUser);
+  const batches = readBatches(database);
   let doneCount = 0;
 
-  let batch = await readBatch(database, 0);
-  while (batch.length > 0) {
-    onProgress?.({ direction: "push", doneCount, totalCount: Math.max(pendingCount, doneCount) });
-    await pushBatch({ database, apiClient, deviceId }, batch);
-    doneCount += batch.length;
-    batch = await readBatch(database, batch.at(-1).sequence);
+  async function pushRemainingBatches() {
+    for await (const batch of batches) {
+      onProgress?.({ direction: "push", doneCount, totalCount: Math.max(pendingCount, doneCount) });
+      await pushBatch({ database, apiClient, deviceId }, batch);
+      doneCount += batch.length;
+    }
   }
+
+  const senders = Array.from({ length: CONCURRENT_REQUEST_COUNT }, pushRemainingBatches);
+  await Promise.allSettled(senders);
+  await Promise.all(senders);
 }

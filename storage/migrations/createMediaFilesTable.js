@@ -11,15 +11,11 @@ CREATE TABLE mediaFiles (
 );
 CREATE INDEX mediaFilesByTransfer ON mediaFiles (transfer DESC, dueTime) WHERE transfer IS NOT NULL;
 
--- instr skips the notes without media before their JSON is parsed. The record in a conflict copy is
--- not validated, so only a value with the form of a media path counts.
-CREATE VIEW mediaReferences (collection, recordId, mediaPath) AS
-SELECT 'captures', id, mediaPath FROM captures WHERE mediaPath IS NOT NULL
-UNION ALL
-SELECT 'notes', notes.id, block.value ->> 'mediaPath' FROM notes, json_each(blocks) AS block
-WHERE instr(blocks, '"media/') AND block.value ->> 'mediaPath' IS NOT NULL
-UNION ALL
-SELECT 'conflictCopies', copy.id, node.atom FROM conflictCopies AS copy, json_tree(record) AS node
-WHERE node.key = 'mediaPath' AND node.atom GLOB 'media/????????-????-????-????-????????????.?*'
-  AND substr(node.atom, 7) NOT GLOB '*[^a-z0-9.-]*';
+-- Derived from the records by storage/mediaReferences.js.
+CREATE TABLE mediaReferences (
+  collection TEXT NOT NULL,
+  recordId TEXT NOT NULL,
+  mediaPath TEXT NOT NULL,
+  PRIMARY KEY (collection, recordId, mediaPath)
+) WITHOUT ROWID;
 `;

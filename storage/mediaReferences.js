@@ -1,0 +1,36 @@
+// Keeps `mediaReferences` equal to the media paths that the stored records hold.
+import { mediaPath } from "../domain/fieldSchemas";
+
+const COLLECTIONS_WITH_MEDIA = ["captures", "notes", "conflictCopies"];
+
+/** The record in a conflict copy is not validated, so only a well-formed media path counts. */
+function listMediaPaths(record) {
+  const content = record.record ?? record;
+  const holders = Array.isArray(content.blocks) ? content.blocks : [content];
+  return holders
+    .map((holder) => holder?.mediaPath)
+    .filter((path) => path && mediaPath.safeParse(path).success);
+}
+
+export async function unindexMedia(transaction, collection, ids) {
+  if (!COLLECTIONS_WITH_MEDIA.includes(collection)) return;
+  await transaction.runStatement(
+    "DELETE FROM mediaReferences WHERE collection = ? AND recordId IN (SELECT value FROM json_each(?))",
+    [collection, JSON.stringify(ids)],
+  );
+}
+
+export async function indexMedia(transaction, collection, records) {
+  if (!COLLECTIONS_WITH_MEDIA.includes(collection)) return;
+  await unindexMedia(
+    transaction,
+    collection,
+    records.map((record) => record.id),
+  );
+  const rows = records.flatMap((record) => listMediaPaths(record).map((path) => [record.id, path]));
+  if (rows.length === 0) return;
+  await transaction.runStatement(
+    "INSERT OR IGNORE INTO mediaReferences SELECT ?, value ->> 0, value ->> 1 FROM json_each(?)",
+    [collection, JSON.stringify(rows)],
+  );
+}
