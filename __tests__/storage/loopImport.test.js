@@ -21,6 +21,10 @@ function buildContents(habitRow, checkmarks) {
   return { "Habits.csv": `${LOOP_HABITS_HEADER}\n${habitRow}`, "001/Checkmarks.csv": checkmarks };
 }
 
+function reverseColumns(text) {
+  return text.replace(/.+/g, (line) => line.split(",").reverse().join(","));
+}
+
 test("days that Loop did not require are skipped", async () => {
   expect(await importDayStates(LOOP_CONTENTS)).toEqual(EXPECTED_STATES);
 });
@@ -31,6 +35,8 @@ test.each([
   ["semicolons", mapValues(LOOP_CONTENTS, (text) => text.replaceAll(",", ";"))],
   ["lower case", mapValues(LOOP_CONTENTS, (text) => text.toLowerCase())],
   ["empty rows", mapValues(LOOP_CONTENTS, (text) => text.replaceAll("\n", "\n\n,,\n"))],
+  ["a line above the header", mapValues(LOOP_CONTENTS, (text) => `sep=,\n${text}`)],
+  ["another column order", mapValues(LOOP_CONTENTS, reverseColumns)],
   ["a wrapping directory", mapKeys(LOOP_CONTENTS, (_, path) => `Loop/${path}`)],
 ])("an export with %s gives the same days", async (_, contents) => {
   expect(await importDayStates(contents)).toEqual(EXPECTED_STATES);

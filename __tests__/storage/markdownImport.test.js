@@ -103,6 +103,24 @@ test("links reach the right one of two files with equal names", async () => {
   expect(backlinkTitles.sort()).toEqual(["Desk", "Source"]);
 });
 
+test("a link may name the wrapping directory", async () => {
+  await device.importFile(
+    buildZipFile({ "Garden/Beds.md": "[[Garden/Soil]]", "Garden/Soil.md": "" }),
+  );
+
+  expect(await listBacklinkTitles(device, await device.findNote("Soil"))).toEqual(["Beds"]);
+});
+
+test("a UTF-8 name without the zip's UTF-8 flag is decoded", async () => {
+  const zipText = Buffer.from(buildZipFile({ "Caf__.md": "" }).bytes).toString("latin1");
+
+  await device.importFile(
+    buildFile("a.zip", Buffer.from(zipText.replaceAll("Caf__", "Caf\xC3\xA9"), "latin1")),
+  );
+
+  expect(await device.listRecords("notes")).toMatchObject([{ title: "Café" }]);
+});
+
 test("a file named like a stored note is added beside it", async () => {
   await createTestNote(device, "Soil", "Mine");
 
@@ -156,6 +174,7 @@ test.each([
   ["no change", VAULT_CONTENTS],
   ["a byte-order mark", mapValues(VAULT_CONTENTS, (text) => `\uFEFF${text}`)],
   ["CRLF", mapValues(VAULT_CONTENTS, (text) => text.replaceAll("\n", "\r\n"))],
+  ["trailing spaces", mapValues(VAULT_CONTENTS, (text) => text.replaceAll("\n", " \n"))],
   ["upper-case names", mapKeys(VAULT_CONTENTS, (_, path) => path.toUpperCase())],
   ["wrapping directories", mapKeys(VAULT_CONTENTS, (_, path) => `Backup/Vault/${path}`)],
   ["__MACOSX entries", { ...VAULT_CONTENTS, "__MACOSX/Garden/._Soil.md": "metadata" }],

@@ -23,7 +23,7 @@ const GENERATED_UPDATED_AT = "1970-01-01T00:00:00.000Z";
  */
 export function createImportedVersion(...nameParts) {
   return {
-    id: createNameUuid(nameParts.join("\n"), IMPORT_NAMESPACE),
+    id: createNameUuid(nameParts.join("\n").normalize("NFC"), IMPORT_NAMESPACE),
     updatedAt: GENERATED_UPDATED_AT,
   };
 }

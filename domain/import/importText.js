@@ -59,7 +59,7 @@ const OMISSION_TEXTS = {
   },
   missingHabitHistory: {
     title: "Missing history",
-    explanation: "The zip has no Checkmarks.csv for these habits, so they start today.",
+    explanation: "The zip has no past days for these habits, so they start today.",
   },
   habitFrequency: {
     title: "Goals like “3 times a week”",

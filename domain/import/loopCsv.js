@@ -1,4 +1,5 @@
 // Reads the two kinds of CSV file in an export of Loop Habit Tracker.
+import { isSubset } from "es-toolkit/array/isSubset";
 import { zipObject } from "es-toolkit/array/zipObject";
 import Papa from "papaparse";
 
@@ -8,6 +9,7 @@ import { truncateText } from "../text";
 import { requireText } from "./fileContent";
 
 export const LOOP_VALUES = { UNKNOWN: -1, NO: 0, YES_AUTO: 1, YES_MANUAL: 2, SKIP: 3 };
+const CHECKMARK_COLUMNS = ["date", "value"];
 const AMOUNT_SCALE = 1000;
 const MIN_CHECKMARK_DATE = "1970-01-01";
 const MAX_QUOTED_LENGTH = 40;
@@ -35,6 +37,16 @@ function parseRows({ path, bytes }) {
     .filter(({ cells }) => cells.some(Boolean));
 }
 
+function toColumnNames({ cells }) {
+  return cells.map((cell) => cell.toLowerCase().replace(/[^a-z]/g, ""));
+}
+
+/** Returns the `columns` of the row that names all `requiredColumns`, if any, and the `rows` below. */
+function splitHeader(rows, requiredColumns) {
+  const header = rows.find((row) => isSubset(toColumnNames(row), requiredColumns));
+  return { columns: header && toColumnNames(header), rows: rows.slice(rows.indexOf(header) + 1) };
+}
+
 function parseHabitRow(path, columns, { cells, rowNumber }) {
   const row = zipObject(columns, cells);
   if (!/^\d+$/.test(row.position) || !row.name) {
@@ -46,7 +58,7 @@ function parseHabitRow(path, columns, { cells, rowNumber }) {
   }
   return {
     position: Number(row.position),
-    name: row.name,
+    name: row.name.normalize("NFC"),
     hasDescription: Boolean(row.question || row.description),
     isNumerical: /^(numerical|1)$/i.test(row.type),
     isUpperLimit: /^(at_most|1)$/i.test(row.targettype),
@@ -58,28 +70,29 @@ function parseHabitRow(path, columns, { cells, rowNumber }) {
 }
 
 export function parseHabitsCsv(file) {
-  const [header, ...rows] = parseRows(file);
-  const columns = header?.cells.map((cell) => cell.toLowerCase().replace(/[^a-z]/g, "")) ?? [];
-  if (!columns.includes("position") || !columns.includes("name")) {
-    throw createRowError(file.path, 1, "the columns Position and Name are missing");
+  const { columns, rows } = splitHeader(parseRows(file), ["position", "name"]);
+  if (!columns) {
+    throw createRowError(file.path, 1, "the header needs the columns Position and Name");
   }
   return rows.map((row) => parseHabitRow(file.path, columns, row));
 }
 
+function parseCheckmarkRow(path, columns, { cells, rowNumber }) {
+  const { date = "", value: valueText = "", notes } = zipObject(columns, cells);
+  if (!localDate.safeParse(date).success || date < MIN_CHECKMARK_DATE) {
+    throw createRowError(path, rowNumber, `${quoteCell(date)} isn't a date like 2027-01-31`);
+  }
+  const value = LOOP_VALUES[valueText.toUpperCase()] ?? Number(valueText || NaN);
+  if (!Number.isInteger(value)) {
+    throw createRowError(path, rowNumber, `${quoteCell(valueText)} isn't a Loop value`);
+  }
+  return { date, value, hasNote: Boolean(notes) };
+}
+
 /** Returns `{date, value, hasNote}` for each row, oldest first. Older exports have no header. */
 export function parseCheckmarksCsv(file) {
-  const checkmarks = parseRows(file)
-    .filter(({ cells }) => cells[0].toLowerCase() !== "date")
-    .map(({ cells: [date, valueText = "", note], rowNumber }) => {
-      if (!localDate.safeParse(date).success || date < MIN_CHECKMARK_DATE) {
-        const problem = `${quoteCell(date)} isn't a date like 2027-01-31`;
-        throw createRowError(file.path, rowNumber, problem);
-      }
-      const value = LOOP_VALUES[valueText.toUpperCase()] ?? Number(valueText || NaN);
-      if (!Number.isInteger(value)) {
-        throw createRowError(file.path, rowNumber, `${quoteCell(valueText)} isn't a Loop value`);
-      }
-      return { date, value, hasNote: Boolean(note) };
-    });
-  return checkmarks.sort((first, second) => (first.date < second.date ? -1 : 1));
+  const { columns = CHECKMARK_COLUMNS, rows } = splitHeader(parseRows(file), CHECKMARK_COLUMNS);
+  return rows
+    .map((row) => parseCheckmarkRow(file.path, columns, row))
+    .sort((first, second) => (first.date < second.date ? -1 : 1));
 }

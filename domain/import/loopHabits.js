@@ -111,9 +111,9 @@ function buildHabit(loopHabit, logs, today) {
   };
 }
 
-function listOmissions(loopHabit, checkmarks, hasHistoryFile) {
+function listOmissions(loopHabit, checkmarks) {
   const reasons = [
-    !hasHistoryFile && "missingHabitHistory",
+    checkmarks.length === 0 && "missingHabitHistory",
     loopHabit.repetitionCount < loopHabit.intervalDays && "habitFrequency",
     checkmarks.some(getAmount) && "habitAmounts",
     (loopHabit.hasDescription || checkmarks.some(({ hasNote }) => hasNote)) && "habitNotes",
@@ -141,7 +141,7 @@ export async function planLoopImport(archive, { today, getHabitLogId, reportProg
     for (const log of logs) {
       records.habitLogs.push({ id: getHabitLogId(id, log.date), updatedAt, habitId: id, ...log });
     }
-    omissions.push(...listOmissions(loopHabit, checkmarks, Boolean(entry)));
+    omissions.push(...listOmissions(loopHabit, checkmarks));
     await reportProgress(records.habits.length / loopHabits.length);
   }
   return { format: "loop", records, omissions, images: [] };

@@ -34,10 +34,13 @@ function findLinkedNote(link, file, { noteIndex, linksByKey }) {
 function rewriteLink(link, section, file, vault) {
   const note = findLinkedNote(link, file, vault);
   if (!note) return link.source;
+  const target = note.title + note.fragment;
+  if (link.isWikiLink && getTitleKey(target) === getTitleKey(link.target)) return link.source;
+
   const label = link.label || note.alias;
   const separator = section.isTable || link.source.includes("\\|") ? "\\|" : "|";
   const labelPart = label ? separator + label.replace(/\n/g, " ") : "";
-  return `${link.isEmbed ? "!" : ""}[[${note.title}${note.fragment}${labelPart}]]`;
+  return `${link.isEmbed ? "!" : ""}[[${target}${labelPart}]]`;
 }
 
 function buildImageBlock(link, file, vault) {

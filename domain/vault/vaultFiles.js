@@ -19,7 +19,9 @@ export function isImagePath(path) {
 
 /** The text is part of the id, so a file that only shares its path with an imported one is new. */
 export function createFileVersion({ path, text }) {
-  return createImportedVersion("markdown", getPathKey(path), text.trim());
+  const lines = text.trim().split("\n");
+  const trimmedText = lines.map((line) => line.trimEnd()).join("\n");
+  return createImportedVersion("markdown", getPathKey(path), trimmedText);
 }
 
 /** Returns a vault's `noteFiles`, nearest to its root first, its `imageEntries` and `omissions`. */
@@ -41,10 +43,10 @@ export async function readVaultFiles(archive, reportProgress) {
   ];
   const noteFiles = await mapBatches(noteEntries, reportProgress, (batch) =>
     archive.readEntries(batch).flatMap((bytes, index) => {
-      const { path } = batch[index];
+      const { name, path } = batch[index];
       const text = decodeText(bytes);
       if (text !== null) {
-        return { path, ...createFileVersion({ path, text }), ...splitFrontMatter(text) };
+        return { name, path, ...createFileVersion({ path, text }), ...splitFrontMatter(text) };
       }
       omissions.push({ reason: "invalidEncoding", name: path });
       return [];

@@ -2,8 +2,8 @@ import { getPathKey } from "../import/paths";
 import { getTitleKey } from "../notes/titles";
 
 /**
- * Finds the file that a link names, as Obsidian does. `files` are `{path, aliases}`, nearest to the
- * vault's root first, since the first of several matches wins.
+ * Finds the file that a link names, as Obsidian does. `files` are `{name, path, aliases}`, nearest
+ * to the vault's root first, since the first of several matches wins.
  */
 export function createVaultIndex(files) {
   const filesByPath = new Map();
@@ -11,8 +11,9 @@ export function createVaultIndex(files) {
   const filesByAlias = new Map();
 
   for (const file of [...files].reverse()) {
-    const segments = getPathKey(file.path).split("/");
-    filesByPath.set(segments.join("/"), file);
+    filesByPath.set(getPathKey(file.path), file);
+    // The entry's name includes a wrapping directory, which a link may name too.
+    const segments = getPathKey(file.name).split("/");
     segments.forEach((_, index) => filesBySuffix.set(segments.slice(index).join("/"), file));
     file.aliases?.forEach((alias) => filesByAlias.set(getTitleKey(alias), file));
   }
