@@ -78,7 +78,7 @@ export function BlockTile({ segment, date, dayIndex, grid, onDrop }) {
       <View
         collapsable={false}
         hitSlop={getTileHitSlop(frame)}
-        style={[frame, drag && styles.lifted]}
+        style={[frame, drag && [styles.lifted, { backgroundColor: colors[tone] }]]}
       >
         <Touchable
           accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -6,7 +6,14 @@ import { GridText } from "./GridText";
 
 const MIN_UPRIGHT_WIDTH = 34;
 const MIN_CAPTION_WIDTH = 84;
-const VERTICAL_PADDING = 5;
+const VERTICAL_PADDING = 4;
+const COMPACT_CHARACTER_WIDTH = 5.7;
+
+/** Estimates the width at which no word of `title` is broken across lines. */
+function estimateUprightWidth(title) {
+  const wordWidths = title.split(/\s+/).map((word) => word.length * COMPACT_CHARACTER_WIDTH);
+  return Math.max(MIN_UPRIGHT_WIDTH, ...wordWidths);
+}
 
 /** As much of `title` and `caption` as fits `frame`. In a narrow lane the title runs downward. */
 export function TileLabel({ title, caption, color, isDone = false, frame }) {
@@ -15,7 +22,8 @@ export function TileLabel({ title, caption, color, isDone = false, frame }) {
   const isCompact = width < MIN_CAPTION_WIDTH;
   const variant = isCompact ? "tab" : "label";
   const lineHeight = typography[variant].lineHeight * fontScale;
-  const lineCount = Math.max(1, Math.floor((height - VERTICAL_PADDING) / lineHeight));
+  const countLines = (length) => Math.max(1, Math.floor((length - VERTICAL_PADDING) / lineHeight));
+  const lineCount = countLines(height);
 
   function renderTitle(numberOfLines) {
     return (
@@ -30,14 +38,14 @@ export function TileLabel({ title, caption, color, isDone = false, frame }) {
     );
   }
 
-  if (width < MIN_UPRIGHT_WIDTH && height > width) {
+  if (isCompact && width < estimateUprightWidth(title) * fontScale && height > width) {
     const rotatedFrame = {
       width: height,
       height: width,
       left: (width - height) / 2,
       top: (height - width) / 2,
     };
-    return <View style={[styles.rotated, rotatedFrame]}>{renderTitle(1)}</View>;
+    return <View style={[styles.rotated, rotatedFrame]}>{renderTitle(countLines(width))}</View>;
   }
   if (isCompact) return <View style={styles.compact}>{renderTitle(lineCount)}</View>;
 

@@ -10,7 +10,7 @@ import { GrowingTree, StageCelebration } from "../tree";
 
 // A small tree is magnified, and the crown of a large one stays inside the ring.
 const SEED_WIDTH_RATIO = 1.35;
-const FULL_SIZE_WIDTH_RATIO = 0.88;
+const FULL_SIZE_WIDTH_RATIO = 0.95;
 
 export function DialTree({ project, size }) {
   const geometry = useMemo(() => buildTreeGeometry(project), [project]);

@@ -1,4 +1,5 @@
 import { test } from "../../e2e/support/fixtures";
+import { createProject, openProject } from "../../e2e/support/projectSteps";
 import { getControl, getText, pressControl } from "../../e2e/support/steps";
 import { openDemoAccount, saveScreenshot, SCREENSHOT_TIME } from "./support";
 
@@ -52,4 +53,30 @@ test("no blocks and no sessions", async ({ openDevice }) => {
   await saveScreenshot(page, "focus-empty");
   await pressControl(page, "Focus history");
   await saveScreenshot(page, "focus-history-empty");
+});
+
+test("a session whose project is deleted", async ({ page }) => {
+  await createProject(page, "Herb bed");
+  await openProject(page, "Herb bed");
+  await pressControl(page, "Focus");
+  await pressControl(page, "Start");
+  await pressControl(page, "Pause");
+  await saveScreenshot(page, "focus-paused");
+  await pressControl(page, "Back");
+  await pressControl(page, "Project menu");
+  await pressControl(page, "Delete");
+  await pressControl(page, /^Focus timer/);
+  await saveScreenshot(page, "focus-project-deleted");
+});
+
+test("focus on a full-grown tree, and a dragged block", async ({ openDevice }) => {
+  const page = await openDemoAccount(openDevice);
+  await openProject(page, "Balcony garden");
+  await saveScreenshot(page, "canvas-focus-total");
+  await pressControl(page, "Focus");
+  await saveScreenshot(page, "focus-tree");
+  await page.goto("/calendar");
+  await getControl(page, /^Lab call/).hover();
+  await page.mouse.down();
+  await saveScreenshot(page, "calendar-drag");
 });
