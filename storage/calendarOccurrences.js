@@ -55,17 +55,12 @@ async function attachLinkedRecords(reader, occurrences, timeZone) {
   const doneHabitKeys = await findDoneHabitKeys(reader, occurrences, timeZone);
   const [tasksById, habitsById, projectsById] = [tasks, habits, projects].map(indexById);
 
-  return occurrences.map((occurrence) => {
-    const task = tasksById.get(occurrence.block.taskId) ?? null;
-    const habit = habitsById.get(occurrence.block.habitId) ?? null;
+  return occurrences.map(({ key, block, date, start, end }) => {
+    const task = tasksById.get(block.taskId) ?? null;
+    const habit = habitsById.get(block.habitId) ?? null;
     const project = projectsById.get((task ?? habit)?.projectId) ?? null;
-    return {
-      ...occurrence,
-      task,
-      habit,
-      project,
-      isDone: task?.done ?? doneHabitKeys.has(occurrence.key),
-    };
+    const isDone = task?.done ?? doneHabitKeys.has(key);
+    return { key, block, date, start, end, task, habit, project, isDone };
   });
 }
 

@@ -61,9 +61,9 @@ function layOutGroup(segments) {
     let endIndex = startIndex + 1;
     while (endIndex < lanes.length && isLaneFree(lanes[endIndex], segment)) endIndex += 1;
     return {
-      ...segment,
       left: startIndex / lanes.length,
       width: (endIndex - startIndex) / lanes.length,
+      ...segment,
     };
   });
 }

@@ -1,3 +1,5 @@
+import { memoize } from "es-toolkit/function/memoize";
+
 import {
   addLocalDays,
   countDaysBetween,
@@ -29,17 +31,24 @@ export function toBlockDate(block, instant, deviceZone) {
   return toLocalDate(instant, resolveTimeZone(block.timeZone, deviceZone));
 }
 
+function computeSeriesTimes({ start, end, timeZone }) {
+  const firstDate = toLocalDate(start, timeZone);
+  return {
+    firstDate,
+    startTime: toLocalTime(start, timeZone),
+    endTime: toLocalTime(end, timeZone),
+    endDayOffset: countDaysBetween(firstDate, toLocalDate(end, timeZone)),
+  };
+}
+
+// Every page of the calendar expands every series.
+const getSeriesTimes = memoize(computeSeriesTimes, {
+  getCacheKey: ({ start, end, timeZone }) => `${start} ${end} ${timeZone}`,
+});
+
 function getSeries(block, deviceZone) {
   const timeZone = resolveTimeZone(block.timeZone, deviceZone);
-  const firstDate = toLocalDate(block.start, timeZone);
-  return {
-    block,
-    timeZone,
-    firstDate,
-    startTime: toLocalTime(block.start, timeZone),
-    endTime: toLocalTime(block.end, timeZone),
-    endDayOffset: countDaysBetween(firstDate, toLocalDate(block.end, timeZone)),
-  };
+  return { block, timeZone, ...getSeriesTimes({ start: block.start, end: block.end, timeZone }) };
 }
 
 function buildFirstOccurrence(block, date) {
@@ -65,8 +74,8 @@ export function isMovedByGap({ block, start, end }, deviceZone) {
   return toLocalTime(start, timeZone) !== startTime || toLocalTime(end, timeZone) !== endTime;
 }
 
-/** Yields, in order, the occurrences of `block` that end after `instant`. */
-function* iterateOccurrences(block, instant, deviceZone) {
+/** Yields, in order, the occurrences of `block` that end after `instant`, up to `lastDate` if set. */
+function* iterateOccurrences(block, { instant, lastDate }, deviceZone) {
   if (!block.repeatWeekly) {
     if (block.end > instant)
       yield buildFirstOccurrence(block, toBlockDate(block, block.start, deviceZone));
@@ -77,7 +86,8 @@ function* iterateOccurrences(block, instant, deviceZone) {
   const elapsedDayCount = countDaysBetween(series.firstDate, toLocalDate(instant, series.timeZone));
   const weekIndex = Math.max(0, Math.ceil((elapsedDayCount - series.endDayOffset) / 7));
   let date = addLocalDays(series.firstDate, weekIndex * 7);
-  while (!block.repeatUntil || date <= block.repeatUntil) {
+  const dateLimits = [block.repeatUntil, lastDate].filter(Boolean);
+  while (dateLimits.every((dateLimit) => date <= dateLimit)) {
     const occurrence = buildOccurrence(series, date);
     if (occurrence.end > instant && !block.excludedDates.includes(date)) yield occurrence;
     date = addLocalDays(date, 7);
@@ -86,17 +96,14 @@ function* iterateOccurrences(block, instant, deviceZone) {
 
 /** @returns {Occurrence[]} The occurrences of `block` that overlap the instants of `bounds`. */
 export function expandBlock(block, bounds, deviceZone) {
-  const occurrences = [];
-  for (const occurrence of iterateOccurrences(block, bounds.start, deviceZone)) {
-    if (occurrence.start >= bounds.end) break;
-    occurrences.push(occurrence);
-  }
-  return occurrences;
+  const lastDate = toBlockDate(block, bounds.end, deviceZone);
+  const occurrences = iterateOccurrences(block, { instant: bounds.start, lastDate }, deviceZone);
+  return [...occurrences].filter((occurrence) => occurrence.start < bounds.end);
 }
 
 /** Returns the first occurrence of `block` that ends after `instant`, or null. */
 export function findNextOccurrence(block, instant, deviceZone) {
-  return iterateOccurrences(block, instant, deviceZone).next().value ?? null;
+  return iterateOccurrences(block, { instant }, deviceZone).next().value ?? null;
 }
 
 /** Returns the occurrence of a weekly `block` on `date`, or null. A one-off block ignores `date`. */
