@@ -49,6 +49,16 @@ test("an end before the start shows an error", async () => {
   expect(await screen.findByText("End must be after start.")).toBeOnTheScreen();
 });
 
+test("Go to date shows the blocks of any date", async () => {
+  await createBlock({ start: "2031-06-04T10:00:00.000Z", end: "2031-06-04T11:00:00.000Z" });
+  await app.renderAt("/calendar");
+  await pressControl("Go to date");
+
+  await fillField("Go to date picker", "2031-06-04");
+
+  expect(await screen.findByRole("button", { name: "Dig, 10:00 – 11:00" })).toBeOnTheScreen();
+});
+
 test("a linked block checks off its task", async () => {
   await createBlock({ taskId: task.id });
   await app.renderAt("/calendar");

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
-import { ProgressRing } from "../ui";
+import { radius, spacing } from "../../design";
+import { ProgressRing, StumpIllustration } from "../ui";
 import { DialTree } from "./DialTree";
 import { TimerRing } from "./TimerRing";
 
@@ -9,9 +10,25 @@ export function FocusDial({ project, timer, size }) {
   return (
     <View style={styles.dial}>
       {timer ? <TimerRing size={size} timer={timer} /> : <ProgressRing ratio={0} size={size} />}
-      {project && <DialTree key={project.id} project={project} size={size} />}
+      {project ? (
+        <DialTree key={project.id} project={project} size={size} />
+      ) : (
+        <View style={styles.stump}>
+          <StumpIllustration />
+        </View>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ dial: { alignSelf: "center" } });
+const styles = StyleSheet.create({
+  dial: { alignSelf: "center" },
+  stump: {
+    alignItems: "center",
+    borderRadius: radius.pill,
+    inset: spacing.md,
+    justifyContent: "center",
+    overflow: "hidden",
+    position: "absolute",
+  },
+});

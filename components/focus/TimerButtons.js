@@ -23,7 +23,8 @@ export function TimerButtons({ page: { timer, project }, controller }) {
   }
 
   function chooseProject() {
-    if (options.length === 0) openSheet("projectForm");
+    if (options.length === 0)
+      openSheet("projectForm", { onCreated: ({ id }) => controller.reassignProject(id) });
     else
       openSheet("picker", {
         title: "Give this time to",
