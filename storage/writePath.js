@@ -4,6 +4,7 @@ import { isEqual } from "es-toolkit/predicate/isEqual";
 import { v4 as createUuid } from "uuid";
 
 import { MAX_RECORD_BYTES } from "../constants/limits";
+import { GENERATED_UPDATED_AT } from "../constants/versions";
 import { RuleError } from "../domain/errors";
 import { RECORD_SCHEMAS } from "../domain/recordSchemas";
 import { countUtf8Bytes } from "../domain/text";
@@ -15,8 +16,6 @@ import {
   storeRecords,
   storeTombstones,
 } from "./recordTables";
-
-const GENERATED_UPDATED_AT = "1970-01-01T00:00:00.000Z";
 
 /** An edit must beat the version that it started from, even if this device's clock is behind. */
 function getNextUpdatedAt(now, previousUpdatedAt) {

@@ -2,6 +2,7 @@ import { chunk } from "es-toolkit/array/chunk";
 import { v5 as createNameUuid } from "uuid";
 
 import { IMPORT_BATCH_SIZE } from "../../constants/import";
+import { GENERATED_UPDATED_AT } from "../../constants/versions";
 
 /**
  * What a file holds, before it is merged with the account.
@@ -15,7 +16,6 @@ import { IMPORT_BATCH_SIZE } from "../../constants/import";
  */
 
 const IMPORT_NAMESPACE = "8e1d7b52-6c3a-4f49-b0a7-25d94c6e13f8";
-const GENERATED_UPDATED_AT = "1970-01-01T00:00:00.000Z";
 
 /**
  * Returns `id` and `updatedAt` for a record from another app. Every device derives the same id
