@@ -1,4 +1,5 @@
 import { AxiosError, AxiosHeaders, create as createAxios } from "axios";
+import { isPlainObject } from "es-toolkit/predicate/isPlainObject";
 import { attempt } from "es-toolkit/util/attempt";
 
 import { REQUEST_TIMEOUT_MS, SIGN_IN_TIMEOUT_MS } from "../constants/timing";
@@ -8,16 +9,23 @@ import { REQUEST_TIMEOUT_MS, SIGN_IN_TIMEOUT_MS } from "../constants/timing";
 const TRANSFER_TIMEOUT_MS = 10 * 60_000;
 const SIGN_OUT_TIMEOUT_MS = 5000;
 
+/** A proxy can answer 200 with a page of its own, which must not count as a stored push or a deletion. */
+function checkApiResponse({ method, url }, { status, data }) {
+  const isExpected = method === "DELETE" ? status === 204 : isPlainObject(data);
+  if (!isExpected) throw new Error(`The ${status} response to ${url} is not an API response`);
+}
+
 // On iOS, axios's `timeout` is an idle timeout; an abort signal limits the whole request.
 async function sendRequest(httpClient, config, timeoutMs) {
   const response = await httpClient.request({ ...config, signal: AbortSignal.timeout(timeoutMs) });
+  checkApiResponse(config, response);
   return response.data;
 }
 
 /** A native upload bypasses axios, so its refusal is thrown in the shape of an axios error. */
 function checkUploadResponse({ status, headers, body }) {
-  if (status === 200) return;
   const [, data] = attempt(() => JSON.parse(body));
+  if (status === 200 && data?.mediaRemoteUrl) return;
   const response = { status, data, headers: new AxiosHeaders(headers) };
   throw new AxiosError(`Upload failed with status code ${status}`, null, null, null, response);
 }
