@@ -68,16 +68,20 @@ export function unarchiveProject(transaction, id) {
   return updateRecord(transaction, "projects", id, { archivedAt: null });
 }
 
-export async function harvestProject(transaction, { id, harvestReflection }) {
-  await requireRecord(transaction, "projects", id);
-  await assertProjectEditable(transaction, id);
-  const summary = await findProjectSummary(transaction, id);
+export async function assertProjectHarvestable(reader, id) {
+  await requireRecord(reader, "projects", id);
+  const summary = await findProjectSummary(reader, id);
   if (!canHarvestProject(summary)) {
     throw new RuleError(
       `A harvest needs doneTaskCount > 0 and openTaskCount = 0, got ${summary.doneTaskCount} and ${summary.openTaskCount}`,
       describeHarvestRequirement(summary),
     );
   }
+}
+
+export async function harvestProject(transaction, { id, harvestReflection }) {
+  await assertProjectEditable(transaction, id);
+  await assertProjectHarvestable(transaction, id);
   return updateRecord(transaction, "projects", id, {
     harvestReflection: harvestReflectionSchema.parse(harvestReflection),
     harvestedAt: transaction.now,

@@ -3,6 +3,7 @@ import { pickBy } from "es-toolkit/object/pickBy";
 import { isEqual } from "es-toolkit/predicate/isEqual";
 
 import { saveEditedFields } from "./editorWrites";
+import { assertProjectEditable, assertProjectHarvestable, CHILD_COLLECTIONS } from "./projects";
 import { findRecords } from "./recordTables";
 import { deleteRecords, getRecordContent, saveRecords } from "./writePath";
 
@@ -50,11 +51,28 @@ async function revertCollection(transaction, collection, changes) {
   }
 }
 
+/** Throws if the reversal would change a harvested project, or harvest one with open tasks. */
+async function assertHarvestRules(reader, localChanges) {
+  const projectIds = localChanges
+    .filter(({ collection }) => CHILD_COLLECTIONS.includes(collection))
+    .flatMap(({ before, after }) => [before, after])
+    // A note's resource is deleted and restored with the note, in a harvested project too.
+    .filter((record) => record && !record.noteId)
+    .map((record) => record.projectId);
+  for (const projectId of new Set(projectIds)) await assertProjectEditable(reader, projectId);
+
+  for (const { before, after } of localChanges) {
+    const isReopening = before?.harvestedAt && after && !after.harvestedAt;
+    if (isReopening) await assertProjectHarvestable(reader, after.id);
+  }
+}
+
 /**
  * Reverses the `localChanges` of an earlier transaction, as new edits. Only the fields that the
  * transaction changed are restored, so a later edit of another field stays.
  */
 export async function revertChanges(transaction, localChanges) {
+  await assertHarvestRules(transaction, localChanges);
   const changesByCollection = groupBy(localChanges, (change) => change.collection);
   for (const [collection, changes] of Object.entries(changesByCollection)) {
     await revertCollection(transaction, collection, mergeChangesById(changes));

@@ -16,6 +16,12 @@ export function addTestShortcuts(database) {
     runRead: (read, ...parameters) => database.read((reader) => read(reader, ...parameters)),
     runWrite: (write, ...parameters) =>
       database.write((transaction) => write(transaction, ...parameters)),
+    /** `runWrite` that resolves to the changes that Undo would reverse. */
+    recordChanges: (write, ...parameters) =>
+      database.write(async (transaction) => {
+        await write(transaction, ...parameters);
+        return transaction.localChanges;
+      }),
     saveRecord: (collection, draft) =>
       database.write((transaction) => saveRecord(transaction, collection, draft)),
     findRecord: (collection, id) => database.read((reader) => findRecord(reader, collection, id)),

@@ -79,15 +79,8 @@ describe("an editor's save", () => {
 });
 
 describe("undo", () => {
-  function recordChanges(write, ...parameters) {
-    return database.write(async (transaction) => {
-      await write(transaction, ...parameters);
-      return transaction.localChanges;
-    });
-  }
-
   test("restores a deleted record", async () => {
-    const changes = await recordChanges(deleteRecord, "tasks", task.id);
+    const changes = await database.recordChanges(deleteRecord, "tasks", task.id);
 
     await database.runWrite(revertChanges, changes);
 
@@ -98,7 +91,7 @@ describe("undo", () => {
   });
 
   test("deletes a created record", async () => {
-    const changes = await recordChanges(saveRecord, "tasks", { title: "Sow" });
+    const changes = await database.recordChanges(saveRecord, "tasks", { title: "Sow" });
 
     await database.runWrite(revertChanges, changes);
 
@@ -106,7 +99,7 @@ describe("undo", () => {
   });
 
   test("keeps a later edit of another field", async () => {
-    const changes = await recordChanges(updateRecord, "tasks", task.id, { order: 5 });
+    const changes = await database.recordChanges(updateRecord, "tasks", task.id, { order: 5 });
     await database.runWrite(updateRecord, "tasks", task.id, { title: "Dig bed" });
 
     await database.runWrite(revertChanges, changes);
