@@ -1,3 +1,4 @@
+import { TimeoutError } from "es-toolkit/error/TimeoutError";
 import { useState } from "react";
 
 import { useIsOnline } from "../../context/connectivity";
@@ -11,7 +12,8 @@ const SIGN_OUT_MESSAGES = {
 
 function describeSignInError(error) {
   if (error.code === "ERR_NETWORK") return OFFLINE_MESSAGE;
-  if (error.code === "ERR_CANCELED") return "That took too long. Please try again.";
+  if (error.code === "ERR_CANCELED" || error instanceof TimeoutError)
+    return "That took too long. Please try again.";
   return "Signing in didn't work. Please try again.";
 }
 
