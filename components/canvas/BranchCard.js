@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     paddingVertical: spacing.sm,
   },
-  name: { flexShrink: 1 },
+  name: { maxWidth: "100%" },
   lastButton: { marginRight: -spacing.md },
 });

@@ -43,7 +43,7 @@ export function Dialog() {
         />
         <Card aria-label={dialog.title} role="alertdialog" style={styles.card}>
           <ScrollView contentContainerStyle={styles.texts}>
-            <Text role="heading" variant="heading">
+            <Text numberOfLines={4} role="heading" variant="heading">
               {dialog.title}
             </Text>
             {dialog.message ? <Text color="textSecondary">{dialog.message}</Text> : null}
