@@ -1,3 +1,4 @@
+import { isEqualWith } from "es-toolkit/predicate/isEqualWith";
 import { createContext, use } from "react";
 import { Keyboard } from "react-native";
 import { create } from "zustand";
@@ -11,11 +12,19 @@ export const SheetEntryContext = createContext(null);
 
 let nextSheetId = 1;
 
+/** Callbacks are new on each render, so they are not compared. */
+function arePropsEqual(props, otherProps) {
+  return isEqualWith(props, otherProps, (value) =>
+    typeof value === "function" ? true : undefined,
+  );
+}
+
 /** Opens the sheet registered as `name` over any open ones. A double tap opens it once. */
 export function openSheet(name, props = {}) {
   const { sheets } = useSheetStore.getState();
   const topSheet = sheets.at(-1);
-  if (topSheet?.name === name && !topSheet.isClosing) return;
+  if (topSheet?.name === name && !topSheet.isClosing && arePropsEqual(topSheet.props, props))
+    return;
   Keyboard.dismiss();
   useSheetStore.setState({
     sheets: [...sheets, { id: nextSheetId++, name, props, isClosing: false }],

@@ -1,5 +1,7 @@
 export const layout = {
   touchTarget: 44,
+  /** How far a finger can move before a tap becomes a drag. */
+  touchSlop: 10,
   buttonHeight: 52,
   rowHeight: 52,
   pagePadding: 20,

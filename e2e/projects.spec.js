@@ -65,6 +65,16 @@ test.describe("on a new project's canvas", () => {
     await expect(getControl(page, "Leaf", "textbox")).toBeFocused();
   });
 
+  test("a sheet's backdrop ignores the second tap of a double tap", async ({ page }) => {
+    await page.clock.setFixedTime(new Date());
+
+    await pressControl(page, "Add leaf");
+    await getControl(page, "Leaf", "textbox").waitFor();
+    await page.mouse.click(195, 100);
+
+    await expect(page.getByRole("dialog")).toHaveCount(1);
+  });
+
   test("dragging a branch reorders it", async ({ page }) => {
     await addBranch(page, "Beds");
     await addBranch(page, "Paths");

@@ -1,5 +1,6 @@
-import { screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 
+import { openItem } from "../../hooks/common/itemActions";
 import { createProjectWithTasks } from "../../test/factories";
 import { advanceTime, createTestApp, fillField, pressControl } from "../../test/renderApp";
 
@@ -46,11 +47,12 @@ describe("the project form", () => {
 describe("the canvas", () => {
   let database;
   let project;
+  let tasks;
 
   beforeEach(async () => {
     const app = await createTestApp();
     database = app.database;
-    ({ project } = await createProjectWithTasks(database, { openCount: 2 }));
+    ({ project, tasks } = await createProjectWithTasks(database, { openCount: 2 }));
     await app.renderAt(`/projects/${project.id}`);
   });
 
@@ -73,6 +75,31 @@ describe("the canvas", () => {
     await pressControl("Undo");
 
     expect(await database.listRecords("tasks")).toHaveLength(2);
+  });
+
+  test("completes a task from its sheet", async () => {
+    await pressControl("Task 1");
+
+    await pressControl("Mark as done");
+
+    expect((await database.findRecord("tasks", tasks[0].id)).done).toBe(true);
+  });
+
+  test("deletes a task from its sheet's menu", async () => {
+    await pressControl("Task 1");
+
+    await pressControl("Leaf menu");
+    await pressControl("Delete");
+
+    expect(await database.listRecords("tasks")).toEqual([tasks[1]]);
+  });
+
+  test("opens a notification's task over the sheet of another task", async () => {
+    await pressControl("Task 1");
+
+    act(() => openItem({ type: "task", id: tasks[1].id }));
+
+    expect(await screen.findByDisplayValue("Task 2")).toBeOnTheScreen();
   });
 
   test("autosaves the strategy", async () => {
@@ -104,4 +131,14 @@ test("a link to a missing project says that it is gone", async () => {
   await renderAt("/projects/unknown");
 
   expect(await screen.findByText("This one is no longer here.")).toBeOnTheScreen();
+});
+
+test("the canvas shows a long title in full", async () => {
+  const title = "Turn the strip behind the garage into a kitchen garden";
+  const { database, renderAt } = await createTestApp();
+  const { project } = await createProjectWithTasks(database, { title });
+
+  await renderAt(`/projects/${project.id}`);
+
+  expect((await screen.findAllByText(title)).at(-1)).not.toHaveProp("numberOfLines");
 });

@@ -2,12 +2,10 @@ import { useMemo, useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import ReorderableList, { reorderItems } from "react-native-reorderable-list";
 
-import { spacing } from "../../design";
+import { layout, spacing } from "../../design";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { BranchCard } from "./BranchCard";
 import { DragHandle } from "./DragHandle";
-
-const DRAG_ACTIVATION_OFFSET = 4;
 
 /** The screen's scrolling list: `header`, then draggable `branches`, then `footer`. */
 export function BranchList({ branches, header, footer, ...cardProps }) {
@@ -18,7 +16,7 @@ export function BranchList({ branches, header, footer, ...cardProps }) {
   const orderedBranches = drop?.source === branches ? drop.result : branches;
   // Only vertical movement belongs to the list, so the swipe that goes back still works.
   const panGesture = useMemo(
-    () => Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_OFFSET, DRAG_ACTIVATION_OFFSET]),
+    () => Gesture.Pan().activeOffsetY([-layout.touchSlop, layout.touchSlop]),
     [],
   );
 

@@ -38,5 +38,6 @@ export function SheetHost() {
 
 const styles = StyleSheet.create({
   layer: { inset: 0, overflow: "hidden", position: "absolute" },
-  inactiveLayer: { pointerEvents: "none" },
+  // A closing sheet absorbs the second tap of a double tap, which would press a control under it.
+  inactiveLayer: { pointerEvents: "box-only" },
 });

@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
+import { layout } from "../../design";
 import { describeTree } from "../../domain/projectText";
 import { W5H1_QUESTIONS } from "../../domain/recordSchemas";
 import { GROUND, SCENE } from "../../domain/tree/scene";
@@ -12,7 +13,6 @@ import { GrowingTree } from "./GrowingTree";
 import { TreeLabel } from "./TreeLabel";
 
 const ROOTS_LABEL_POSITION = { side: 1, width: 100, y: GROUND.y + 42 };
-const MAX_TAP_MOVEMENT = 10;
 
 /** The project's tree with its labels. `onPressPart` gets a result of `findTreePartAt`. */
 export function InteractiveTree({ project, width, unfurlingTaskId, onPressPart }) {
@@ -25,7 +25,7 @@ export function InteractiveTree({ project, width, unfurlingTaskId, onPressPart }
 
   const tapGesture = Gesture.Tap()
     .enabled(isEditable)
-    .maxDistance(MAX_TAP_MOVEMENT)
+    .maxDistance(layout.touchSlop)
     .runOnJS(true)
     .onStart(({ x, y }) => {
       const part = findTreePartAt(geometry, { x: x / scale, y: y / scale });

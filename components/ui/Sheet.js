@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { confirmDiscard } from "../../context/dialog";
 import { SheetEntryContext, useCloseSheet } from "../../context/sheets";
-import { motion, spacing } from "../../design";
+import { layout, motion, spacing } from "../../design";
 import { useBackButton } from "../../hooks/common/useBackButton";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
 import {
@@ -17,6 +17,8 @@ import {
 } from "./SheetParts";
 
 const ANIMATION_CONFIG = { duration: motion.durationMs.standard };
+// On Android, a pan that activates in any direction takes the touches of a horizontal list.
+const PAN_OFFSET_Y = [-layout.touchSlop, layout.touchSlop];
 
 /**
  * The frame of every sheet: a title, scrolling content and a fixed `footer`.
@@ -39,6 +41,7 @@ export function Sheet({
   const bottomSpace = footer ? Math.max(footerHeight - spacing.sm, 0) : insets.bottom + spacing.sm;
 
   async function dismissSheet() {
+    if (isClosing) return;
     const isSaved = onBeforeDismiss ? await onBeforeDismiss() : !isDirty;
     if (isSaved || (await confirmDiscard())) closeSheet();
   }
@@ -54,6 +57,7 @@ export function Sheet({
         accessibilityLabel={null}
         accessibilityRole={null}
         accessible={false}
+        activeOffsetY={PAN_OFFSET_Y}
         animationConfigs={ANIMATION_CONFIG}
         backdropComponent={SheetBackdrop}
         backgroundComponent={SheetBackground}

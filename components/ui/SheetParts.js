@@ -1,11 +1,12 @@
 // The bottom sheet takes these parts as component types, so their content arrives through context.
 import { BottomSheetFooter } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { createContext, use } from "react";
+import { createContext, use, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { DOUBLE_TAP_TIMEOUT_MS } from "../../constants/timing";
 import { createThemedStyles } from "../../context/theme";
 import { radius, spacing } from "../../design";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
@@ -18,11 +19,18 @@ export function SheetBackdrop({ animatedIndex, style }) {
   const styles = useStyles();
   const { dismissSheet } = use(SheetPartsContext);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+  const [mountTime] = useState(Date.now);
+
+  // The second tap of a double tap on the control that opened the sheet arrives here.
+  function handlePress() {
+    if (Date.now() - mountTime >= DOUBLE_TAP_TIMEOUT_MS) dismissSheet();
+  }
+
   return (
     <Animated.View style={[style, styles.backdrop, fadeStyle]}>
       <Pressable
         accessible={false}
-        onPress={dismissSheet}
+        onPress={handlePress}
         style={StyleSheet.absoluteFill}
         tabIndex={-1}
       />
