@@ -1,3 +1,4 @@
+import { subHours } from "date-fns/subHours";
 import { sortBy } from "es-toolkit/array/sortBy";
 
 import { addLocalDays, toLocalDate } from "../domain/dates";
@@ -7,6 +8,8 @@ import { buildDateTrigger, buildSeriesTriggers } from "./seriesTriggers";
 
 // iOS keeps at most 64 pending requests.
 const MAX_NOTIFICATION_COUNT = 60;
+// Without the exact-alarm permission, Android delivers a notification up to this late.
+const MAX_DELIVERY_DELAY_HOURS = 1;
 
 /**
  * @typedef {object} ExpectedNotification
@@ -85,4 +88,17 @@ export function computeExpectedNotifications(
     ...reminders.flatMap((reminder) => listReminderNotifications(reminder, clock)),
   ];
   return sortBy(notifications, ["nextFireAt", "identifier"]).slice(0, MAX_NOTIFICATION_COUNT);
+}
+
+/** Returns the earliest fire time of a notification that can still be undelivered at `now`. */
+export function getDeliveryWindowStart(now) {
+  return subHours(now, MAX_DELIVERY_DELAY_HOURS).toISOString();
+}
+
+/** Returns the notifications whose fire time has passed, but that can still be undelivered. */
+export function computeDueNotifications(sources, { now, timeZone }) {
+  const earlierClock = { now: getDeliveryWindowStart(now), timeZone };
+  return computeExpectedNotifications(sources, earlierClock).filter(
+    ({ nextFireAt }) => nextFireAt <= now,
+  );
 }

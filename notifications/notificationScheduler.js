@@ -1,35 +1,36 @@
 import { isEqual } from "es-toolkit/predicate/isEqual";
 
-import { computeExpectedNotifications } from "./expectedNotifications";
+import { computeDueNotifications, computeExpectedNotifications } from "./expectedNotifications";
 import { NOTIFICATION_SOURCE_TABLES, readNotificationSources } from "./notificationSources";
 
 /** Keeps the system's scheduled notifications equal to the ones that the data calls for. */
 export function createNotificationScheduler({ database, notifier, locale }) {
-  let scheduledNotifications = null;
+  let appliedSchedule = null;
   let lastUpdate = Promise.resolve();
   let isUpdateQueued = false;
   let isStopped = false;
 
-  async function readExpectedNotifications() {
+  async function readSchedule() {
     const { isGranted } = await notifier.getPermission();
-    if (!isGranted || isStopped) return [];
+    if (!isGranted || isStopped) return { notifications: [], dueNotifications: [] };
     const clock = { now: new Date().toISOString(), timeZone: locale.getSettings().timeZone };
-    return computeExpectedNotifications(
-      await database.read((reader) => readNotificationSources(reader, clock)),
-      clock,
-    );
+    const sources = await database.read((reader) => readNotificationSources(reader, clock));
+    return {
+      notifications: computeExpectedNotifications(sources, clock),
+      dueNotifications: computeDueNotifications(sources, clock),
+    };
   }
 
   async function updateNotifications() {
     isUpdateQueued = false;
-    const notifications = await readExpectedNotifications();
-    if (isStopped || isEqual(notifications, scheduledNotifications)) return;
-    scheduledNotifications = notifications;
-    await notifier.rescheduleAll(notifications);
+    const schedule = await readSchedule();
+    if (isStopped || isEqual(schedule, appliedSchedule)) return;
+    appliedSchedule = schedule;
+    await notifier.rescheduleAll(schedule.notifications, schedule.dueNotifications);
   }
 
   function handleUpdateError(error) {
-    scheduledNotifications = null;
+    appliedSchedule = null;
     console.warn("Scheduling notifications failed:", error.message);
   }
 
@@ -46,7 +47,7 @@ export function createNotificationScheduler({ database, notifier, locale }) {
   return {
     /** Schedules everything again, even if nothing changed: the system may have dropped requests. */
     rescheduleAll() {
-      scheduledNotifications = null;
+      appliedSchedule = null;
       return queueUpdate();
     },
     waitUntilIdle: () => lastUpdate,

@@ -7,6 +7,7 @@ import {
   listHabitsWithReminder,
 } from "../storage/habitReminders";
 import { listReminders } from "../storage/reminders";
+import { getDeliveryWindowStart } from "./expectedNotifications";
 
 /** The tables whose changes can change the expected notifications. */
 export const NOTIFICATION_SOURCE_TABLES = [
@@ -22,6 +23,9 @@ export async function readNotificationSources(reader, { now, timeZone }) {
     focusTimer: await getFocusTimer(reader),
     habits: await listHabitsWithReminder(reader, toLocalDate(now, timeZone)),
     habitSnoozes: await getHabitSnoozes(reader),
-    reminders: await listReminders(reader, { status: "upcoming", now }),
+    reminders: await listReminders(reader, {
+      status: "upcoming",
+      now: getDeliveryWindowStart(now),
+    }),
   };
 }

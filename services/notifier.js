@@ -1,3 +1,5 @@
+import { differenceBy } from "es-toolkit/array/differenceBy";
+import { intersectionWith } from "es-toolkit/array/intersectionWith";
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
 
@@ -66,6 +68,20 @@ function cancelNotification(identifier) {
   return Notifications.cancelScheduledNotificationAsync(identifier);
 }
 
+function getIdentifier({ identifier }) {
+  return identifier;
+}
+
+/** Tells whether Android's pending `request` has this notification's text and time. */
+function isRequestFor(request, { identifier, title, body, trigger }) {
+  if (request.identifier !== identifier) return false;
+  const hasSameTime =
+    trigger.type === "date"
+      ? request.trigger.value === Date.parse(trigger.date)
+      : request.trigger.hour === trigger.hour && request.trigger.minute === trigger.minute;
+  return hasSameTime && request.content.title === title && request.content.body === body;
+}
+
 export function createNotifier() {
   // On Android, `shouldPlaySound: false` would also hide the banner.
   Notifications.setNotificationHandler({
@@ -81,14 +97,24 @@ export function createNotifier() {
     schedule: scheduleNotification,
     cancel: cancelNotification,
 
-    /** Expected requests are replaced, not cancelled first, so a kill midway loses none. */
-    async rescheduleAll(notifications) {
+    /**
+     * Expected requests are replaced, not cancelled first, so a kill midway loses none. The requests
+     * of `dueNotifications` are left alone: Android would drop one whose alarm is running late.
+     */
+    async rescheduleAll(notifications, dueNotifications = []) {
       await registerChannelAndActions();
-      const expectedIdentifiers = new Set(notifications.map(({ identifier }) => identifier));
-      for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-        if (!expectedIdentifiers.has(identifier)) await cancelNotification(identifier);
-      }
-      await Promise.all(notifications.map(scheduleNotification));
+      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      const dueRequests =
+        Platform.OS === "android" ? intersectionWith(requests, dueNotifications, isRequestFor) : [];
+      const staleRequests = differenceBy(
+        requests,
+        [...notifications, ...dueRequests],
+        getIdentifier,
+      );
+      for (const { identifier } of staleRequests) await cancelNotification(identifier);
+      await Promise.all(
+        differenceBy(notifications, dueRequests, getIdentifier).map(scheduleNotification),
+      );
     },
 
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),

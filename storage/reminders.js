@@ -61,8 +61,11 @@ export function reopenReminder(transaction, id) {
   return updateRecord(transaction, "reminders", id, { completedAt: null });
 }
 
-export function snoozeReminder(transaction, { id, until }) {
-  return updateRecord(transaction, "reminders", id, { snoozedUntil: until, completedAt: null });
+/** A snooze reopens a one-off. The earlier occurrences of a repeat stay done. */
+export async function snoozeReminder(transaction, { id, until }) {
+  const reminder = await requireRecord(transaction, "reminders", id);
+  const completedAt = reminder.repeat === "none" ? null : reminder.completedAt;
+  return updateRecord(transaction, "reminders", id, { snoozedUntil: until, completedAt });
 }
 
 export function deleteReminder(transaction, id) {

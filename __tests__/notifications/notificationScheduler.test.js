@@ -91,6 +91,33 @@ test("past reminders are never scheduled, however often everything is reschedule
   expect(await listScheduled()).toMatchObject([{ body: "Edited" }]);
 });
 
+describe("ten minutes after the fire time", () => {
+  async function listDueNotifications() {
+    const rescheduleSpy = jest.spyOn(notifier, "rescheduleAll");
+    jest.setSystemTime(new Date("2027-01-11T08:40:00.000Z"));
+    await scheduler.rescheduleAll();
+    return rescheduleSpy.mock.lastCall[1];
+  }
+
+  test("an open reminder is due", async () => {
+    const [{ id }] = await saveReminders(["2027-01-11T08:30:00.000Z"]);
+
+    expect(await listDueNotifications()).toMatchObject([{ target: { id } }]);
+  });
+
+  test("an unchecked habit is due", async () => {
+    const { id } = await saveHabit(EVERY_WEEKDAY);
+
+    expect(await listDueNotifications()).toMatchObject([{ target: { id } }]);
+  });
+
+  test("a completed reminder is not due", async () => {
+    await saveReminders(["2027-01-11T08:30:00.000Z"], { completedAt: MONDAY_MORNING });
+
+    expect(await listDueNotifications()).toEqual([]);
+  });
+});
+
 describe("with 60 weekly triggers and 20 later reminders", () => {
   beforeEach(async () => {
     for (let index = 0; index < 10; index += 1) await saveHabit([1, 2, 3, 4, 5, 6]);
@@ -121,6 +148,20 @@ test("a snoozed reminder fires again in ten minutes", async () => {
   });
 
   expect(await listTriggers()).toEqual([{ type: "date", date: "2027-01-11T07:10:00.000Z" }]);
+});
+
+test("snoozing a repeating reminder keeps its earlier occurrences done", async () => {
+  const completedAt = "2027-01-10T07:00:00.000Z";
+  const [{ id }] = await saveReminders([completedAt], { repeat: "daily", completedAt });
+
+  await database.runWrite(applyNotificationAction, {
+    action: "snooze",
+    target: { type: "reminder", id },
+    deliveredAt: MONDAY_MORNING,
+    timeZone: "UTC",
+  });
+
+  expect(await database.findRecord("reminders", id)).toMatchObject({ completedAt });
 });
 
 test("a snoozed habit notification keeps the date of the first delivery", async () => {

@@ -83,6 +83,43 @@ test("rescheduling cancels only the requests that are no longer expected", async
   expect(Notifications.cancelScheduledNotificationAsync.mock.calls).toEqual([["habit.2"]]);
 });
 
+describe("a due notification that Android may not have delivered yet", () => {
+  const DUE_AT = "2000-01-01T00:00:00.000Z";
+
+  function mockPendingRequest(trigger) {
+    Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+      { identifier: "habit.1", content: { title: "Water", body: "" }, trigger },
+    ]);
+  }
+
+  test("is not cancelled if it is a one-off", async () => {
+    mockPendingRequest({ type: "date", value: Date.parse(DUE_AT) });
+
+    await notifier.rescheduleAll(
+      [],
+      [{ ...NOTIFICATION, trigger: { type: "date", date: DUE_AT } }],
+    );
+
+    expect(Notifications.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
+  });
+
+  test("is not moved to its next occurrence if it repeats", async () => {
+    mockPendingRequest({ type: "daily", hour: 8, minute: 30 });
+
+    await notifier.rescheduleAll([NOTIFICATION], [NOTIFICATION]);
+
+    expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+
+  test("is replaced if its time was edited", async () => {
+    mockPendingRequest({ type: "daily", hour: 20, minute: 30 });
+
+    await notifier.rescheduleAll([NOTIFICATION], [NOTIFICATION]);
+
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  });
+});
+
 test("the Android channel is created before the permission prompt", async () => {
   await notifier.requestPermission();
 
