@@ -56,6 +56,26 @@ test("changing the weekdays does not erase a missed day", async () => {
   ]);
 });
 
+test("archiving keeps today's check in the best streak", async () => {
+  await database.runWrite(setHabitArchived, { id: habit.id, archived: true, today: "2027-01-04" });
+
+  expect((await readDetail("2027-01-10")).stats).toMatchObject({
+    bestStreak: 1,
+    completionRate: 1,
+  });
+});
+
+test("removing today's weekday keeps today's check in the streak", async () => {
+  await database.runWrite(editHabit, {
+    id: habit.id,
+    values: { weekdays: [3] },
+    loadedValues: habit,
+    today: "2027-01-04",
+  });
+
+  expect((await readDetail("2027-01-05")).history.states).toEqual(["done", "unscheduled"]);
+});
+
 test("a done habit marks its project on that date only", async () => {
   expect(await database.runRead(listProjectIdsWithDoneHabit, "2027-01-04")).toEqual([
     habit.projectId,
