@@ -2,12 +2,14 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
 
 import * as blockAppearance from "../../components/noteEditor/blockAppearance";
+import { fonts } from "../../design";
 import {
   activateBlock,
   openTestNote,
   pressBackspace,
   reportCaret,
 } from "../../test/noteEditorSteps";
+import { createTestNote } from "../../test/noteFactories";
 import { advanceTime, fillField, pressControl } from "../../test/renderApp";
 
 afterEach(() => {
@@ -45,6 +47,36 @@ test("the link picker creates a note and links to it", async () => {
   expect((await database.findRecord("notes", note.id)).links).toEqual([
     { toNoteId: expect.any(String), title: "Kale" },
   ]);
+});
+
+test("Enter chooses the link picker's first note", async () => {
+  const { database, saveBlocks } = await openTestNote("Sow");
+  await createTestNote(database, "Kale", "");
+  const input = activateBlock("Sow");
+  fireEvent.changeText(input, "Sow [[Ka");
+  await screen.findByRole("button", { name: "Kale" });
+
+  fireEvent.changeText(input, "Sow [[Ka\n");
+
+  expect(await saveBlocks()).toMatchObject([{ text: "Sow [[Kale]]" }]);
+});
+
+test("a list item shows a bullet", async () => {
+  await openTestNote("- beans");
+
+  expect(screen.getByRole("group", { name: "• beans" })).toBeOnTheScreen();
+});
+
+test("Italic formats a word inside a Chinese sentence", async () => {
+  await openTestNote("去花园浇水");
+  fireEvent(activateBlock("去花园浇水"), "selectionChange", {
+    nativeEvent: { selection: { start: 1, end: 3 } },
+  });
+
+  await pressControl("Italic");
+  await pressControl("Done");
+
+  expect(screen.getByText("花园")).toHaveStyle({ fontFamily: fonts.italic });
 });
 
 test("a broken link creates its note and opens it", async () => {

@@ -34,6 +34,34 @@ test.each([
   expect(describeChange(fields, text)).toEqual(expectedBlocks);
 });
 
+test.each([
+  ["- a", "- "],
+  ["  * a", "  * "],
+  ["9. a", "10. "],
+])("Enter after the list item %j starts the item %j", (text, expectedText) => {
+  expect(describeChange({ text }, `${text}\n`)).toEqual([
+    `paragraph:${text}`,
+    `paragraph:${expectedText}`,
+  ]);
+});
+
+test("Enter in an empty list item ends the list", () => {
+  expect(describeChange({ text: "- " }, "- \n")).toEqual(["paragraph:"]);
+});
+
+test("Enter at the end of an inner line leaves the caret on an empty line", () => {
+  const edit = applyTextChange(createBlock({ text: "a\nb" }), "a\n\nb", 1);
+
+  expect(edit).toMatchObject({ blocks: [{ text: "a" }, { text: "\nb" }], caret: 0 });
+});
+
+test.each([
+  ["**a**", 2, "***a***"],
+  ["***a***", 3, "**a**"],
+])("toggling italic in %j keeps the bold marker", (text, start, expectedText) => {
+  expect(toggleMarker(text, { start, end: start + 1 }, "*").text).toBe(expectedText);
+});
+
 test("pasted Markdown becomes blocks between the text around the caret", () => {
   const blocks = describeChange({ text: "()" }, "(a\r\n## b\r\n\r\n- [ ] c)");
 

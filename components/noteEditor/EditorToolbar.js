@@ -25,7 +25,8 @@ const TYPE_BUTTONS = [
 ];
 const MARKER_BUTTONS = [
   { marker: "**", label: "Bold", icon: Bold },
-  { marker: "_", label: "Italic", icon: Italic },
+  // Markdown ignores an underscore inside a word, and so anywhere in a Chinese sentence.
+  { marker: "*", label: "Italic", icon: Italic },
   { marker: "`", label: "Code", icon: Code },
 ];
 

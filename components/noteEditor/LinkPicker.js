@@ -1,5 +1,6 @@
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
+import { useEffect } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { shadows, spacing } from "../../design";
@@ -12,7 +13,14 @@ const MAX_HEIGHT_RATIO = 0.21;
 
 export function LinkPicker({ editor, searchText, onCreateNote }) {
   const { height } = useWindowDimensions();
-  const { notes = [], newTitle } = useNoteSuggestionsQuery(searchText, [editor.noteId]).data ?? {};
+  const suggestionsQuery = useNoteSuggestionsQuery(searchText, [editor.noteId]);
+  const { notes = [], newTitle } = suggestionsQuery.data ?? {};
+  const suggestedNote = suggestionsQuery.isPlaceholderData ? null : notes[0];
+
+  useEffect(() => {
+    editor.setSuggestedNote(suggestedNote);
+    return () => editor.setSuggestedNote(null);
+  }, [editor, suggestedNote]);
 
   return (
     <Card style={styles.card}>
@@ -34,7 +42,7 @@ export function LinkPicker({ editor, searchText, onCreateNote }) {
         style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
       >
         {notes.map((note) => (
-          <NoteSuggestionRow key={note.id} note={note} onSelect={editor.completeLink} />
+          <NoteSuggestionRow key={note.id} note={note} onSelect={editor.linkToNote} />
         ))}
         {newTitle && (
           <ListRow

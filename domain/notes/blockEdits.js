@@ -2,10 +2,21 @@
 // offset in the last of them. That block keeps the edited block's id, so its native input stays
 // mounted and the keyboard stays open.
 import { buildBlocksFromText, createBlock, parseBlockMarker } from "./blocks";
+import { parseListMarker } from "./listItems";
 import { splitFencedCode } from "./markdown";
 
+/** Tells whether `text` is `previousText` with only a line break added, at `offset`. */
+export function isLineBreakInsertion(previousText, text, offset) {
+  return text === `${previousText.slice(0, offset)}\n${previousText.slice(offset)}`;
+}
+
 /** Splits `text` into what was inserted into `previousText`, and the text before and after it. */
-function findInsertion(previousText, text) {
+function findInsertion(previousText, text, previousCaret) {
+  // Beside an existing line break, only the caret tells on which side the new one is.
+  if (isLineBreakInsertion(previousText, text, previousCaret)) {
+    const head = previousText.slice(0, previousCaret);
+    return { head, insertedText: "\n", tail: previousText.slice(previousCaret) };
+  }
   const maxSharedLength = Math.min(previousText.length, text.length);
   let headLength = 0;
   while (headLength < maxSharedLength && previousText[headLength] === text[headLength]) {
@@ -54,6 +65,23 @@ export function mergeBlocks(previousBlock, block) {
   };
 }
 
+/** Splits the block. After a list item the list continues, and an empty last item ends it. */
+function applyEnter(block, offset) {
+  const line = block.text.slice(0, offset).split("\n").at(-1);
+  const listMarker = block.type === "paragraph" && parseListMarker(line);
+  if (!listMarker) return splitBlock(block, offset);
+
+  if (line === listMarker.marker && offset === block.text.length) {
+    const text = block.text.slice(0, -line.length);
+    return { blocks: [{ ...block, text }], caret: text.length };
+  }
+  const [headBlock, tailBlock] = splitBlock(block, offset).blocks;
+  return {
+    blocks: [headBlock, { ...tailBlock, text: listMarker.nextMarker + tailBlock.text }],
+    caret: listMarker.nextMarker.length,
+  };
+}
+
 function pasteLines(block, { head, insertedText, tail }) {
   const blocks = buildBlocksFromText(head + insertedText);
   if (blocks.length === 0) blocks.push(createBlock());
@@ -71,8 +99,8 @@ function pasteLines(block, { head, insertedText, tail }) {
  * Applies the new `text` of a block's input. Soft keyboards report keys unreliably, so Enter, a
  * paste and a marker such as `# ` are all recognized from the text.
  */
-export function applyTextChange(block, text) {
-  const insertion = findInsertion(block.text, text);
+export function applyTextChange(block, text, previousCaret = block.text.length) {
+  const insertion = findInsertion(block.text, text, previousCaret);
   const { head, insertedText, tail } = insertion;
 
   if (insertedText.includes("\n") && !endsInOpenFence(head)) {
@@ -80,7 +108,7 @@ export function applyTextChange(block, text) {
     const isEnter = insertedText.indexOf("\n") === insertedText.length - 1;
     if (!isEnter) return pasteLines(block, insertion);
     const line = head + insertedText.trimEnd();
-    return splitBlock({ ...block, text: line + tail }, line.length);
+    return applyEnter({ ...block, text: line + tail }, line.length);
   }
 
   const isConvertible = block.type === "paragraph" && !parseBlockMarker(block.text);

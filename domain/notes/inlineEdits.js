@@ -7,6 +7,11 @@ export function createCaret(offset) {
   return { start: offset, end: offset };
 }
 
+/** One or three asterisks hold an italic marker; two are only a bold one. */
+function startsWithMarker(text, marker) {
+  return marker === "*" ? /^(\*|\*{3})(?!\*)/.test(text) : text.startsWith(marker);
+}
+
 /** Wraps the selection in a Markdown `marker`, or removes the marker that is around it. */
 export function toggleMarker(text, selection, marker) {
   // Markdown ignores a marker that has a space on its inner side.
@@ -15,9 +20,9 @@ export function toggleMarker(text, selection, marker) {
   const contentStart = selection.start + selectedText.indexOf(content);
   const head = text.slice(0, contentStart);
   const tail = text.slice(contentStart + content.length);
-  const isWrapped = head.endsWith(marker) && tail.startsWith(marker);
+  const isWrapped = head.endsWith(marker) && startsWithMarker(tail, marker);
 
-  if (!isWrapped && content === "" && tail.startsWith(marker)) {
+  if (!isWrapped && content === "" && startsWithMarker(tail, marker)) {
     return { text, selection: createCaret(contentStart + marker.length) };
   }
   const newHead = isWrapped ? head.slice(0, -marker.length) : head + marker;

@@ -1,4 +1,5 @@
 import { clipSpans, joinSpanText } from "../textSpans";
+import { formatBullets } from "./listItems";
 import { splitFencedCode, tokenizeInline } from "./markdown";
 import { resolveLinkTarget } from "./wikiLinks";
 
@@ -30,7 +31,7 @@ export function parseRichText(text, linksByKey) {
   return splitFencedCode(text).flatMap((segment) =>
     segment.isCode
       ? [{ text: segment.text.replace(FENCE_LINE_PATTERN, ""), isCode: true }]
-      : parseInlineSpans(segment.text, linksByKey),
+      : parseInlineSpans(formatBullets(segment.text), linksByKey),
   );
 }
 

@@ -52,5 +52,6 @@ export function buildSnippet(text, phrases) {
 
 /** Returns the start of `text` on one line, with a dot between lines that end without punctuation. */
 export function buildExcerpt(text) {
-  return buildSnippet(text.trim().replace(/([^\s.!?:;,…。！？]) *\n/g, "$1 · "), []);
+  const lines = text.replace(/^[ \t]*• /gm, "").trim();
+  return buildSnippet(lines.replace(/([^\s.!?:;,…。！？]) *\n/g, "$1 · "), []);
 }

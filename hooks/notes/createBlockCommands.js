@@ -1,7 +1,12 @@
 import { Platform } from "react-native";
 
 import { showToast } from "../../context/toast";
-import { applyTextChange, convertBlock, mergeBlocks } from "../../domain/notes/blockEdits";
+import {
+  applyTextChange,
+  convertBlock,
+  isLineBreakInsertion,
+  mergeBlocks,
+} from "../../domain/notes/blockEdits";
 import { createBlock, isBlankBlock } from "../../domain/notes/blocks";
 import {
   completeLink,
@@ -30,6 +35,8 @@ export function createBlockCommands({ store, applyEdit, flushEdits }) {
   // An input reports its caret after its text. If that text was split or converted in between, the
   // reported offset is one in the text that no longer exists.
   let staleCaret = null;
+  // The link picker's first note, which Enter chooses.
+  let suggestedNote = null;
 
   function isActive(id) {
     return store.getState().activeBlockId === id;
@@ -61,10 +68,15 @@ export function createBlockCommands({ store, applyEdit, flushEdits }) {
   }
 
   function changeText(id, text) {
-    const { block, index } = findBlock(id);
+    const { block, index, selection: previousSelection } = findBlock(id);
     if (!block) return;
     lastChangeTime = Date.now();
-    const { blocks, caret } = applyTextChange(block, text);
+    if (suggestedNote && isLineBreakInsertion(block.text, text, previousSelection.end)) {
+      staleCaret = previousSelection.end + 1;
+      linkToNote(suggestedNote);
+      return;
+    }
+    const { blocks, caret } = applyTextChange(block, text, previousSelection.end);
     const selection = createCaret(caret);
     const editedText = blocks.at(-1).text;
     const isRewritten = editedText !== text;
@@ -108,6 +120,14 @@ export function createBlockCommands({ store, applyEdit, flushEdits }) {
     spliceBlocks(index, 1, [{ ...block, text: edit.text }], changes);
   }
 
+  function linkToNote({ id, title }) {
+    // After a double tap, or a caret move while the note was created, no link is left to complete.
+    if (selectLinkQuery(store.getState()) === null) return;
+    const newLinks = indexLinks([{ toNoteId: id, title }]);
+    const linksByKey = new Map([...store.getState().linksByKey, ...newLinks]);
+    editActiveText((text, selection) => completeLink(text, selection.end, title), { linksByKey });
+  }
+
   function moveBlock(offset) {
     const { blocks, block, index } = findBlock();
     if (!blocks[index + offset]) return;
@@ -141,6 +161,7 @@ export function createBlockCommands({ store, applyEdit, flushEdits }) {
     changeText,
     /** Returns whether the key was handled here, at the start of a block. */
     handleBackspace,
+    linkToNote,
     moveBlock,
     removeBlock,
     changeSelection,
@@ -154,10 +175,8 @@ export function createBlockCommands({ store, applyEdit, flushEdits }) {
       if (isActive(id)) stopEditing();
     },
 
-    completeLink({ id, title }) {
-      const newLinks = indexLinks([{ toNoteId: id, title }]);
-      const linksByKey = new Map([...store.getState().linksByKey, ...newLinks]);
-      editActiveText((text, selection) => completeLink(text, selection.end, title), { linksByKey });
+    setSuggestedNote(note) {
+      suggestedNote = note;
     },
 
     toggleType(type) {

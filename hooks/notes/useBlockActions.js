@@ -44,7 +44,7 @@ export function useBlockActions(editor, noteProjectId) {
 
     async function linkToNewNote(title) {
       const note = await runCreateNote({ title });
-      if (note) editor.completeLink(note);
+      if (note) editor.linkToNote(note);
     }
 
     async function addImage() {
