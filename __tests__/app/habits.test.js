@@ -94,3 +94,12 @@ describe("the reminder form", () => {
     expect(screen.getByText("That time has passed. Pick a later one.")).toBeOnTheScreen();
   });
 });
+
+test("the detail shows a long name whole", async () => {
+  const name = "Walk once around the allotment before breakfast and note what needs water";
+  await app.database.saveRecord("habits", { ...habit, name });
+
+  await app.renderAt(`/habits/${habit.id}`);
+
+  expect(await screen.findByText(name)).not.toHaveProp("numberOfLines");
+});

@@ -16,7 +16,7 @@ import { LinkedProjectCard } from "./LinkedProjectCard";
 import { WeekdayChartCard } from "./WeekdayChartCard";
 import { YearHeatmapCard } from "./YearHeatmapCard";
 
-export function HabitDetail({ detail, onPressDay, onRestore }) {
+export function HabitDetail({ detail, showsName, onPressDay, onRestore }) {
   const { habit, history, stats, project } = detail;
   const { firstWeekday, uses24HourClock } = useClock();
   const days = formatWeekdays(habit.weekdays, firstWeekday);
@@ -31,6 +31,11 @@ export function HabitDetail({ detail, onPressDay, onRestore }) {
 
   return (
     <ScreenScrollView contentContainerStyle={styles.content}>
+      {showsName && (
+        <Text align="center" role="heading" variant="cardTitle">
+          {habit.name}
+        </Text>
+      )}
       <View
         accessible
         aria-label={`${stats.currentStreak} day streak, ${schedule}`}
