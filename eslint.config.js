@@ -3,7 +3,14 @@ const expoConfig = require("eslint-config-expo/flat");
 const importSort = require("eslint-plugin-simple-import-sort");
 const globals = require("globals");
 
-const TOOLING_FILES = ["__tests__/**", "test/**", "e2e/**", "scripts/**", "**/*.config.js"];
+const TOOLING_FILES = [
+  "__tests__/**",
+  "test/**",
+  "e2e/**",
+  "plugins/**",
+  "scripts/**",
+  "**/*.config.js",
+];
 const APP_DIRECTORIES = [
   "api",
   "app",
