@@ -27,6 +27,19 @@ export function formatBranchCount(branchCount) {
   return formatCount(branchCount, "branch", "branches");
 }
 
+/** Returns, for example, "2 branches and 5 leaves", or "" for a project without children. */
+export function formatChildCounts({ branches, doneTaskCount, openTaskCount, resources }) {
+  const branchCount = branches.filter((branch) => branch.id).length;
+  const taskCount = doneTaskCount + openTaskCount;
+  const counts = [
+    branchCount > 0 && formatBranchCount(branchCount),
+    taskCount > 0 && formatTaskCount(taskCount),
+    resources.length > 0 && formatCount(resources.length, "resource"),
+  ].filter(Boolean);
+  if (counts.length < 2) return counts.join("");
+  return `${counts.slice(0, -1).join(", ")} and ${counts.at(-1)}`;
+}
+
 export function describeOpenTasks({ stage, doneTaskCount, openTaskCount }) {
   if (stage === "harvested") return `${formatTaskCount(doneTaskCount)} grown`;
   if (openTaskCount > 0) return formatCount(openTaskCount, "open leaf", "open leaves");

@@ -102,6 +102,14 @@ describe("the canvas", () => {
     expect(await screen.findByDisplayValue("Task 2")).toBeOnTheScreen();
   });
 
+  test("confirms a project's deletion with the counts of what it holds", async () => {
+    await pressControl("Project menu");
+
+    await pressControl("Delete");
+
+    expect(screen.getByText(/^Its 2 leaves will go with it/)).toBeOnTheScreen();
+  });
+
   test("autosaves the strategy", async () => {
     await pressControl("Trunk", "tab");
     await pressControl(/^Strategy/);

@@ -6,8 +6,7 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 
 import { requestConfirmation } from "../../context/dialog";
 import { openMenu, openSheet } from "../../context/sheets";
-import { formatBranchCount, formatTaskCount } from "../../domain/projectText";
-import { formatCount } from "../../domain/text";
+import { formatChildCounts } from "../../domain/projectText";
 import {
   archiveProject,
   deleteProject,
@@ -19,14 +18,12 @@ import { navigateBack } from "../common/navigation";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
 
 function confirmDeletion(project) {
-  const branchCount = project.branches.filter((branch) => branch.id).length;
-  const taskCount = project.doneTaskCount + project.openTaskCount;
-  const resourceCount = project.resources.length;
-  if (branchCount + taskCount + resourceCount === 0) return true;
+  const childCounts = formatChildCounts(project);
+  if (!childCounts) return true;
 
   return requestConfirmation({
     title: `Delete “${project.title}”?`,
-    message: `Its ${formatBranchCount(branchCount)}, ${formatTaskCount(taskCount)} and ${formatCount(resourceCount, "resource")} go with it. Notes, habits and reminders stay.`,
+    message: `Its ${childCounts} will go with it. Notes, habits and reminders stay.`,
     confirmLabel: "Delete",
     isDestructive: true,
   });
