@@ -86,3 +86,7 @@ test.each([
 ])("resamples $levels to two levels", ({ levels, expectedLevels }) => {
   expect(resampleLevels(levels, 2)).toEqual(expectedLevels);
 });
+
+test("the full stop after a captioned link is not part of its address", () => {
+  expect(parseCaptureText("See https://example.org/beds.").url).toBe("https://example.org/beds");
+});

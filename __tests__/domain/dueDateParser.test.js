@@ -16,6 +16,27 @@ test.each([
 });
 
 test.each([
+  ["Meet at 5", "2027-01-12", "17:00"],
+  ["Meet tomorrow at 3:30", "2027-01-13", "15:30"],
+  ["Meet at 11", "2027-01-12", "11:00"],
+  ["Leave at 5am", "2027-01-13", "05:00"],
+  ["Leave at 05:30", "2027-01-13", "05:30"],
+  ["Leave tomorrow at 5 in the morning", "2027-01-13", "05:00"],
+  ["Leave in 17 hours", "2027-01-13", "03:00"],
+])("reads %j as %s at %s", (text, dueDate, dueTime) => {
+  expect(parseDueDate(text, TUESDAY)).toMatchObject({ dueDate, dueTime });
+});
+
+test.each([
+  "Prepare Monday's slides",
+  "Black Friday ideas",
+  "Gym every Tuesday",
+  "Trip from 3 to 7 March",
+])("keeps the date phrase in %j", (text) => {
+  expect(parseDueDate(text, TUESDAY).remainingText).toBe(text);
+});
+
+test.each([
   "Buy twine",
   "The basil needs more sun",
   "I sat by the lake",

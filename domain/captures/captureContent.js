@@ -19,7 +19,8 @@ export function parseCaptureText(input) {
 
   if (url && !caption) return { kind: "link", url };
   if (url && WEB_SCHEME_PATTERN.test(lastWord) && !caption.includes("\n")) {
-    return { kind: "link", url, text: caption };
+    // Punctuation after a URL ends the sentence, and would break the address.
+    return { kind: "link", url: url.replace(/[.,;!?]$/, ""), text: caption };
   }
   return { kind: "text", text };
 }
