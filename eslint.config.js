@@ -55,6 +55,11 @@ const BARREL_IMPORTS = ["date-fns", "es-toolkit", "lucide-react-native"].map((na
     "Import from the subpath of the one export: Metro bundles everything that a barrel names.",
 }));
 
+const ZOD_ROOT_IMPORT = {
+  name: "zod",
+  message: "Import from zod/v3: the root export bundles every locale, which takes over 0.5 MB.",
+};
+
 const WRAPPED_COMPONENTS = {
   name: "react-native",
   importNames: ["Alert", "Text", "TextInput", "TouchableOpacity"],
@@ -120,7 +125,10 @@ module.exports = defineConfig([
       "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
       "no-restricted-imports": [
         "error",
-        { paths: [...BARREL_IMPORTS, WRAPPED_COMPONENTS], patterns: [NATIVE_MODULES] },
+        {
+          paths: [...BARREL_IMPORTS, ZOD_ROOT_IMPORT, WRAPPED_COMPONENTS],
+          patterns: [NATIVE_MODULES],
+        },
       ],
     },
   },

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod/v3";
 
 const MAX_KEY_LENGTH = 512;
 const MAX_MODEL_LENGTH = 100;

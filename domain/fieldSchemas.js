@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod/v3";
 
 import { countCodePoints, formatCount } from "./text";
 
@@ -22,18 +22,28 @@ function isStorableJson(value, depth = 0) {
 }
 
 /** PostgreSQL cannot store NUL or a lone surrogate, and a user can neither see nor fix one. */
-export const text = z.string().overwrite((value) => value.replace(UNSTORABLE_CHARACTERS, "\uFFFD"));
+export const text = z.string().transform((value) => value.replace(UNSTORABLE_CHARACTERS, "\uFFFD"));
+export const trimmedText = text.transform((value) => value.trim());
 
-export const id = z.guid().toLowerCase();
-export const instant = z.iso
+export const id = z.string().uuid().toLowerCase();
+export const int32 = z
+  .number()
+  .int()
+  .min(-(2 ** 31))
+  .max(2 ** 31 - 1);
+export const instant = z
+  .string()
   .datetime({ precision: 3 })
   .refine((value) => value >= MIN_INSTANT && value <= MAX_INSTANT, DATE_RANGE_MESSAGE);
-export const localDate = z.iso.date().refine((value) => value >= MIN_DATE, DATE_RANGE_MESSAGE);
-export const localTime = z.iso.time({ precision: -1 });
+export const localDate = z
+  .string()
+  .date()
+  .refine((value) => value >= MIN_DATE, DATE_RANGE_MESSAGE);
+export const localTime = z.string().time().length("HH:mm".length);
 export const mediaPath = z
   .string()
   .regex(/^media\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}\.[a-z0-9]{1,8}$/);
-export const weekdays = z.array(z.int().min(0).max(6)).max(7);
+export const weekdays = z.array(z.number().int().min(0).max(6)).max(7);
 export const flag = z.boolean().default(false);
 export const jsonObject = z
   .record(z.string(), z.unknown())
@@ -53,12 +63,16 @@ export function formatExcessLength(excessLength) {
 
 /** Limits `textSchema` to `maxLength` code points. */
 export function limitLength(textSchema, maxLength) {
-  return textSchema.refine((value) => countCodePoints(value) <= maxLength, {
-    error: ({ input }) => formatExcessLength(countCodePoints(input) - maxLength),
-  });
+  return textSchema.refine(
+    (value) => countCodePoints(value) <= maxLength,
+    (value) => ({ message: formatExcessLength(countCodePoints(value) - maxLength) }),
+  );
 }
 
 /** A trimmed text of 1 to `maxLength` code points. */
 export function defineRequiredText(maxLength, blankMessage) {
-  return limitLength(text.trim().min(1, blankMessage), maxLength);
+  return limitLength(
+    trimmedText.refine((value) => value !== "", blankMessage),
+    maxLength,
+  );
 }

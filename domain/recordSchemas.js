@@ -1,6 +1,6 @@
 // The content fields of each synced entity. Forms, the write path and import all validate with
 // these schemas; `id`, `createdAt` and `updatedAt` are added by the write path.
-import * as z from "zod";
+import { z } from "zod/v3";
 
 import {
   MAX_AUDIO_LEVEL_COUNT,
@@ -16,12 +16,14 @@ import {
   flag,
   id,
   instant,
+  int32,
   jsonObject,
   limitLength,
   localDate,
   localTime,
   mediaPath,
   text,
+  trimmedText,
   weekdays,
 } from "./fieldSchemas";
 
@@ -35,7 +37,9 @@ export const harvestReflectionSchema = defineRequiredText(
 export const projectSchema = z.object({
   title: defineRequiredText(MAX_LENGTH.projectTitle, "Give your seed a name."),
   strategy: text.default(""),
-  w5h1: z.record(z.enum(W5H1_QUESTIONS), text.default("")).prefault({}),
+  w5h1: z
+    .object(Object.fromEntries(W5H1_QUESTIONS.map((question) => [question, text.default("")])))
+    .default({}),
   harvestReflection: allowNull(limitLength(text, MAX_LENGTH.harvestReflection)),
   harvestedAt: allowNull(instant),
   archivedAt: allowNull(instant),
@@ -46,13 +50,13 @@ export const resourceSchema = z.object({
   kind: z.enum(["link", "note"]),
   url: allowNull(text),
   noteId: allowNull(id),
-  label: text.trim().default(""),
+  label: trimmedText.default(""),
 });
 
 export const branchSchema = z.object({
   projectId: id,
   name: defineRequiredText(MAX_LENGTH.branchName, "Give the branch a name."),
-  order: z.int32().default(0),
+  order: int32.default(0),
 });
 
 export const taskSchema = z.object({
@@ -60,7 +64,7 @@ export const taskSchema = z.object({
   branchId: allowNull(id),
   title: defineRequiredText(MAX_LENGTH.taskTitle, "Say what needs doing."),
   description: text.default(""),
-  order: z.int32().default(0),
+  order: int32.default(0),
   done: flag,
   doneAt: allowNull(instant),
   dueDate: allowNull(localDate),
@@ -75,7 +79,7 @@ export const captureSchema = z.object({
   url: allowNull(text),
   mediaPath: allowNull(mediaPath),
   mediaRemoteUrl: allowNull(text),
-  durationSec: allowNull(z.int().min(0).max(MAX_RECORDING_SECONDS)),
+  durationSec: allowNull(z.number().int().min(0).max(MAX_RECORDING_SECONDS)),
   audioLevels: z
     .array(z.number())
     .max(MAX_AUDIO_LEVEL_COUNT)
@@ -136,16 +140,19 @@ export const calendarBlockSchema = z
     taskId: allowNull(id),
     habitId: allowNull(id),
   })
-  .refine((block) => block.end > block.start, { path: ["end"], error: "End must be after start." });
+  .refine((block) => block.end > block.start, {
+    path: ["end"],
+    message: "End must be after start.",
+  });
 
 export const focusSessionSchema = z.object({
   projectId: id,
   taskId: allowNull(id),
-  plannedMin: z.int().min(MIN_FOCUS_MINUTES).max(MAX_FOCUS_MINUTES),
+  plannedMin: z.number().int().min(MIN_FOCUS_MINUTES).max(MAX_FOCUS_MINUTES),
   startedAt: instant,
   endedAt: allowNull(instant),
   completed: flag,
-  pointsAwarded: z.int32().min(0).default(0),
+  pointsAwarded: int32.min(0).default(0),
 });
 
 export const coachAdviceSchema = z.object({
@@ -177,3 +184,9 @@ export const RECORD_SCHEMAS = {
 };
 
 export const COLLECTION_NAMES = Object.keys(RECORD_SCHEMAS);
+
+export function listContentFields(collection) {
+  const schema = RECORD_SCHEMAS[collection];
+  // A schema with a rule across fields wraps its object schema.
+  return Object.keys(schema.shape ?? schema.innerType().shape);
+}

@@ -1,6 +1,6 @@
 // Converts between records and rows. Local and remote changes both end in `storeRecords` and
 // `storeTombstones`; repositories read through this module and write through `writePath.js`.
-import { RECORD_SCHEMAS } from "../domain/recordSchemas";
+import { listContentFields, RECORD_SCHEMAS } from "../domain/recordSchemas";
 import { indexMedia, unindexMedia } from "./mediaReferences";
 import { indexNotes, unindexNotes } from "./noteIndex";
 import { indexRecords, unindexRecords } from "./searchIndex";
@@ -83,12 +83,7 @@ function serializeIds(items) {
 export async function storeRecords(transaction, collection, records) {
   if (records.length === 0) return;
   const tableName = getTableName(collection);
-  const columns = [
-    "id",
-    "createdAt",
-    "updatedAt",
-    ...Object.keys(RECORD_SCHEMAS[collection].shape),
-  ];
+  const columns = ["id", "createdAt", "updatedAt", ...listContentFields(collection)];
   const names = columns.map((column) => `"${column}"`);
   const values = columns.map((column) => `fields ->> '$.${column}'`);
   const assignments = names.slice(1).map((name) => `${name} = excluded.${name}`);

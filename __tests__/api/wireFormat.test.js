@@ -1,4 +1,4 @@
-import { COLLECTION_NAMES, RECORD_SCHEMAS } from "../../domain/recordSchemas";
+import { COLLECTION_NAMES, listContentFields } from "../../domain/recordSchemas";
 import openApi from "../../server/openapi.json";
 
 const { schemas } = openApi.components;
@@ -10,7 +10,7 @@ test.each(COLLECTION_NAMES)("the app and the server have the same fields for %s"
     "createdAt",
     "updatedAt",
     "baseUpdatedAt",
-    ...Object.keys(RECORD_SCHEMAS[collection].shape),
+    ...listContentFields(collection),
   ];
 
   expect(new Set(appFields)).toEqual(new Set(serverFields));

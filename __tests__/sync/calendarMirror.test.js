@@ -17,16 +17,14 @@ function createBlock(fields) {
 }
 
 function changeOccurrence(write, block, values) {
-  return device
-    .getDatabase()
-    .runWrite(write, {
-      id: block.id,
-      date: DATE,
-      scope: "single",
-      values,
-      loadedValues: block,
-      timeZone: "UTC",
-    });
+  return device.getDatabase().runWrite(write, {
+    id: block.id,
+    date: DATE,
+    scope: "single",
+    values,
+    loadedValues: block,
+    timeZone: "UTC",
+  });
 }
 
 async function readMirroredEvents() {

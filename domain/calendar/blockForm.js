@@ -1,5 +1,5 @@
 // Converts between a block's fields and the values of its form, which holds local dates and times.
-import * as z from "zod";
+import { z } from "zod/v3";
 
 import { toInstant, toLocalDate, toLocalTime } from "../dates";
 import { localDate, localTime } from "../fieldSchemas";

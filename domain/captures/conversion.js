@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod/v3";
 
 import { MAX_LENGTH } from "../../constants/limits";
 import { formatShortDate } from "../dateFormat";

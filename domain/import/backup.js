@@ -1,5 +1,5 @@
 import { attempt } from "es-toolkit/util/attempt";
-import * as z from "zod";
+import { z } from "zod/v3";
 
 import { EXPORT_VERSION } from "../../constants/import";
 import { MAX_RECORD_BYTES } from "../../constants/limits";

@@ -2,7 +2,7 @@
 // for a title or category that a file name cannot hold, and an import removes it.
 import { attempt } from "es-toolkit/util/attempt";
 import { FAILSAFE_SCHEMA, load as loadYaml } from "js-yaml";
-import * as z from "zod";
+import { z } from "zod/v3";
 
 const FRONT_MATTER_PATTERN = /^\n*(---[ \t]*\n([^]*?\n)??---)[ \t]*(?:\n|$)/;
 const EXPORT_PROPERTY_PATTERN = /^heartwood: (\{[^\n]*\})\n/m;

@@ -1,14 +1,14 @@
-import * as z from "zod";
+import { z } from "zod/v3";
 
 import { BLANK_TEXT_MESSAGE, INVALID_LINK_MESSAGE } from "../../domain/captures/captureContent";
-import { text } from "../../domain/fieldSchemas";
+import { trimmedText } from "../../domain/fieldSchemas";
 import { normalizeUrl } from "../../domain/urls";
 import { editCapture } from "../../storage/captures";
 import { useRecordForm } from "../common/useRecordForm";
 
-const captionFormSchema = z.object({ text: text.trim() });
+const captionFormSchema = z.object({ text: trimmedText });
 const FORM_SCHEMAS = {
-  text: z.object({ text: text.trim().min(1, BLANK_TEXT_MESSAGE) }),
+  text: z.object({ text: trimmedText.refine((value) => value !== "", BLANK_TEXT_MESSAGE) }),
   link: captionFormSchema.extend({
     url: z.string().refine(normalizeUrl, INVALID_LINK_MESSAGE).transform(normalizeUrl),
   }),

@@ -16,7 +16,7 @@ const TEST_REQUEST = { instructions: "Reply with OK.", prompt: "Test" };
 
 const newKeySchema = aiCredentialsSchema.refine(({ apiKey }) => apiKey !== "", {
   path: ["apiKey"],
-  error: "Paste your key.",
+  message: "Paste your key.",
 });
 
 function useStores() {

@@ -1,12 +1,12 @@
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useForm } from "react-hook-form";
 
 import { SAVE_FAILED_MESSAGE } from "../../constants/messages";
-import { createSchemaResolver } from "./createSchemaResolver";
 import { useSingleFlight } from "./useSingleFlight";
 
 /** A validated form. If `onSave(values)` rejects, the input stays and `saveError` says why. */
 export function useSaveForm({ schema, defaultValues, onSave }) {
-  const form = useForm({ resolver: createSchemaResolver(schema), defaultValues });
+  const form = useForm({ resolver: standardSchemaResolver(schema), defaultValues });
 
   async function saveValues(values) {
     try {

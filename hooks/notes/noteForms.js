@@ -1,7 +1,7 @@
 // The controllers of the note sheets.
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import * as z from "zod";
+import { z } from "zod/v3";
 
 import { MAX_CATEGORY_LENGTH, NOTE_SUGGESTION_COUNT } from "../../constants/notes";
 import { useCloseSheet } from "../../context/sheets";

@@ -1,5 +1,5 @@
 // The controllers of the project sheets.
-import * as z from "zod";
+import { z } from "zod/v3";
 
 import { useServices } from "../../context/services";
 import { useCloseSheet } from "../../context/sheets";

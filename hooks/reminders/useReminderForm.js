@@ -1,6 +1,6 @@
 import { addHours } from "date-fns/addHours";
 import { useState } from "react";
-import * as z from "zod";
+import { z } from "zod/v3";
 
 import { MAX_LENGTH } from "../../constants/limits";
 import { useClock } from "../../context/clock";
@@ -63,7 +63,7 @@ export function useReminderForm({ reminder, linkedItem }) {
   return useRecordForm({
     schema: formSchema.refine(isTimeAllowed, {
       path: ["time"],
-      error: "That time has passed. Pick a later one.",
+      message: "That time has passed. Pick a later one.",
     }),
     recordId: reminder?.id,
     defaultValues,
