@@ -1,11 +1,14 @@
 import { router } from "expo-router";
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import BellRing from "lucide-react-native/icons/bell-ring";
+import Camera from "lucide-react-native/icons/camera";
+import Mic from "lucide-react-native/icons/mic";
 
 import { ITEM_ICONS } from "../../constants/itemIcons";
 import { useServices } from "../../context/services";
 import { useNotificationPermission } from "../../hooks/notifications/useNotificationPermission";
 import { ListGroup, ListRow } from "../ui";
+import { CapturePermissionRow } from "./CapturePermissionRow";
 
 export function PermissionsSection() {
   const { notifier } = useServices();
@@ -32,6 +35,8 @@ export function PermissionsSection() {
           onPress={notifier.openExactAlarmSettings}
         />
       )}
+      <CapturePermissionRow icon={Camera} label="Camera" serviceName="camera" />
+      <CapturePermissionRow icon={Mic} label="Microphone" serviceName="audio" />
     </ListGroup>
   );
 }

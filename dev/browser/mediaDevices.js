@@ -6,5 +6,10 @@ function openSettings() {
   alert("Use the browser's site settings to change this permission.");
 }
 
-export const audio = { ...deviceAudio, recordingExtension: "webm", openSettings };
+// In a browser, expo-audio's own check shows the prompt.
+async function hasPermission() {
+  return (await navigator.permissions.query({ name: "microphone" })).state === "granted";
+}
+
+export const audio = { ...deviceAudio, recordingExtension: "webm", hasPermission, openSettings };
 export const camera = { ...deviceCamera, openSettings };
