@@ -59,6 +59,11 @@ function listAllEvents(calendar) {
   );
 }
 
+/** Android lists no events of a calendar that the user has hidden. iOS has no `isVisible`. */
+function isHidden(calendar) {
+  return calendar.isVisible === false;
+}
+
 function isMirrored(nativeEvent) {
   return Boolean(nativeEvent.notes?.includes(MIRROR_NOTE));
 }
@@ -95,14 +100,18 @@ export const deviceCalendar = {
       new Date(end),
     );
     return nativeEvents
-      .filter((nativeEvent) => !isMirrored(nativeEvent))
+      .filter((nativeEvent) => !isMirrored(nativeEvent) && nativeEvent.status !== "canceled")
       .map((nativeEvent) => toShownEvent(nativeEvent, timeZone))
       .filter((event) => event.start < end && event.end > start);
   },
 
-  /** Creates the mirror calendar if needed. Events that the user added to it are never listed. */
+  /**
+   * Creates the mirror calendar if needed, or resolves to null while it is hidden. Events that the
+   * user added to it are never listed.
+   */
   async openMirror() {
     const calendar = (await findMirrorCalendar()) ?? (await createMirrorCalendar());
+    if (isHidden(calendar)) return null;
     return {
       async listEvents() {
         return (await listAllEvents(calendar))
@@ -125,6 +134,7 @@ export const deviceCalendar = {
   async deleteMirror() {
     const calendar = await findMirrorCalendar();
     if (!calendar) return;
+    if (isHidden(calendar)) await calendar.update({ isVisible: true });
     const nativeEvents = await listAllEvents(calendar);
     if (nativeEvents.every(isMirrored)) await calendar.delete();
     else for (const nativeEvent of nativeEvents.filter(isMirrored)) await nativeEvent.delete();

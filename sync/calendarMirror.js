@@ -18,6 +18,7 @@ export function createCalendarMirror({ database, deviceCalendar, locale }) {
     const range = { startDate, dayCount: PAST_DAY_COUNT + FUTURE_DAY_COUNT, timeZone };
     const occurrences = await database.read((reader) => listBlockOccurrences(reader, range));
     const mirror = await deviceCalendar.openMirror();
+    if (!mirror) return;
     const { missingEvents, staleEvents } = computeMirrorChanges(
       occurrences.map(({ block, start, end }) => ({ title: block.title, start, end })),
       await mirror.listEvents(),

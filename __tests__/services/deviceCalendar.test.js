@@ -48,10 +48,20 @@ function mockMirrorCalendar(nativeEvents = []) {
   return calendar;
 }
 
+function mockHiddenMirrorCalendar(nativeEvents) {
+  const calendar = mockMirrorCalendar();
+  return Object.assign(calendar, {
+    isVisible: false,
+    listEvents: async () => (calendar.isVisible ? nativeEvents : []),
+    update: async (fields) => Object.assign(calendar, fields),
+  });
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   jest.replaceProperty(Platform, "OS", "ios");
   Calendar.getCalendars.mockResolvedValue([]);
+  Calendar.createCalendar.mockImplementation(async (fields) => fields);
 });
 
 test("the permission request is not write-only", async () => {
@@ -173,4 +183,24 @@ test("Android's all-day events fall on their local day only", async () => {
   expect(await deviceCalendar.listOtherEvents(NEW_YORK_DAY)).toMatchObject([
     { isAllDay: true, start: NEW_YORK_DAY.start, end: NEW_YORK_DAY.end },
   ]);
+});
+
+test("a hidden mirror does not open, because its events cannot be compared", async () => {
+  mockHiddenMirrorCalendar([buildNativeEvent({ notes: MIRROR_NOTE })]);
+
+  expect(await deviceCalendar.openMirror()).toBeNull();
+});
+
+test("deleting a hidden mirror keeps a calendar that holds an event of the user", async () => {
+  const calendar = mockHiddenMirrorCalendar([buildNativeEvent()]);
+
+  await deviceCalendar.deleteMirror();
+
+  expect(calendar.delete).not.toHaveBeenCalled();
+});
+
+test("a cancelled event is not among the phone's other events", async () => {
+  Calendar.listEvents.mockResolvedValue([buildNativeEvent({ status: "canceled" })]);
+
+  expect(await deviceCalendar.listOtherEvents(NEW_YORK_DAY)).toEqual([]);
 });
