@@ -1,7 +1,7 @@
-import { millisecondsInMinute } from "date-fns/constants";
 import { orderBy } from "es-toolkit/array/orderBy";
 import { sumBy } from "es-toolkit/math/sumBy";
 
+import { countPlannedMinutes, layOutDays } from "../domain/calendar/dayLayout";
 import { getRangeBounds } from "../domain/calendar/recurrence";
 import { addLocalDays, listLocalDates } from "../domain/dates";
 import { calculateGrowthScore } from "../domain/growth";
@@ -42,12 +42,6 @@ async function listProjectPoints(reader, { start, end }) {
   }));
 }
 
-function countOverlapMinutes(interval, bounds) {
-  const start = Math.max(Date.parse(interval.start), Date.parse(bounds.start));
-  const end = Math.min(Date.parse(interval.end), Date.parse(bounds.end));
-  return Math.max(0, Math.round((end - start) / millisecondsInMinute));
-}
-
 async function listDayMinutes(reader, range) {
   const { start, end } = getRangeBounds(range);
   const occurrences = await listBlockOccurrences(reader, range);
@@ -55,14 +49,14 @@ async function listDayMinutes(reader, range) {
     "SELECT startedAt, plannedMin FROM focusSessions WHERE completed AND startedAt >= ? AND startedAt < ?",
     [start, end],
   );
-  return listLocalDates(range.startDate, range.dayCount).map((date) => {
-    const day = getRangeBounds({ ...range, startDate: date, dayCount: 1 });
+  return layOutDays(occurrences, range).map((day) => {
+    const bounds = getRangeBounds({ ...range, startDate: day.date, dayCount: 1 });
     const daySessions = sessions.filter(
-      ({ startedAt }) => startedAt >= day.start && startedAt < day.end,
+      ({ startedAt }) => startedAt >= bounds.start && startedAt < bounds.end,
     );
     return {
-      date,
-      plannedMinutes: sumBy(occurrences, (occurrence) => countOverlapMinutes(occurrence, day)),
+      date: day.date,
+      plannedMinutes: countPlannedMinutes([day]),
       focusedMinutes: sumBy(daySessions, (session) => session.plannedMin),
     };
   });

@@ -56,6 +56,15 @@ test("a block across midnight is split between its days", async () => {
   ]);
 });
 
+test("overlapping blocks count their shared time once, as in the Calendar", async () => {
+  await database.runWrite(saveRecords, "calendarBlocks", [
+    { title: "Write", start: "2027-01-04T10:00:00.000Z", end: "2027-01-04T12:00:00.000Z" },
+    { title: "Call", start: "2027-01-04T11:00:00.000Z", end: "2027-01-04T12:30:00.000Z" },
+  ]);
+
+  expect((await readReview()).days[0].plannedMinutes).toBe(150);
+});
+
 test("a habit's rate includes the week's last day and is compared with the week before", async () => {
   const habit = await database.saveRecord("habits", {
     name: "Run",
