@@ -88,7 +88,7 @@ test("an image survives the round trip with its caption", async () => {
   expect([...(await target.mediaStore.readFile(image.mediaPath))]).toEqual([1, 2]);
 });
 
-test.each(["# 1 seller", "---\ntags: [a]\n---"])(
+test.each(["# 1 seller", "Total\n---", "---\ntags: [a]\n---"])(
   "the paragraph %j reads the same after the round trip",
   async (text) => {
     const source = await createImportDevice();
@@ -99,6 +99,29 @@ test.each(["# 1 seller", "---\ntags: [a]\n---"])(
     expect(blocks.map((item) => toPlainText(item.text))).toEqual([text]);
   },
 );
+
+test("the blocks after an unclosed code fence keep their type", async () => {
+  const source = await createImportDevice();
+  const checklistBlock = { type: "checklist", text: "Dig", checked: true };
+  const blocks = [{ type: "paragraph", text: "```js\nlet depth" }, checklistBlock];
+  await source.runWrite(createNote, { title: "Bed", blocks });
+
+  const target = await moveNotes(source);
+
+  expect((await target.findNote("Bed")).blocks.at(-1)).toMatchObject(checklistBlock);
+});
+
+test.each([
+  { type: "heading", text: "Order #" },
+  { type: "paragraph", text: "- ```\n  depth\n  ```" },
+])("the $type $text is unchanged by the round trip", async (noteBlock) => {
+  const source = await createImportDevice();
+  await source.runWrite(createNote, { title: "Seeds", blocks: [noteBlock] });
+
+  const target = await moveNotes(source);
+
+  expect((await target.findNote("Seeds")).blocks).toMatchObject([noteBlock]);
+});
 
 test.each([
   ["../Plan: A/B?", "Plan A B"],

@@ -14,6 +14,10 @@ const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 // A name has at most 255 bytes, which must leave room for a number and the extension.
 const MAX_NAME_BYTES = 200;
 const BLOCK_MARKER_PATTERN = /^(?=#{1,6}(?: |$)|>|[-*+] \[[ xX]\])/gm;
+const HEADING_UNDERLINE_PATTERN = /(\S *\n)(?=(?:-+|=+) *$)/gm;
+const HEADING_CLOSER_PATTERN = /(^| )#+ *$/;
+// An indented fence belongs to a list item, and ends with it.
+const OPENING_FENCE_PATTERN = /^(`{3,}|~{3,})/;
 
 function toSafeName(text) {
   const characters = Array.from(text.normalize("NFC").replace(UNSAFE_CHARACTER_PATTERN, " "));
@@ -50,20 +54,37 @@ export function getAttachmentPath(mediaPath) {
 function escapeBlockMarkers(text) {
   return splitFencedCode(text)
     .map((segment) =>
-      segment.isCode ? segment.text : segment.text.replace(BLOCK_MARKER_PATTERN, "\\"),
+      segment.isCode
+        ? segment.text
+        : segment.text
+            .replace(BLOCK_MARKER_PATTERN, "\\")
+            .replace(HEADING_UNDERLINE_PATTERN, "$1\\"),
     )
     .join("");
 }
 
+/** An unclosed fence ends with its block in a note, but would extend to the end of a file. */
+function closeFence(text) {
+  const lastSegment = splitFencedCode(`${text}\nnext block`).at(-1);
+  const fence = lastSegment.isCode && OPENING_FENCE_PATTERN.exec(lastSegment.text)?.[0];
+  return fence ? `${text}\n${fence}` : text;
+}
+
+/** Markdown drops a heading's trailing `#`, so such a heading gets one more. */
+function formatHeading(text) {
+  const line = text.replace(/\n/g, " ");
+  return HEADING_CLOSER_PATTERN.test(line) ? `## ${line} #` : `## ${line}`;
+}
+
 function formatBlock({ type, text, checked, mediaPath }, rootPath) {
-  if (type === "heading") return `## ${text.replace(/\n/g, " ")}`;
+  if (type === "heading") return formatHeading(text);
   if (type === "quote") return `> ${text.replace(/\n/g, "\n> ")}`;
   if (type === "checklist") return `- [${checked ? "x" : " "}] ${text.replace(/\n/g, "\n  ")}`;
   if (type === "image" && mediaPath) {
     const label = text.replace(/[[\]\\]/g, "\\$&").replace(/\n/g, " ");
     return `![${label}](${rootPath}${getAttachmentPath(mediaPath)})`;
   }
-  return hasFrontMatter(text) ? text : escapeBlockMarkers(text);
+  return closeFence(hasFrontMatter(text) ? text : escapeBlockMarkers(text));
 }
 
 /** Returns the text of the file at `path`. The links of `blocks` must already be file names. */
