@@ -5,6 +5,7 @@ import { createConnectivity } from "./connectivity";
 import { DatePicker } from "./DatePicker";
 import { createDeviceCalendar } from "./deviceCalendar";
 import { exportFiles } from "./exportFiles";
+import { applyBrowserFontScale } from "./fontScale";
 import { images } from "./images";
 import { importFiles } from "./importFiles";
 import { createIncomingShares } from "./incomingShares";
@@ -20,6 +21,7 @@ import { createSqlite } from "./sqlite";
 /** Stand-ins for what a browser lacks, in the shape of `createDeviceServices`. */
 export function createBrowserServices(apiUrl) {
   applyNativeLayoutBehavior();
+  applyBrowserFontScale();
   return {
     aiProvider: createFakeAiProvider(),
     apiUrl,
