@@ -9,6 +9,8 @@ export const layout = {
   compactBreakpoint: 380,
   tabletBreakpoint: 768,
   maxContentWidth: 720,
+  /** A header does not scroll, so its text grows less than the content does. */
+  maxHeaderFontScale: 1.35,
   /** The bottom padding that lets a list scroll clear of the floating buttons. */
   floatingButtonClearance: 96,
 };

@@ -44,6 +44,8 @@ export function TimeGrid({ days, isEmpty, scrollTarget, onChangePage, onPressSlo
       style={styles.frame}
     >
       <ScrollView
+        aria-label="Hours"
+        role="group"
         contentContainerStyle={[styles.content, { paddingHorizontal: grid.padding }]}
         onScroll={({ nativeEvent }) => {
           scrollOffsetRef.current = nativeEvent.contentOffset.y;

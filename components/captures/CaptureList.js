@@ -7,17 +7,19 @@ import { spacing } from "../../design";
 import { buildCaptureRows } from "../../domain/captures/captureRows";
 import { formatRelativeDate } from "../../domain/dateFormat";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
-import { EmptyState, ScreenScrollView, Text } from "../ui";
+import { BasketIllustration, EmptyState, ScreenScrollView, Text } from "../ui";
 import { InboxIllustration } from "./InboxIllustration";
 import { OpenCaptureRow } from "./OpenCaptureRow";
 import { SortedCaptureRow } from "./SortedCaptureRow";
 
 const EMPTY_MESSAGES = {
   open: {
+    illustration: <InboxIllustration />,
     title: "Inbox zero",
     message: "Catch a thought, a link, a photo or a voice note below, and decide what it is later.",
   },
   sorted: {
+    illustration: <BasketIllustration />,
     title: "Nothing sorted yet",
     message: "Captures that became a note, a task or a project are kept here.",
   },
@@ -32,7 +34,7 @@ export function CaptureList({ ref, page, actions, onEndReached }) {
   if (rows.length === 0) {
     return (
       <ScreenScrollView keyboardDismissMode="on-drag">
-        <EmptyState {...EMPTY_MESSAGES[page.status]} illustration={<InboxIllustration />} />
+        <EmptyState {...EMPTY_MESSAGES[page.status]} />
       </ScreenScrollView>
     );
   }

@@ -30,7 +30,11 @@ export function TargetTypePicker({ value, onChange }) {
             label={label}
             onPress={() => onChange(targetType)}
             role="radio"
-            style={[styles.card, !hasLargeText && styles.cell, isSelected && styles.selectedCard]}
+            style={[
+              styles.card,
+              hasLargeText ? styles.wideCard : styles.cell,
+              isSelected && styles.selectedCard,
+            ]}
           >
             <Icon color={color} icon={TARGET_ICONS[targetType]} size={22} />
             <Text color={color} variant="bodyStrong">
@@ -47,6 +51,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: "row", gap: spacing.sm },
   column: { gap: spacing.sm },
   card: { alignItems: "center", gap: 6, paddingHorizontal: spacing.xs, paddingVertical: 14 },
+  wideCard: { flexDirection: "row", gap: spacing.md, paddingHorizontal: spacing.lg },
   cell: { flex: 1 },
   selectedCard: { backgroundColor: colors.growthSoft, borderColor: colors.growth },
 }));

@@ -9,7 +9,7 @@ import { formatMinutes, formatRelativeDate } from "../../domain/dateFormat";
 import { buildHistoryRows } from "../../domain/focus/historyRows";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { CardRow, EmptyState, SegmentedControl, Text } from "../ui";
-import { FocusIllustration } from "./FocusIllustration";
+import { HourglassIllustration } from "./HourglassIllustration";
 import { ProjectMinutesChart } from "./ProjectMinutesChart";
 import { SessionRow } from "./SessionRow";
 
@@ -56,7 +56,7 @@ export function FocusHistory({ history, dayCount, onSelectDayCount, onOpenMenu, 
             icon: Timer,
             onPress: () => router.dismissTo("/focus"),
           }}
-          illustration={<FocusIllustration />}
+          illustration={<HourglassIllustration />}
           message="Finish one to see where your time goes."
           title={dayCount ? `No sessions in ${dayCount} days` : "No sessions yet"}
         />

@@ -47,7 +47,7 @@ export function LengthPicker({ value, onChange }) {
             isSelected={minuteCount === value}
             key={minuteCount}
             label={String(minuteCount)}
-            onPress={() => selectMinutes(minuteCount)}
+            onPress={() => onChange(minuteCount)}
           />
         ))}
       </View>

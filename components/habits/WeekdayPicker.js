@@ -5,7 +5,7 @@ import { useClock } from "../../context/clock";
 import { createThemedStyles } from "../../context/theme";
 import { layout, radius } from "../../design";
 import { formatWeekday, listWeekdays } from "../../domain/habits/habitSchedule";
-import { Text, Touchable } from "../ui";
+import { Selectable, Text } from "../ui";
 
 export function WeekdayPicker({ value, onChange }) {
   const styles = useStyles();
@@ -16,7 +16,7 @@ export function WeekdayPicker({ value, onChange }) {
       {listWeekdays(firstWeekday).map((weekday) => {
         const isSelected = value.includes(weekday);
         return (
-          <Touchable
+          <Selectable
             aria-checked={isSelected}
             key={weekday}
             label={formatWeekday(weekday, "EEEE")}
@@ -31,7 +31,7 @@ export function WeekdayPicker({ value, onChange }) {
             >
               {formatWeekday(weekday, "EEEEEE")}
             </Text>
-          </Touchable>
+          </Selectable>
         );
       })}
     </View>

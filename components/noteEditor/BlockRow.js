@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 import { useStore } from "zustand";
 
 import { ITEM_ICONS } from "../../constants/itemIcons";
@@ -21,7 +21,8 @@ export const BlockRow = memo(function BlockRow({ id, editor, actions, inputRef }
   if (!block) return null;
 
   const isChecklist = block.type === "checklist";
-  const textStyle = isChecklist ? styles.checklistText : styles.text;
+  // Keeps a control centered on the first line of text at any font scale.
+  const firstLineStyle = { marginTop: spacing.md * (PixelRatio.getFontScale() - 1) };
 
   return (
     // A flattened view would reparent the input, and blur it, when the block's type changes.
@@ -32,7 +33,7 @@ export const BlockRow = memo(function BlockRow({ id, editor, actions, inputRef }
           label={toPlainText(block.text) || "Empty item"}
           onChange={(checked) => editor.setChecked(id, checked)}
           size={22}
-          style={styles.checkbox}
+          style={[styles.checkbox, firstLineStyle]}
         />
       )}
       <View style={styles.content}>
@@ -44,19 +45,19 @@ export const BlockRow = memo(function BlockRow({ id, editor, actions, inputRef }
             block={block}
             editor={editor}
             ref={isActive ? inputRef : null}
-            style={textStyle}
+            style={styles.text}
           />
         ) : (
           <BlockText
             block={block}
             editor={editor}
             onOpenLink={actions.openLink}
-            style={textStyle}
+            style={styles.text}
           />
         )}
       </View>
       {isChecklist && isActive && !block.checked && (
-        <View role="toolbar">
+        <View role="toolbar" style={firstLineStyle}>
           <IconButton
             color="growth"
             icon={ITEM_ICONS.task}
@@ -74,11 +75,10 @@ export const BlockRow = memo(function BlockRow({ id, editor, actions, inputRef }
 const useStyles = createThemedStyles((colors) => ({
   row: { alignItems: "flex-start", flexDirection: "row" },
   content: { flex: 1 },
-  text: { paddingVertical: 6 },
-  checklistText: { paddingVertical: 10 },
+  text: { paddingVertical: 10 },
   checklist: { marginLeft: -11 },
   checkbox: { marginRight: 1 },
-  heading: { marginTop: spacing.md },
+  heading: { marginTop: spacing.sm },
   image: { marginTop: spacing.sm },
   quote: {
     borderColor: colors.growth,

@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
 import { MAX_LENGTH } from "../../constants/limits";
@@ -30,6 +31,7 @@ export function NoteTitleInput({ editor, isNew }) {
         onChangeText={changeTitle}
         placeholder={DEFAULT_NOTE_TITLE}
         scrollEnabled={false}
+        style={styles.input}
         value={title}
         variant="title"
       />
@@ -46,3 +48,5 @@ export function NoteTitleInput({ editor, isNew }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ input: { paddingVertical: 5 } });

@@ -9,19 +9,21 @@ import { ProjectTree, STAGE_ICONS } from "../tree";
 import { Card, Icon, ProgressBar, Text } from "../ui";
 import { HabitDoneBadge } from "./HabitDoneBadge";
 
-const TREE_HEIGHT = 132;
+const MIN_TREE_HEIGHT = 132;
+const TREE_HEIGHT_RATIO = 0.7;
 
 export const ProjectCard = memo(function ProjectCard({ project, width, onPress }) {
   const { title, stage, growthScore } = project;
   const isHarvested = stage === "harvested";
   const tone = isHarvested ? "harvest" : "growth";
+  const treeHeight = Math.max(MIN_TREE_HEIGHT, width * TREE_HEIGHT_RATIO);
   const status = describeOpenTasks(project);
   const label = [title, STAGE_LABELS[stage], formatCount(growthScore, "point"), status].join(", ");
 
   return (
     <Card label={label} onPress={() => onPress(project)} style={[styles.card, { width }]}>
       <View style={project.archivedAt && styles.archivedTree}>
-        <ProjectTree height={TREE_HEIGHT} project={project} width={width - 2} />
+        <ProjectTree height={treeHeight} project={project} width={width - 2} />
         <HabitDoneBadge projectId={project.id} style={styles.habitBadge} />
       </View>
       <View aria-hidden style={styles.details}>

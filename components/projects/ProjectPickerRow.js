@@ -1,4 +1,4 @@
-import TreeDeciduous from "lucide-react-native/icons/tree-deciduous";
+import Trees from "lucide-react-native/icons/trees";
 
 import { useProjectOptions } from "../../hooks/projects/projectQueries";
 import { PickerRow } from "../ui";
@@ -10,7 +10,7 @@ export function ProjectPickerRow({ label = "Project", value, onChange }) {
   const options = [NO_PROJECT_OPTION, ...useProjectOptions(value)];
   return (
     <PickerRow
-      icon={TreeDeciduous}
+      icon={Trees}
       label={label}
       onChange={onChange}
       options={options}

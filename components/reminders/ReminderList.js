@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { spacing } from "../../design";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
-import { Card, EmptyState, ScreenScrollView } from "../ui";
+import { BasketIllustration, Card, EmptyState, ScreenScrollView } from "../ui";
 import { ReminderIllustration } from "./ReminderIllustration";
 import { ReminderRow } from "./ReminderRow";
 
@@ -13,7 +13,11 @@ const EMPTY_STATES = {
     message: "Add a reminder here, or choose Remind me in any item's menu.",
   },
   past: { title: "Nothing slipped by", message: "Reminders that rang and aren't done wait here." },
-  done: { title: "None done yet", message: "Reminders you check off are kept here." },
+  done: {
+    illustration: <BasketIllustration />,
+    title: "None done yet",
+    message: "Reminders you check off are kept here.",
+  },
 };
 
 function renderReminder({ item }) {
@@ -29,7 +33,7 @@ export function ReminderList({ reminders, status, onEndReached }) {
   if (reminders.length === 0) {
     return (
       <ScreenScrollView>
-        <EmptyState {...EMPTY_STATES[status]} illustration={<ReminderIllustration />} />
+        <EmptyState illustration={<ReminderIllustration />} {...EMPTY_STATES[status]} />
       </ScreenScrollView>
     );
   }

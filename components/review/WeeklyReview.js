@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../design";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
-import { SunriseIllustration } from "../today/SunriseIllustration";
 import { EmptyState, SectionHeader, StatsCard } from "../ui";
+import { BenchIllustration } from "./BenchIllustration";
 import { HabitRatesCard } from "./HabitRatesCard";
 import { HarvestCard } from "./HarvestCard";
 import { InactiveProjectCard } from "./InactiveProjectCard";
@@ -32,7 +32,7 @@ export function WeeklyReview({ review, projectActions }) {
       {habits.length > 0 && <HabitRatesCard habits={habits} />}
       {isEmpty ? (
         <EmptyState
-          illustration={<SunriseIllustration />}
+          illustration={<BenchIllustration />}
           message="Leaves you finish, time in focus and habits you keep show up here."
           title="A quiet week"
         />

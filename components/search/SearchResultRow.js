@@ -1,14 +1,15 @@
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 
 import { ITEM_ICONS } from "../../constants/itemIcons";
 import { ITEM_TYPES } from "../../constants/itemTypes";
-import { layout, spacing } from "../../design";
+import { layout, spacing, typography } from "../../design";
 import { joinCaption } from "../../domain/text";
 import { joinSpanText } from "../../domain/textSpans";
 import { HighlightedText, Icon, Text, Touchable } from "../ui";
 
 export function SearchResultRow({ result, onPress }) {
   const { type, titleSpans, snippetSpans, projectTitle, isDone } = result;
+  const titleLineHeight = typography.bodyStrong.lineHeight * PixelRatio.getFontScale();
   const caption = joinCaption([projectTitle, isDone && "Done"]);
 
   return (
@@ -18,7 +19,9 @@ export function SearchResultRow({ result, onPress }) {
       onPress={onPress}
       style={styles.row}
     >
-      <Icon color="textSecondary" icon={ITEM_ICONS[type]} />
+      <View style={[styles.icon, { height: titleLineHeight }]}>
+        <Icon color="textSecondary" icon={ITEM_ICONS[type]} />
+      </View>
       <View style={styles.texts}>
         <HighlightedText numberOfLines={2} spans={titleSpans} variant="bodyStrong" />
         {snippetSpans.length > 0 && (
@@ -41,5 +44,6 @@ export function SearchResultRow({ result, onPress }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md, minHeight: layout.rowHeight, paddingVertical: 14 },
+  icon: { justifyContent: "center" },
   texts: { flex: 1, gap: 2 },
 });

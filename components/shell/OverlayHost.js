@@ -14,7 +14,7 @@ import { Dialog, Toast } from "../ui";
 import { SheetHost } from "./SheetHost";
 
 // The toast stays clear of a screen's footer, and on a tab also of the tab bar and the focus bar.
-const TOAST_OFFSET = 84;
+const TOAST_OFFSET = 108;
 const TAB_TOAST_OFFSET = 148;
 
 function clearOverlays() {
@@ -26,12 +26,14 @@ function clearOverlays() {
 /** Draws the sheets, the toast and the dialog over `children`, and clears them on sign-out. */
 export function OverlayHost({ children }) {
   const insets = useSafeAreaInsets();
-  const { pagePadding } = usePageLayout();
+  const { pagePadding, hasLargeText } = usePageLayout();
   const isOnTab = useSegments().includes("(tabs)");
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const hasSheet = useSheetStore((state) => state.sheets.some((sheet) => !sheet.isClosing));
   const focusBarHeight = useFocusState().timer ? layout.touchTarget : 0;
-  const bottom = insets.bottom + (isOnTab ? TAB_TOAST_OFFSET + focusBarHeight : TOAST_OFFSET);
+  // With large text, a footer stacks its buttons.
+  const footerOffset = TOAST_OFFSET + (hasLargeText ? layout.buttonHeight : 0);
+  const bottom = insets.bottom + (isOnTab ? TAB_TOAST_OFFSET + focusBarHeight : footerOffset);
   const toastPosition =
     hasSheet || isKeyboardVisible ? { top: insets.top + spacing.md } : { bottom };
 

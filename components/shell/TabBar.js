@@ -5,12 +5,11 @@ import NotebookText from "lucide-react-native/icons/notebook-text";
 import Trees from "lucide-react-native/icons/trees";
 import { View } from "react-native";
 
-import { useServices } from "../../context/services";
 import { createThemedStyles } from "../../context/theme";
 import { layout, radius, spacing } from "../../design";
 import { useOpenCaptureCount } from "../../hooks/captures/captureQueries";
 import { FocusBar } from "../focus";
-import { Icon, Text, Touchable } from "../ui";
+import { Icon, Selectable, Text } from "../ui";
 import { TabBadge } from "./TabBadge";
 
 export const TABS = [
@@ -23,14 +22,8 @@ export const TABS = [
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
-  const { haptics } = useServices();
   const openCaptureCount = useOpenCaptureCount();
   const selectedName = state.routes[state.index].name;
-
-  function selectTab(name) {
-    haptics.playSelection();
-    navigation.navigate(name);
-  }
 
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
@@ -41,12 +34,12 @@ export function TabBar({ state, navigation, insets }) {
           const color = isSelected ? "text" : "textMuted";
           const hasBadge = name === "inbox" && openCaptureCount > 0;
           return (
-            <Touchable
+            <Selectable
               accessibilityHint={hasBadge ? `${openCaptureCount} to sort` : undefined}
               aria-selected={isSelected}
               key={name}
               label={label}
-              onPress={() => selectTab(name)}
+              onPress={() => navigation.navigate(name)}
               role="tab"
               style={styles.tab}
             >
@@ -58,7 +51,7 @@ export function TabBar({ state, navigation, insets }) {
               <Text color={color} numberOfLines={1} variant="tab">
                 {label}
               </Text>
-            </Touchable>
+            </Selectable>
           );
         })}
       </View>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useAccount } from "../../context/account";
 import { useIsOnline } from "../../context/connectivity";
-import { spacing } from "../../design";
+import { layout, spacing } from "../../design";
 import { Banner, IconButton, Text, Touchable } from "../ui";
 import { Avatar } from "./Avatar";
 
@@ -21,7 +21,11 @@ export function TabHeader({ title, subtitle, action }) {
             {title}
           </Text>
           {subtitle ? (
-            <Text color="textMuted" variant="label">
+            <Text
+              color="textMuted"
+              maxFontSizeMultiplier={layout.maxHeaderFontScale}
+              variant="label"
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -5,6 +5,7 @@ import { W5H1_QUESTIONS } from "../../domain/recordSchemas";
 import { ProjectTree } from "../tree";
 import { ScreenScrollView, Text } from "../ui";
 
+const TAGLINE_WIDTH = 290;
 const EMBLEM_PROJECT = {
   id: "heartwood",
   growthScore: 650,
@@ -18,15 +19,19 @@ const EMBLEM_PROJECT = {
 };
 
 export function SignInHero() {
-  const { width, height } = useWindowDimensions();
-  const treeSize = Math.min(width, height * 0.46);
+  const { width, height, fontScale } = useWindowDimensions();
+  const treeSize = Math.min(width, (height * 0.46) / fontScale);
   return (
     <ScreenScrollView contentContainerStyle={styles.hero}>
       <ProjectTree height={treeSize} project={EMBLEM_PROJECT} width={treeSize} />
       <Text role="heading" variant="wordmark">
         Heartwood
       </Text>
-      <Text align="center" color="textSecondary" style={styles.tagline}>
+      <Text
+        align="center"
+        color="textSecondary"
+        style={[styles.tagline, { maxWidth: TAGLINE_WIDTH * fontScale }]}
+      >
         Ideas, projects, habits and your day, growing in one place.
       </Text>
     </ScreenScrollView>
@@ -35,5 +40,5 @@ export function SignInHero() {
 
 const styles = StyleSheet.create({
   hero: { alignItems: "center", gap: spacing.sm, justifyContent: "center" },
-  tagline: { fontSize: 16, lineHeight: 24, maxWidth: 290 },
+  tagline: { fontSize: 16, lineHeight: 24 },
 });

@@ -8,24 +8,40 @@ import { useScrollReset } from "../../hooks/common/useScrollReset";
 import { useTaskActions } from "../../hooks/tasks/useTaskActions";
 import { ReminderRow } from "../reminders";
 import { TaskRow } from "../tasks";
-import { CardRow, EmptyState, ScreenScrollView, SectionHeader, TextButton } from "../ui";
+import {
+  BasketIllustration,
+  CardRow,
+  EmptyState,
+  ScreenScrollView,
+  SectionHeader,
+  TextButton,
+} from "../ui";
 import { AgendaHabitRow } from "./AgendaHabitRow";
+import { SignpostIllustration } from "./SignpostIllustration";
 import { SunriseIllustration } from "./SunriseIllustration";
+import { WindIllustration } from "./WindIllustration";
 
 const EMPTY_STATES = {
   today: {
+    illustration: <SunriseIllustration />,
     title: "A clear day",
     message: "Leaves, habits and reminders that are due today gather here.",
   },
   upcoming: {
+    illustration: <SignpostIllustration />,
     title: "Nothing ahead",
     message: "Add a leaf with a date, like “Call the bank on Friday”.",
   },
   anytime: {
+    illustration: <WindIllustration />,
     title: "No loose leaves",
     message: "Leaves without a date wait here, with or without a project.",
   },
-  done: { title: "None done yet", message: "Every leaf you check is kept here." },
+  done: {
+    illustration: <BasketIllustration />,
+    title: "None done yet",
+    message: "Every leaf you check is kept here.",
+  },
 };
 
 function buildRows(section) {
@@ -83,7 +99,7 @@ export function AgendaList({ view, sections, header, onEndReached }) {
     return (
       <ScreenScrollView>
         {header}
-        <EmptyState {...EMPTY_STATES[view]} illustration={<SunriseIllustration />} />
+        <EmptyState {...EMPTY_STATES[view]} />
       </ScreenScrollView>
     );
   }

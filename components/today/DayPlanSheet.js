@@ -5,7 +5,7 @@ import { useDayPlan } from "../../hooks/today/useDayPlan";
 import { Button, Sheet, SheetQueryBoundary, StateMessage } from "../ui";
 import { DayPlanPreview } from "./DayPlanPreview";
 import { DayPlanSettings } from "./DayPlanSettings";
-import { SunriseIllustration } from "./SunriseIllustration";
+import { GardenRowIllustration } from "./GardenRowIllustration";
 
 export function DayPlanSheet() {
   const controller = useDayPlan();
@@ -39,7 +39,7 @@ export function DayPlanSheet() {
             </>
           ) : (
             <StateMessage
-              illustration={<SunriseIllustration />}
+              illustration={<GardenRowIllustration />}
               message="Every leaf that's due has time in your calendar."
               title="Your day is planned"
             />

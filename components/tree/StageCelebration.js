@@ -55,7 +55,7 @@ export function StageCelebration({ stage }) {
   return (
     <Animated.View
       entering={FadeIn.duration(motion.durationMs.fast)}
-      exiting={FadeOut}
+      exiting={FadeOut.duration(motion.durationMs.slow)}
       style={styles.container}
     >
       {Array.from({ length: PARTICLE_COUNT }, (_, index) => (

@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { createThemedStyles, useColors } from "../../context/theme";
 import { radius, spacing } from "../../design";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { TextButton } from "./TextButton";
@@ -10,12 +11,16 @@ import { TextButton } from "./TextButton";
 export function Banner({ icon, message, tone, action }) {
   const styles = useStyles();
   const colors = useColors();
+  const { hasLargeText } = usePageLayout();
   const color = tone ?? "textSecondary";
   const toneStyle = tone && {
     backgroundColor: colors[`${tone}Soft`],
     borderColor: colors[`${tone}Soft`],
   };
 
+  const button = action && (
+    <TextButton color={tone} label={action.label} onPress={action.onPress} />
+  );
   return (
     <View
       aria-live="polite"
@@ -23,10 +28,13 @@ export function Banner({ icon, message, tone, action }) {
       style={[styles.banner, toneStyle]}
     >
       <Icon color={color} icon={icon} size={18} />
-      <Text color={color} style={styles.message} variant="supporting">
-        {message}
-      </Text>
-      {action && <TextButton color={tone} label={action.label} onPress={action.onPress} />}
+      <View style={styles.texts}>
+        <Text color={color} style={styles.message} variant="supporting">
+          {message}
+        </Text>
+        {hasLargeText && button}
+      </View>
+      {!hasLargeText && button}
     </View>
   );
 }
@@ -42,5 +50,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 10,
     paddingHorizontal: spacing.md,
   },
-  message: { flex: 1, paddingVertical: 10 },
+  texts: { alignItems: "flex-start", flex: 1 },
+  message: { maxWidth: "100%", paddingVertical: 10 },
 }));

@@ -2,7 +2,9 @@ import { View } from "react-native";
 
 import { createThemedStyles } from "../../context/theme";
 import { layout, radius, spacing } from "../../design";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { Icon } from "./Icon";
+import { Selectable } from "./Selectable";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -16,13 +18,16 @@ export function Chip({
   ...touchableProps
 }) {
   const styles = useStyles();
+  const { hasLargeText, contentWidth } = usePageLayout();
+  const isChoice = isSelected !== undefined;
+  const Control = isChoice ? Selectable : Touchable;
   return (
-    <Touchable
+    <Control
       aria-checked={isSelected}
       label={accessibilityLabel}
-      role={isSelected === undefined ? "button" : "radio"}
+      role={isChoice ? "radio" : "button"}
       {...touchableProps}
-      style={styles.target}
+      style={[styles.target, hasLargeText && { maxWidth: contentWidth }]}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {icon && <Icon color={isSelected ? "onPrimary" : iconColor} icon={icon} size={14} />}
@@ -35,7 +40,7 @@ export function Chip({
           {label}
         </Text>
       </View>
-    </Touchable>
+    </Control>
   );
 }
 
@@ -45,6 +50,7 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: 260,
     minHeight: layout.touchTarget,
     minWidth: layout.touchTarget,
+    paddingVertical: spacing.xs,
   },
   chip: {
     alignItems: "center",

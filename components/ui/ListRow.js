@@ -2,6 +2,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 
 import { layout, spacing } from "../../design";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -19,30 +20,33 @@ export function ListRow({
   hasChevron = Boolean(onPress) && !trailing,
   ...touchableProps
 }) {
+  const { hasLargeText } = usePageLayout();
+  const lineCount = hasLargeText ? 4 : 2;
+  const valueText = value ? (
+    <Text
+      color="textSecondary"
+      numberOfLines={lineCount}
+      style={!hasLargeText && styles.sideValue}
+      variant="supporting"
+    >
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
       {icon && <Icon color={iconColor} icon={icon} />}
       <View style={styles.texts}>
-        <Text color={color} numberOfLines={2}>
+        <Text color={color} numberOfLines={lineCount}>
           {label}
         </Text>
         {description ? (
-          <Text color="textMuted" numberOfLines={2} variant="caption">
+          <Text color="textMuted" numberOfLines={lineCount} variant="caption">
             {description}
           </Text>
         ) : null}
+        {hasLargeText && valueText}
       </View>
-      {value ? (
-        <Text
-          align="right"
-          color="textSecondary"
-          numberOfLines={2}
-          style={styles.value}
-          variant="supporting"
-        >
-          {value}
-        </Text>
-      ) : null}
+      {!hasLargeText && valueText}
       {hasChevron && <Icon color="textMuted" icon={ChevronRight} size={18} />}
     </>
   );
@@ -77,5 +81,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
-  value: { maxWidth: "52%" },
+  sideValue: { maxWidth: "52%", textAlign: "right" },
 });

@@ -19,7 +19,13 @@ export function NavigationHeader({
       <IconButton icon={backIcon} label="Back" onPress={onBack} />
       <View style={styles.center}>
         {title ? (
-          <Text align="center" numberOfLines={2} role="heading" variant="section">
+          <Text
+            align="center"
+            maxFontSizeMultiplier={layout.maxHeaderFontScale}
+            numberOfLines={2}
+            role="heading"
+            variant="section"
+          >
             {title}
           </Text>
         ) : (

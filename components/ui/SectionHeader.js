@@ -18,10 +18,12 @@ export function SectionHeader({ title, action }) {
 
 const styles = StyleSheet.create({
   header: {
+    alignContent: "center",
     alignItems: "center",
+    columnGap: spacing.md,
     flexDirection: "row",
-    gap: spacing.md,
+    flexWrap: "wrap",
     minHeight: layout.touchTarget,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

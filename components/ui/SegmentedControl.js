@@ -1,40 +1,35 @@
 import { View } from "react-native";
 
-import { useServices } from "../../context/services";
 import { createThemedStyles } from "../../context/theme";
 import { layout, radius, spacing } from "../../design";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
+import { Selectable } from "./Selectable";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
 
 /** `options` is a list of `{value, label}`. */
 export function SegmentedControl({ options, value, onChange }) {
   const styles = useStyles();
-  const { haptics } = useServices();
-
-  function selectOption(option) {
-    haptics.playSelection();
-    onChange(option.value);
-  }
+  const isGrid = usePageLayout().hasLargeText && options.length > 3;
 
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <Selectable
             aria-selected={isSelected}
             key={option.value}
             label={option.label}
-            onPress={() => selectOption(option)}
+            onPress={() => onChange(option.value)}
             role="tab"
-            style={styles.target}
+            style={[styles.target, isGrid && styles.gridCell]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text color={isSelected ? "onPrimary" : "textSecondary"} variant="label">
                 {option.label}
               </Text>
             </View>
-          </Touchable>
+          </Selectable>
         );
       })}
     </View>
@@ -49,6 +44,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexWrap: "wrap",
   },
   target: { flexGrow: 1, minHeight: layout.touchTarget, padding: spacing.xs },
+  gridCell: { flexBasis: "50%" },
   segment: {
     alignItems: "center",
     borderRadius: radius.sm,

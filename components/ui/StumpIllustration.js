@@ -4,7 +4,7 @@ import { useColors } from "../../context/theme";
 import { buildLeafPath } from "../../domain/tree/shapes";
 import { Illustration } from "./Illustration";
 
-/** The picture for something that is missing or failed to load. */
+/** The picture for something that is missing. */
 export function StumpIllustration() {
   const { tree } = useColors();
   return (

@@ -1,14 +1,22 @@
 import { View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { createThemedStyles } from "../../context/theme";
-import { layout, radius } from "../../design";
+import { layout, motion, radius } from "../../design";
 import { ListRow } from "./ListRow";
-import { Touchable } from "./Touchable";
+import { Selectable } from "./Selectable";
+
+const THUMB_TRAVEL = 20;
 
 export function SwitchRow({ icon, label, description, isOn, onChange }) {
   const styles = useStyles();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: motion.durationMs.fast }) },
+    ],
+  }));
   const control = (
-    <Touchable
+    <Selectable
       aria-checked={isOn}
       label={label}
       onPress={() => onChange(!isOn)}
@@ -16,9 +24,9 @@ export function SwitchRow({ icon, label, description, isOn, onChange }) {
       style={styles.control}
     >
       <View style={[styles.track, isOn && styles.activeTrack]}>
-        <View style={styles.thumb} />
+        <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
-    </Touchable>
+    </Selectable>
   );
   return <ListRow description={description} icon={icon} label={label} trailing={control} />;
 }
@@ -31,6 +39,6 @@ const useStyles = createThemedStyles((colors) => ({
     padding: 3,
     width: 48,
   },
-  activeTrack: { alignItems: "flex-end", backgroundColor: colors.growth },
+  activeTrack: { backgroundColor: colors.growth },
   thumb: { backgroundColor: colors.card, borderRadius: radius.pill, height: 22, width: 22 },
 }));

@@ -5,8 +5,8 @@ import { createThemedStyles } from "../../context/theme";
 import { layout, radius } from "../../design";
 import { formatLocalDate, formatLongDate } from "../../domain/dateFormat";
 import { listLocalDates } from "../../domain/dates";
+import { Selectable } from "./Selectable";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
 
 // Seven columns leave no room for larger text.
 const MAX_FONT_SCALE = 1.35;
@@ -21,7 +21,7 @@ export function WeekStrip({ startDate, selectedDate, onSelect }) {
       {listLocalDates(startDate, 7).map((date) => {
         const isSelected = date === selectedDate;
         return (
-          <Touchable
+          <Selectable
             aria-checked={isSelected}
 
             key={date}
@@ -44,7 +44,7 @@ export function WeekStrip({ startDate, selectedDate, onSelect }) {
             >
               {formatLocalDate(date, "d")}
             </Text>
-          </Touchable>
+          </Selectable>
         );
       })}
     </View>

@@ -11,10 +11,10 @@ import {
 import {
   Button,
   NavigationHeader,
+  RainIllustration,
   Screen,
   ScreenScrollView,
   StateMessage,
-  StumpIllustration,
 } from "../../../components/ui";
 import { useImportController } from "../../../hooks/profile/useImportController";
 
@@ -45,7 +45,7 @@ export default function ImportScreen() {
         {step === "preview" && <ImportPreview fileName={view.fileName} summary={summary} />}
         {step === "failed" && (
           <StateMessage
-            illustration={<StumpIllustration />}
+            illustration={<RainIllustration />}
             message={view.message}
             title="Nothing was imported"
           />
