@@ -38,3 +38,12 @@ test("a session that is stopped early adds 0 points", async ({ openDevice }) => 
   await pressControl(page, "Back");
   await expect(getControl(page, /^Garden, Seed, 0 points/)).toBeVisible();
 });
+
+test("a double tap on Skip break starts no session", async ({ openDevice }) => {
+  const page = await startSession(openDevice);
+  await page.clock.fastForward("25:00");
+
+  await getControl(page, "Skip break").dblclick({ delay: 80 });
+
+  await expect(getControl(page, "Start")).toBeVisible();
+});

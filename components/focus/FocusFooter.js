@@ -1,5 +1,6 @@
 import { BREAK_MINUTES } from "../../domain/focus/focusTimer";
 import { Text } from "../ui";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { TimerButtons } from "./TimerButtons";
 
 function describeNextStep(timer, plannedMin) {
@@ -14,7 +15,9 @@ export function FocusFooter({ page, controller }) {
       <Text align="center" color="textMuted" variant="label">
         {describeNextStep(page.timer, controller.plannedMin)}
       </Text>
-      <TimerButtons controller={controller} page={page} />
+      <DoubleTapGuard contentKey={`${page.timer?.phase} ${page.timer?.pausedAt}`}>
+        <TimerButtons controller={controller} page={page} />
+      </DoubleTapGuard>
     </>
   );
 }
