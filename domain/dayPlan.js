@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { sortBy } from "es-toolkit/array/sortBy";
 
-import { toInstant } from "./dates";
+import { toInstant, toLocalTime } from "./dates";
 
 export const DEFAULT_PLAN_SETTINGS = { startTime: "09:00", endTime: "18:00", durationMin: 30 };
 
@@ -13,8 +13,8 @@ function toTimestamps({ start, end }) {
 
 /**
  * Proposes one block a task on `date`, after `now`, within the working hours of `settings` and
- * outside `busyIntervals`. A task with a due time gets that time if it is free. The others take
- * the earliest free time, in the order of `tasks`.
+ * outside `busyIntervals`. A task with a due time gets that time of day if it is free. The others
+ * take the earliest free time, in the order of `tasks`.
  *
  * @returns {{blocks: {task: object, start: string, end: string}[], unplacedTasks: object[]}}
  */
@@ -39,7 +39,8 @@ export function planDay({ tasks, busyIntervals, date, settings, now, timeZone })
 
   const unplacedTasks = [];
   for (const task of tasks) {
-    if (task.dueAt && isAvailable(Date.parse(task.dueAt))) addBlock(task, Date.parse(task.dueAt));
+    const dueAt = task.dueAt && toInstant(date, toLocalTime(task.dueAt, timeZone), timeZone);
+    if (dueAt && isAvailable(Date.parse(dueAt))) addBlock(task, Date.parse(dueAt));
     else unplacedTasks.push(task);
   }
   for (let start = firstStart; start <= lastStart && unplacedTasks.length > 0; start += STEP_MS) {

@@ -85,3 +85,16 @@ test("a task gets its due time, and the others the earliest gaps that fit", () =
     [2, "12:00"],
   ]);
 });
+
+test("a task that is planned on a later day gets its due time there", () => {
+  const { blocks } = planDay({
+    tasks: [{ id: 1, dueAt: "2027-03-27T15:00:00.000Z" }],
+    busyIntervals: [],
+    date: DATE,
+    settings: DEFAULT_PLAN_SETTINGS,
+    now: "2027-03-27T19:00:00.000Z",
+    timeZone: "UTC",
+  });
+
+  expect(blocks).toMatchObject([{ start: `${DATE}T15:00:00.000Z` }]);
+});
