@@ -49,6 +49,21 @@ test("an end before the start shows an error", async () => {
   expect(await screen.findByText("End must be after start.")).toBeOnTheScreen();
 });
 
+test("an overnight block whose end moves to before midnight ends on its start date", async () => {
+  await createBlock({ start: "2027-01-12T23:00:00.000Z", end: "2027-01-13T00:00:00.000Z" });
+  await app.renderAt("/calendar");
+  await pressControl(/^Dig/);
+  await pressControl("Edit");
+  await pressControl("End, 0:00");
+
+  await fillField("End picker", "23:30");
+  await pressControl("Save");
+
+  expect(await app.database.listRecords("calendarBlocks")).toMatchObject([
+    { end: "2027-01-12T23:30:00.000Z" },
+  ]);
+});
+
 test("Go to date shows the blocks of any date", async () => {
   await createBlock({ start: "2031-06-04T10:00:00.000Z", end: "2031-06-04T11:00:00.000Z" });
   await app.renderAt("/calendar");

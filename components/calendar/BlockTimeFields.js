@@ -1,3 +1,4 @@
+import { minutesInDay } from "date-fns/constants";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import Calendar from "lucide-react-native/icons/calendar";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
@@ -30,6 +31,12 @@ export function BlockTimeFields({ form, times, onChange }) {
     else onChange(nextTimes);
   }
 
+  /** An overnight block whose end moves to before midnight ends on its start date again. */
+  function changeEndTime(endTime) {
+    const endsOnStartDate = durationMinutes < minutesInDay && endTime > times.startTime;
+    onChange({ ...times, endTime, endDate: endsOnStartDate ? times.startDate : times.endDate });
+  }
+
   return (
     <>
       <ListGroup>
@@ -51,7 +58,7 @@ export function BlockTimeFields({ form, times, onChange }) {
           icon={Clock8}
           label="End"
           mode="time"
-          onChange={(endTime) => onChange({ ...times, endTime })}
+          onChange={changeEndTime}
           value={times.endTime}
         />
         {(times.endDate !== times.startDate || durationMinutes <= 0) && (
