@@ -17,6 +17,9 @@ import { listMergeChanges, listNewImages, listStoredMediaPaths } from "./importW
 import { listNoteNames, readNoteFiles } from "./markdownExport";
 import { getUser } from "./users";
 
+// Downloads and mail apps add suffixes, as in "backup.json (1)" and "backup.json.txt".
+const JSON_NAME_PATTERN = /\.json\b/i;
+
 /** Gives a file that equals the export of a stored note that note's id, so it is not added again. */
 async function matchExportedNotes(noteFiles, storedNotes, { database, reportProgress }) {
   const pathsById = assignNotePaths(storedNotes);
@@ -64,7 +67,7 @@ async function planImport(file, options) {
   if (extension === "zip" || hasZipSignature(bytes)) {
     return planArchiveImport(openArchive(bytes), options);
   }
-  if (extension !== "json" && !isMarkdownPath(name)) {
+  if (!JSON_NAME_PATTERN.test(name) && !isMarkdownPath(name)) {
     throw new RuleError(
       `extension must be json, md, markdown or zip, got ${extension}`,
       ["csv", "db"].includes(extension)

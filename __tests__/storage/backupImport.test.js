@@ -140,3 +140,12 @@ test("the same account's media is queued for download", async () => {
 
   expect(await target.runRead(findDueTransfer, 0)).toMatchObject({ transfer: "download" });
 });
+
+test.each(["backup.json (1)", "backup.json.txt"])("a backup saved as %j imports", async (name) => {
+  const [source, target] = [await createImportDevice(), await createImportDevice()];
+  await source.saveRecord("projects", { title: "Garden" });
+
+  await target.importFile({ ...(await source.exportJson()), name });
+
+  expect(await target.listRecords("projects")).toMatchObject([{ title: "Garden" }]);
+});
