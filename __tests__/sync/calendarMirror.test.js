@@ -140,3 +140,9 @@ describe("with the mirror on", () => {
     expect(await readMirroredEvents()).toBeNull();
   });
 });
+
+test("a hidden calendar pauses the mirror without a failure", async () => {
+  jest.spyOn(device.services.deviceCalendar, "openMirror").mockResolvedValue(null);
+
+  expect(await setMirrorEnabled(true)).toBe(true);
+});
