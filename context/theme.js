@@ -1,3 +1,4 @@
+import { createContext, use } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 import { create } from "zustand";
 
@@ -6,10 +7,18 @@ import { palettes } from "../design";
 /** `appearance` is "system", "light" or "dark". */
 export const useAppearanceStore = create(() => ({ appearance: "system" }));
 
-export function useThemeName() {
+const ThemeNameContext = createContext(null);
+
+/** Every text and icon reads the theme, so only this provider subscribes to the system's. */
+export function ThemeNameProvider({ children }) {
   const systemThemeName = useColorScheme() === "dark" ? "dark" : "light";
   const appearance = useAppearanceStore((state) => state.appearance);
-  return appearance === "system" ? systemThemeName : appearance;
+  const themeName = appearance === "system" ? systemThemeName : appearance;
+  return <ThemeNameContext value={themeName}>{children}</ThemeNameContext>;
+}
+
+export function useThemeName() {
+  return use(ThemeNameContext);
 }
 
 export function useColors() {

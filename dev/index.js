@@ -4,6 +4,7 @@ import "react-native-get-random-values";
 import { registerRootComponent } from "expo";
 
 import { App } from "../App";
+import { ThemeNameProvider } from "../context/theme";
 import { runBackgroundSync } from "../sync/backgroundSync";
 import { createSessionManager } from "../sync/sessionManager";
 import { createDevServices } from "./createDevServices";
@@ -16,6 +17,8 @@ services.backgroundTask.registerTask(() => runBackgroundSync(sessionManager));
 registerRootComponent(() => (
   <>
     <App services={services} sessionManager={sessionManager} />
-    <AccountChooser />
+    <ThemeNameProvider>
+      <AccountChooser />
+    </ThemeNameProvider>
   </>
 ));

@@ -1,14 +1,10 @@
 import { millisecondsInMinute, minutesInHour } from "date-fns/constants";
 
 import { formatInstant } from "./conflicts/fieldTexts";
-import { formatCount, joinCaption } from "./text";
+import { formatCount, formatNumber, joinCaption } from "./text";
 
 // A cycle with fewer records ends before its progress could be read.
 const MIN_PROGRESS_COUNT = 200;
-
-function formatNumber(count) {
-  return count.toLocaleString("en");
-}
 
 function formatElapsedTime(instant, now, clock) {
   const minutes = Math.floor((Date.parse(now) - Date.parse(instant)) / millisecondsInMinute);

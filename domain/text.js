@@ -1,4 +1,6 @@
 const ELLIPSIS = "…";
+// `toLocaleString` would build a formatter on every call.
+const NUMBER_FORMAT = new Intl.NumberFormat("en");
 
 export function countCodePoints(text) {
   return Array.from(text).length;
@@ -20,9 +22,13 @@ export function truncateText(text, maxLength) {
   );
 }
 
+export function formatNumber(number) {
+  return NUMBER_FORMAT.format(number);
+}
+
 /** Returns, for example, "1 leaf" or "1,200 leaves". */
 export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count.toLocaleString("en")} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Joins the non-empty `parts` of a caption with a middle dot. */

@@ -6,7 +6,7 @@ import { layout, spacing } from "../../design";
 import { TaskRow } from "../tasks";
 import { Card, DisclosureRow, Divider, IconButton, MenuButton, Text, TextButton } from "../ui";
 
-const TASK_PAGE_SIZE = 30;
+const TASK_PAGE_SIZE = 15;
 
 function TaskRows({ tasks, ...rowProps }) {
   const [limit, setLimit] = useState(TASK_PAGE_SIZE);

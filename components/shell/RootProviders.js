@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { ClockProvider } from "../../context/clock";
-import { useThemeName } from "../../context/theme";
+import { ThemeNameProvider, useThemeName } from "../../context/theme";
 import { palettes } from "../../design";
 
 // The navigators paint this background during a transition.
@@ -16,7 +16,7 @@ const NAVIGATION_THEMES = {
   },
 };
 
-export function RootProviders({ children }) {
+function ThemedProviders({ children }) {
   const themeName = useThemeName();
   return (
     <GestureHandlerRootView>
@@ -27,5 +27,13 @@ export function RootProviders({ children }) {
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
+  );
+}
+
+export function RootProviders({ children }) {
+  return (
+    <ThemeNameProvider>
+      <ThemedProviders>{children}</ThemedProviders>
+    </ThemeNameProvider>
   );
 }

@@ -3,12 +3,13 @@ import { useState } from "react";
 import { useAccount } from "../../context/account";
 import { openSheet } from "../../context/sheets";
 import { CAPTURE_PAGE_SIZE } from "../../domain/captures/captureRows";
+import { formatNumber } from "../../domain/text";
 import { listOpenCaptureIds } from "../../storage/captures";
 import { useCapturePageQuery } from "./captureQueries";
 import { useCaptureActions } from "./useCaptureActions";
 
 function describeOpenCount(openCount) {
-  return openCount > 0 ? `${openCount.toLocaleString("en")} to sort` : "Nothing to sort";
+  return openCount > 0 ? `${formatNumber(openCount)} to sort` : "Nothing to sort";
 }
 
 export function useInboxController() {

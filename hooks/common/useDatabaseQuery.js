@@ -1,5 +1,6 @@
-import { useQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useNavigation } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
 
 import { useAccount } from "../../context/account";
 
@@ -7,14 +8,24 @@ import { useAccount } from "../../context/account";
  * Runs `read(reader)`, and again after each commit that changes one of `tables`. A covered screen
  * waits until it is shown. `read` returns null, never undefined, for a missing record.
  */
-export function useDatabaseQuery({ queryKey, tables, read, ...queryOptions }) {
+export function useDatabaseQuery({ queryKey, tables, read, enabled = true, ...queryOptions }) {
   const { database } = useAccount();
-  const isFocused = useIsFocused();
-  return useQuery({
+  const queryClient = useQueryClient();
+  const navigation = useNavigation();
+  const query = useQuery({
     queryKey,
     queryFn: () => database.read(read),
     meta: { tables },
-    subscribed: isFocused,
+    // Unlike `useIsFocused`, a function does not render the screen again when it is covered.
+    enabled: () => enabled && navigation.isFocused(),
     ...queryOptions,
   });
+
+  const refetchIfStale = useEffectEvent(() => {
+    const { isInvalidated, status } = queryClient.getQueryState(queryKey);
+    if (enabled && (isInvalidated || status !== "success")) query.refetch({ cancelRefetch: false });
+  });
+  useEffect(() => navigation.addListener("focus", () => refetchIfStale()), [navigation]);
+
+  return query;
 }

@@ -4,6 +4,7 @@ import { useClock } from "../../context/clock";
 import { openSheet } from "../../context/sheets";
 import { addBlockLabels, findUpcomingOccurrence, groupTasks } from "../../domain/agenda";
 import { addLocalDays } from "../../domain/dates";
+import { formatNumber } from "../../domain/text";
 import { rescheduleOverdueTasks } from "../../storage/tasks";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
 import { useNow } from "../common/useNow";
@@ -46,7 +47,7 @@ export function useTodayController() {
 
   function buildTaskSection(key, { tasks, unlistedCount }) {
     const moreAction = unlistedCount > 0 && {
-      label: `Show more · ${unlistedCount.toLocaleString("en")}`,
+      label: `Show more · ${formatNumber(unlistedCount)}`,
       onPress: () => raiseLimit(key),
     };
     const items = addBlockLabels(tasks, occurrences, { ...clock, now });
