@@ -70,5 +70,5 @@ def create_database_engine(database_url: str) -> Engine:
 
 def check_connection(engine: Engine) -> None:
     """Raise `OperationalError` unless the database answers a query."""
-    with engine.connect() as connection:
+    with engine.begin() as connection:
         connection.execute(select(1))

@@ -61,6 +61,19 @@ def build_versions_query(collection: Collection) -> Executable:
     return records.union_all(tombstones)
 
 
+@cache
+def build_versions_delete(collection: Collection) -> Executable:
+    """Delete the records with the bound ids, their tombstones and their links in one statement."""
+    tombstones = delete(Tombstone.__table__).filter_by(
+        user_id=USER_ID, id=ANY_RECORD_ID, collection=collection.name
+    )
+    statement = delete(collection.table).filter_by(user_id=USER_ID, id=ANY_RECORD_ID)
+    if collection is NOTES:
+        links = delete(NoteLink.__table__).filter_by(user_id=USER_ID, from_note_id=ANY_RECORD_ID)
+        statement = statement.add_cte(links.cte())
+    return statement.add_cte(tombstones.cte())
+
+
 @dataclass
 class RecordRepository:
     """Valid within one transaction that holds the lock on the user's row."""
@@ -105,17 +118,9 @@ class RecordRepository:
             self._insert_note_links(record_rows)
 
     def _delete_versions(self, collection: Collection, versions: list[Version]) -> None:
-        if tombstone_ids := [version.id for version in versions if version.record is None]:
-            statement = delete(Tombstone).filter_by(
-                user_id=USER_ID, id=ANY_RECORD_ID, collection=collection.name
-            )
-            self.connection.execute(statement, self._bind_ids(tombstone_ids))
-        if record_ids := [version.id for version in versions if version.record is not None]:
-            statement = delete(collection.table).filter_by(user_id=USER_ID, id=ANY_RECORD_ID)
-            self.connection.execute(statement, self._bind_ids(record_ids))
-        if record_ids and collection is NOTES:
-            statement = delete(NoteLink).filter_by(user_id=USER_ID, from_note_id=ANY_RECORD_ID)
-            self.connection.execute(statement, self._bind_ids(record_ids))
+        if versions:
+            ids = [version.id for version in versions]
+            self.connection.execute(build_versions_delete(collection), self._bind_ids(ids))
 
     def _insert_note_links(self, note_rows: list[dict[str, Any]]) -> None:
         link_rows = [

@@ -121,4 +121,6 @@ def read_page_json(engine: Engine, settings: Settings, user_id: UUID, since: dat
             name: orjson.Fragment(connection.scalar(build_json_array_query(name), parameters))
             for name in sorted(bounds.source_names)
         }
+        # A rollback would make psycopg discard the connection's prepared statements.
+        connection.commit()
     return encode_page(bounds, arrays)
