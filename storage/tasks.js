@@ -94,8 +94,11 @@ function saveDueDates(transaction, tasks, { dueDate, timeZone }) {
   return saveRecords(transaction, "tasks", drafts);
 }
 
+/** A task that is already due on `dueDate` is not written, so a repeated call keeps the first Undo. */
 export async function rescheduleTasks(transaction, { ids, dueDate, timeZone }) {
-  const tasks = await findRecords(transaction, "tasks", ids);
+  const tasks = (await findRecords(transaction, "tasks", ids)).filter(
+    (task) => getLocalDue(task, timeZone).dueDate !== dueDate,
+  );
   for (const task of tasks) await assertProjectEditable(transaction, task.projectId);
   return saveDueDates(transaction, tasks, { dueDate, timeZone });
 }

@@ -118,3 +118,15 @@ test("a project can be harvested once its task stops repeating", async () => {
 
   expect(harvested.harvestedAt).toBe("2027-01-04T10:00:00.000Z");
 });
+
+test("rescheduling a task to its own due date writes nothing", async () => {
+  const task = await database.saveRecord("tasks", { title: "Dig", dueDate: "2027-01-13" });
+
+  await database.runWrite(rescheduleTasks, {
+    ids: [task.id],
+    dueDate: "2027-01-13",
+    timeZone: "UTC",
+  });
+
+  expect(await database.findRecord("tasks", task.id)).toMatchObject({ updatedAt: task.updatedAt });
+});
