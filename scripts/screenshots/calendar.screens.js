@@ -1,7 +1,8 @@
+import { DEMO_TIME } from "../../e2e/support/demoAccount";
 import { test } from "../../e2e/support/fixtures";
 import { createProject, openProject } from "../../e2e/support/projectSteps";
 import { getControl, getText, pressControl } from "../../e2e/support/steps";
-import { openDemoAccount, saveScreenshot, SCREENSHOT_TIME } from "./support";
+import { openDemoAccount, saveScreenshot } from "./support";
 
 test("the calendar and a block", { tag: "@main" }, async ({ openDevice }) => {
   const page = await openDemoAccount(openDevice);
@@ -44,7 +45,7 @@ test("a focus session and its history", { tag: "@main" }, async ({ openDevice })
 });
 
 test("no blocks and no sessions", async ({ openDevice }) => {
-  const page = await openDevice({ now: SCREENSHOT_TIME, locale: "en-US" });
+  const page = await openDevice({ now: DEMO_TIME, locale: "en-US" });
   await pressControl(page, "Calendar", "tab");
   await getText(page, "A clear day. Tap a time to plan.").waitFor();
   await saveScreenshot(page, "calendar-empty");

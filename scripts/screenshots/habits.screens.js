@@ -40,4 +40,6 @@ test("no habits and no reminders", async ({ page }) => {
   await page.goto("/reminders");
   await getText(page, "Nothing to remember").waitFor();
   await saveScreenshot(page, "reminders-empty");
+  await pressControl(page, "Done", "tab");
+  await saveScreenshot(page, "reminders-done-empty");
 });

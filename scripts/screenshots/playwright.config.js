@@ -1,6 +1,13 @@
 const { defineConfig } = require("@playwright/test");
 
+const { LAUNCH_OPTIONS } = require("../../e2e/support/browserOptions");
 const e2eConfig = require("../../playwright.config");
+
+// The preview takes its font scale from the browser's font size, which is 16 by default.
+const LARGE_TEXT_OPTIONS = {
+  ...LAUNCH_OPTIONS,
+  args: [...LAUNCH_OPTIONS.args, "--blink-settings=defaultFontSize=32"],
+};
 
 // Each project writes to screenshots/<name>/. Tests tagged @main also run at the other sizes.
 module.exports = defineConfig({
@@ -8,10 +15,13 @@ module.exports = defineConfig({
   testDir: ".",
   testMatch: "*.screens.js",
   outputDir: "../../test-results",
+  timeout: 180_000,
   projects: [
     { name: "dark", use: { colorScheme: "dark" } },
     { name: "light", use: { colorScheme: "light" } },
     { name: "narrow", grep: /@main/, use: { viewport: { width: 320, height: 640 } } },
     { name: "tablet", grep: /@main/, use: { viewport: { width: 834, height: 1112 } } },
+    { name: "large-text", grep: /@main/, use: { launchOptions: LARGE_TEXT_OPTIONS } },
+    { name: "readme", testMatch: "readmeImage.js" },
   ],
 });

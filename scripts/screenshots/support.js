@@ -1,17 +1,31 @@
 import path from "node:path";
 
+import { createApiClient, createSession } from "../../api/apiClient";
 import { createEmail, expect, test } from "../../e2e/support/fixtures";
-import { getControl } from "../../e2e/support/steps";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const ANIMATION_DURATION_MS = 600;
 
-export const SCREENSHOT_TIME = "2027-01-12T09:41:00Z";
+export { openDemoAccount } from "../../e2e/support/demoAccount";
 
-export async function openDemoAccount(openDevice, options) {
-  const page = await openDevice({ email: createEmail("demo"), now: SCREENSHOT_TIME, ...options });
-  await expect(getControl(page, /^Balcony garden, Tree/)).toBeVisible();
-  return page;
+/** Pushes `records`, by collection, to a new account and opens it. */
+export async function openAccountWithRecords(openDevice, records, options) {
+  const email = createEmail();
+  const apiUrl = process.env.TEST_API_URL;
+  const { sessionToken } = await createSession(apiUrl, `dev:${email}`);
+  const { rejectedRecords } = await createApiClient({ apiUrl, sessionToken }).pushChanges({
+    deviceId: "screenshots",
+    records,
+  });
+  expect(rejectedRecords).toEqual([]);
+  return openDevice({ email, ...options });
+}
+
+/** Returns a screenshot as an HTML `img` tag, for a page that joins several. */
+export async function captureImageTag(page, options) {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  const image = await page.screenshot(options);
+  return `<img alt="" src="data:image/png;base64,${image.toString("base64")}">`;
 }
 
 export async function saveScreenshot(page, name) {

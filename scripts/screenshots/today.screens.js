@@ -18,14 +18,6 @@ test("Today and the weekly review", { tag: "@main" }, async ({ openDevice }) => 
   await saveScreenshot(page, "review-end");
 });
 
-test("Today and the review on a small phone", async ({ openDevice }) => {
-  const page = await openDemoAccount(openDevice, { viewport: { width: 320, height: 640 } });
-  await pressControl(page, /^Today, /);
-  await saveScreenshot(page, "today-small");
-  await pressControl(page, "Review");
-  await saveScreenshot(page, "review-small");
-});
-
 test("planning a day", async ({ openDevice }) => {
   const page = await openDemoAccount(openDevice, { now: "2027-01-12T16:41:00Z" });
   await pressControl(page, /^Today, /);
@@ -58,6 +50,10 @@ test("a new account's Today and review", async ({ page }) => {
   await page.goto("/today");
   await getText(page, "A clear day").waitFor();
   await saveScreenshot(page, "today-empty");
+  for (const view of ["Done", "Anytime", "Upcoming"]) {
+    await pressControl(page, view, "tab");
+    await saveScreenshot(page, `today-${view.toLowerCase()}-empty`);
+  }
   await pressControl(page, "Add leaf");
   await fillField(page, "Leaf", "Call the bank tomorrow at 10am");
   await saveScreenshot(page, "today-add");

@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import { createApiClient, createSession } from "../../api/apiClient";
 import { createDemoBuilder } from "../../dev/demo/demoBuilder";
-import { createEmail, test } from "../../e2e/support/fixtures";
-import { saveScreenshot } from "./support";
+import { test } from "../../e2e/support/fixtures";
+import { captureImageTag, openAccountWithRecords, saveScreenshot } from "./support";
 
 const ANSWERS = { who: "a", what: "b", when: "c", where: "d" };
 
@@ -61,23 +60,15 @@ function addProject(builder, { branches, focusSessionCount = 0, ...fields }) {
 }
 
 test("the tree for every kind of input", async ({ openDevice }) => {
-  const email = createEmail();
-  const apiUrl = process.env.TEST_API_URL;
   const builder = createDemoBuilder();
   const projects = INPUTS.map((input) => addProject(builder, input));
-  const { sessionToken } = await createSession(apiUrl, `dev:${email}`);
-  await createApiClient({ apiUrl, sessionToken }).pushChanges({
-    deviceId: "screenshots",
-    records: builder.records,
-  });
-  const page = await openDevice({ email });
+  const page = await openAccountWithRecords(openDevice, builder.records);
 
   const figures = [];
   for (const project of projects) {
     await page.goto(`/projects/${project.id}`);
     await page.getByRole("img", { name: /points/ }).waitFor();
-    const image = await page.screenshot({ clip: { x: 0, y: 0, width: 390, height: 385 } });
-    figures.push(`<img src="data:image/png;base64,${image.toString("base64")}">`);
+    figures.push(await captureImageTag(page, { clip: { x: 0, y: 0, width: 390, height: 385 } }));
   }
   const sheetPage = await page.context().newPage();
   await sheetPage.setViewportSize({ width: 4 * 390, height: 3 * 385 });

@@ -1,0 +1,72 @@
+import { test } from "../../e2e/support/fixtures";
+import { startNote } from "../../e2e/support/noteSteps";
+import { createProject } from "../../e2e/support/projectSteps";
+import { fillField, getText, pressControl } from "../../e2e/support/steps";
+import { saveScreenshot } from "./support";
+
+/** Answers each statement that matches `pattern` with `error`, or never if there is no `error`. */
+function interceptStatements(page, pattern, error) {
+  const [sqliteWorker] = page.workers();
+  return sqliteWorker.evaluate(
+    (rule) => {
+      const handleMessage = self.onmessage;
+      self.onmessage = (event) => {
+        if (!rule.pattern.test(event.data.sql)) handleMessage(event);
+        else if (rule.error) event.ports[0].postMessage({ error: rule.error });
+      };
+    },
+    { pattern, error },
+  );
+}
+
+test("a screen that is loading", async ({ page }) => {
+  await interceptStatements(page, /FROM notes/);
+  await pressControl(page, "Notes", "tab");
+  await saveScreenshot(page, "loading");
+});
+
+test("screens that fail to load", async ({ page }) => {
+  await interceptStatements(page, /FROM (notes|habits)/, "disk I/O error");
+  for (const tabName of ["Notes", "Calendar"]) {
+    await pressControl(page, tabName, "tab");
+    await getText(page, "That didn't load.").last().waitFor();
+    await saveScreenshot(page, `load-failed-${tabName.toLowerCase()}`);
+  }
+});
+
+test("a form and a capture that fail to save", async ({ page }) => {
+  await getText(page, "Plant a seed").waitFor();
+  await interceptStatements(page, /INTO (projects|captures)/, "database or disk is full");
+  await createProject(page, "Herb bed");
+  await saveScreenshot(page, "save-failed-form");
+  await pressControl(page, "Close");
+  await saveScreenshot(page, "discard-dialog");
+  await pressControl(page, "Discard");
+  await pressControl(page, "Inbox", "tab");
+  await fillField(page, "Thought", "Ask about an allotment");
+  await pressControl(page, "Save to Inbox");
+  await saveScreenshot(page, "save-failed-capture");
+});
+
+test("a note that fails to save", async ({ page }) => {
+  await pressControl(page, "Notes", "tab");
+  await startNote(page, "Sketches");
+  await getText(page, "Saved").waitFor();
+  await interceptStatements(page, /^BEGIN/, "database or disk is full");
+  await page.keyboard.type("A first try for the cover");
+  await getText(page, /^Couldn't save/)
+    .first()
+    .waitFor();
+  await saveScreenshot(page, "save-failed-note");
+});
+
+test("stale links", async ({ page }) => {
+  for (const collection of ["notes", "habits", "captures"]) {
+    await page.goto(`/${collection}/unknown`);
+    await getText(page, "Go back").waitFor();
+    await saveScreenshot(page, `not-found-${collection}`);
+  }
+  await page.goto("/unknown");
+  await page.getByRole("heading").waitFor();
+  await saveScreenshot(page, "not-found-route");
+});
