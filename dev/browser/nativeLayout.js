@@ -2,6 +2,7 @@ import { palettes } from "../../design";
 
 const MAX_TAP_MOVEMENT = 16;
 const STYLE_SHEET = `
+  :where([dir="auto"]) { min-width: 0; }
   textarea { field-sizing: content; }
   body { background: ${palettes.light.background}; }
   @media (prefers-color-scheme: dark) { body { background: ${palettes.dark.background}; } }
@@ -32,9 +33,9 @@ function cancelClicksAfterDrags() {
 }
 
 /**
- * Matches four behaviors of a phone: a multiline input grows with its text, a view that clips its
- * content does not scroll to reveal a focused input, a tap on a toolbar leaves an input focused,
- * and a swipe does not end in a press.
+ * Matches five behaviors of a phone: a multiline input grows with its text, text in a row shrinks
+ * below its longest word, a view that clips its content does not scroll to reveal a focused input,
+ * a tap on a toolbar leaves an input focused, and a swipe does not end in a press.
  */
 export function applyNativeLayoutBehavior() {
   cancelClicksAfterDrags();

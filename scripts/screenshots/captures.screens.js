@@ -14,6 +14,7 @@ test("the inbox and the Sort Wizard", { tag: "@main" }, async ({ openDevice }) =
   await page.getByAltText("Photo").waitFor();
   await saveScreenshot(page, "inbox");
   await pressControl(page, "Sort all");
+  await page.getByText("Turn this into…").waitFor();
   await saveScreenshot(page, "inbox-sort-task");
 });
 
@@ -29,6 +30,8 @@ test("sorting by swipe, and the sorted list", async ({ openDevice }) => {
   await saveScreenshot(page, "inbox-sorted");
   await pressControl(page, "View from the ridge trail, Task", "link");
   await saveScreenshot(page, "inbox-source-capture");
+  await pressControl(page, /^View from the ridge trail, /);
+  await saveScreenshot(page, "capture-sheet");
 });
 
 test("a capture of each kind", async ({ openDevice }) => {
@@ -69,7 +72,6 @@ test("the ways to capture", async ({ page }) => {
 
 test("denied permissions on a small phone", async ({ openDevice }) => {
   const page = await openDemoInbox(openDevice, { viewport: { width: 320, height: 640 } });
-  await saveScreenshot(page, "inbox-small");
   await page.evaluate(() => {
     navigator.permissions.query = async () => ({ state: "denied" });
     navigator.mediaDevices.getUserMedia = () =>

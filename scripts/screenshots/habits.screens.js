@@ -32,6 +32,8 @@ test("reminders and a project's linked items", async ({ openDevice }) => {
   await saveScreenshot(page, "reminders");
   await pressControl(page, "Past", "tab");
   await saveScreenshot(page, "reminders-past");
+  await pressControl(page, /^Renew the parking permit/);
+  await saveScreenshot(page, "reminder");
 });
 
 test("no habits and no reminders", async ({ page }) => {

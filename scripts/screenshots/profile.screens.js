@@ -39,6 +39,15 @@ test("a rejected record and an offline sign-out", async ({ page }) => {
   await saveScreenshot(page, "profile-sign-out");
 });
 
+test("the end of the profile, and no rejected record", async ({ page }) => {
+  await pressControl(page, "Profile");
+  await getText(page, "Delete account").scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "profile-end");
+  await page.goto("/profile/unsynced");
+  await getText(page, "Nothing is stuck").waitFor();
+  await saveScreenshot(page, "profile-unsynced-empty");
+});
+
 test("account deletion", async ({ page }) => {
   await page.route("**/account", (route) => route.fulfill({ status: 503, headers: CORS_HEADERS }), {
     times: 1,

@@ -30,10 +30,20 @@ test("the project list and the canvas", { tag: "@main" }, async ({ openDevice })
   await saveScreenshot(page, "canvas-harvested");
 });
 
-test("the canvas's sections and sheets", async ({ openDevice }) => {
+test("a resting project", async ({ openDevice }) => {
+  const page = await openDemoAccount(openDevice);
+  await pressControl(page, /^Resting/);
+  await page.getByText("Learn Portuguese").scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "projects-archived");
+  await openProject(page, "Learn Portuguese");
+  await saveScreenshot(page, "canvas-archived");
+});
+
+test("the canvas's sections and sheets", { tag: "@main" }, async ({ openDevice }) => {
   const page = await openDemoAccount(openDevice);
   await openProject(page, "Thesis draft");
   await pressControl(page, /^Draft the methods chapter, due/);
+  await page.getByText("Edit leaf").waitFor();
   await saveScreenshot(page, "canvas-task-form");
   await pressControl(page, "Close");
   await pressControl(page, "Add leaf");

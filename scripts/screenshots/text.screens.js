@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { createDemoBuilder } from "../../dev/demo/demoBuilder";
 import { test } from "../../e2e/support/fixtures";
-import { fillField, pressControl } from "../../e2e/support/steps";
+import { fillField, getControl, pressControl } from "../../e2e/support/steps";
 import { openAccountWithRecords, saveScreenshot } from "./support";
 
 const LONG_TITLE = "Restore the greenhouse behind the orchard before the first frost arrives";
@@ -30,6 +30,7 @@ test("long, emoji and right-to-left text", async ({ openDevice }) => {
   TITLES.forEach((title, index) => addRecords(builder, title, index));
   const now = builder.getInstant(0, "09:41");
   const page = await openAccountWithRecords(openDevice, builder.records, { now });
+  await getControl(page, /^Restore the greenhouse/).waitFor();
   await saveScreenshot(page, "text-projects");
   await pressControl(page, /^Restore the greenhouse/);
   await saveScreenshot(page, "text-canvas");
@@ -46,7 +47,7 @@ test("long, emoji and right-to-left text", async ({ openDevice }) => {
   }
 });
 
-test("text near and over its limit", async ({ page }) => {
+test("text over its limit", async ({ page }) => {
   await pressControl(page, "New project");
   await fillField(page, "Title", LONG_TITLE.repeat(2));
   await saveScreenshot(page, "text-over-limit");
