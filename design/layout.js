@@ -11,6 +11,8 @@ export const layout = {
   maxContentWidth: 720,
   /** A header does not scroll, so its text grows less than the content does. */
   maxHeaderFontScale: 1.35,
+  /** The number of characters that fit the two lines of a header. */
+  maxHeaderTitleLength: 40,
   /** The bottom padding that lets a list scroll clear of the floating buttons. */
   floatingButtonClearance: 96,
 };

@@ -10,6 +10,7 @@ const TEXT_PAIRS = [
   ...SURFACES.flatMap((surface) => [...TEXT_COLORS, ...TONES].map((color) => [color, surface])),
   ...TONES.flatMap((tone) => [...TEXT_COLORS, tone].map((color) => [color, `${tone}Soft`])),
   ...["primary", ...TONES].map((fill) => ["onPrimary", fill]),
+  ["onHarvestFill", "harvestFill"],
 ];
 const GRAPHIC_PAIRS = [
   ...SURFACES.map((surface) => ["controlBorder", surface]),

@@ -5,12 +5,13 @@ import { useClock } from "../../context/clock";
 import { formatTimeRange } from "../../domain/calendar/blockText";
 import { formatLongDate } from "../../domain/dateFormat";
 import { toLocalDate } from "../../domain/dates";
-import { Banner, ListGroup, ListRow, Sheet } from "../ui";
+import { Banner, FullTitle, ListGroup, ListRow, Sheet } from "../ui";
 
 export function DeviceEventSheet({ event }) {
   const clock = useClock();
   return (
     <Sheet title={event.title}>
+      <FullTitle title={event.title} />
       <ListGroup>
         <ListRow
           description={event.isAllDay ? "All day" : formatTimeRange(event, clock)}

@@ -17,7 +17,16 @@ import { joinCaption } from "../../domain/text";
 import { useOccurrenceActions } from "../../hooks/calendar/useOccurrenceActions";
 import { ConflictNotice } from "../conflicts";
 import { LinkedReminders } from "../reminders";
-import { Button, ButtonRow, Checkbox, IconButton, ListGroup, ListRow, Sheet } from "../ui";
+import {
+  Button,
+  ButtonRow,
+  Checkbox,
+  FullTitle,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Sheet,
+} from "../ui";
 
 export function OccurrenceSheet({ occurrence }) {
   const { block, start, end, project, isDone } = occurrence;
@@ -49,6 +58,7 @@ export function OccurrenceSheet({ occurrence }) {
         />
       }
     >
+      <FullTitle title={block.title} />
       <ConflictNotice onRestored={closeSheet} recordId={block.id} />
       <ListGroup>
         <ListRow

@@ -67,7 +67,7 @@ export function TileLabel({ title, caption, color, isDone = false, frame }) {
 }
 
 const styles = StyleSheet.create({
-  stacked: { paddingHorizontal: 10, paddingTop: VERTICAL_PADDING },
+  stacked: { paddingLeft: 10, paddingRight: 4, paddingTop: VERTICAL_PADDING },
   inline: { alignItems: "center", flex: 1, flexDirection: "row", gap: 6, paddingHorizontal: 10 },
   inlineCaption: { flex: 1 },
   compact: { paddingLeft: 3, paddingRight: 1, paddingTop: 3 },

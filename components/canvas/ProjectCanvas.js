@@ -8,7 +8,7 @@ import { useGrowthEvents } from "../../hooks/projects/useGrowthEvents";
 import { SourceCapture } from "../captures";
 import { ConflictNotice } from "../conflicts";
 import { InteractiveTree, StageCelebration } from "../tree";
-import { Banner, SegmentedControl, Text } from "../ui";
+import { Banner, FullTitle, SegmentedControl } from "../ui";
 import { BranchCard } from "./BranchCard";
 import { BranchList } from "./BranchList";
 import { BranchListFooter } from "./BranchListFooter";
@@ -18,8 +18,6 @@ import { HarvestSummary } from "./HarvestSummary";
 
 const MAX_TREE_WIDTH = 340;
 const MAX_TABLET_TREE_WIDTH = 460;
-// The navigation header can cut off a longer title, so the canvas repeats it in full.
-const MAX_HEADER_TITLE_LENGTH = 40;
 
 export function ProjectCanvas({ project, section, actions, onSelectSection, onPressTreePart }) {
   const { contentWidth, isTablet } = usePageLayout();
@@ -43,11 +41,7 @@ export function ProjectCanvas({ project, section, actions, onSelectSection, onPr
           unfurlingTaskId={recentlyDoneIds.at(-1)}
           width={treeWidth}
         />
-        {project.title.length > MAX_HEADER_TITLE_LENGTH && (
-          <Text selectable variant="cardTitle">
-            {project.title}
-          </Text>
-        )}
+        <FullTitle title={project.title} />
         {isReadOnly ? <HarvestSummary project={project} /> : <GrowthSummary project={project} />}
         {project.archivedAt && (
           <Banner

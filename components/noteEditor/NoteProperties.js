@@ -1,7 +1,7 @@
-import Sprout from "lucide-react-native/icons/sprout";
 import Tag from "lucide-react-native/icons/tag";
 import { StyleSheet, View } from "react-native";
 
+import { ITEM_ICONS } from "../../constants/itemIcons";
 import { spacing } from "../../design";
 import { useProjectOptions } from "../../hooks/projects/projectQueries";
 import { ConflictNotice } from "../conflicts";
@@ -21,7 +21,7 @@ export function NoteProperties({ note, onPickCategory, onPickProject }) {
         />
         <Chip
           accessibilityLabel={`Project, ${project?.label ?? "None"}`}
-          icon={Sprout}
+          icon={ITEM_ICONS.project}
           iconColor={project ? "growth" : undefined}
           label={project?.label ?? "Project"}
           onPress={onPickProject}

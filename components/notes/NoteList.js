@@ -3,12 +3,15 @@ import { FlashList } from "@shopify/flash-list";
 import { layout } from "../../design";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { useScrollReset } from "../../hooks/common/useScrollReset";
-import { CardRow } from "../ui";
+import { CardRow, ScreenScrollView } from "../ui";
 import { NoteRow } from "./NoteRow";
 
 export function NoteList({ notes, filterKey, emptyState, onOpenNote, onOpenMenu, onEndReached }) {
   const { pagePadding } = usePageLayout();
   const listRef = useScrollReset(filterKey);
+  if (notes.length === 0) {
+    return <ScreenScrollView keyboardDismissMode="on-drag">{emptyState}</ScreenScrollView>;
+  }
 
   function renderRow({ item: note, index }) {
     return (
@@ -28,7 +31,6 @@ export function NoteList({ notes, filterKey, emptyState, onOpenNote, onOpenMenu,
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       keyExtractor={(note) => note.id}
-      ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       ref={listRef}

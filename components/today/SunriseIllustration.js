@@ -7,7 +7,7 @@ import { Illustration } from "../ui";
 /** A sprout that leans toward the sun. */
 export function SunriseIllustration() {
   const { tree } = useColors();
-  const sunColor = tree.harvestedFoliage[3];
+  const sunColor = tree.harvestedFoliage[4];
   return (
     <Illustration>
       <Circle cx={218} cy={176} fill={sunColor} r={18} />

@@ -44,7 +44,8 @@ function Particle({ index, progress, color }) {
 /** A short, non-blocking announcement that a project has reached `stage`. */
 export function StageCelebration({ stage }) {
   const colors = useColors();
-  const tone = stage === "harvested" ? "harvest" : "growth";
+  const tone = stage === "harvested" ? "harvestFill" : "growth";
+  const contentColor = stage === "harvested" ? "onHarvestFill" : "onPrimary";
   const progress = useSharedValue(0);
 
   useEffect(() => {
@@ -62,8 +63,8 @@ export function StageCelebration({ stage }) {
         <Particle color={tone} index={index} key={index} progress={progress} />
       ))}
       <View style={[styles.pill, { backgroundColor: colors[tone] }]}>
-        <Icon color="onPrimary" icon={STAGE_ICONS[stage]} />
-        <Text color="onPrimary" variant="bodyStrong">
+        <Icon color={contentColor} icon={STAGE_ICONS[stage]} />
+        <Text color={contentColor} variant="bodyStrong">
           {MESSAGES[stage]}
         </Text>
       </View>

@@ -10,7 +10,7 @@ const CONTENT_COLORS = {
   primary: "onPrimary",
   secondary: "text",
   danger: "danger",
-  harvest: "onPrimary",
+  harvest: "onHarvestFill",
 };
 
 /** `leading` replaces `icon` with any element, such as a brand mark. */
@@ -53,12 +53,12 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     justifyContent: "center",
     minHeight: layout.buttonHeight,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.raised },
   danger: { backgroundColor: colors.dangerSoft },
-  harvest: { backgroundColor: colors.harvest },
+  harvest: { backgroundColor: colors.harvestFill },
 }));

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { confirmDiscard } from "../../context/dialog";
 import { SheetEntryContext, useCloseSheet } from "../../context/sheets";
+import { useToastStore } from "../../context/toast";
 import { layout, motion, spacing } from "../../design";
 import { useBackButton } from "../../hooks/common/useBackButton";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
@@ -16,6 +17,7 @@ import {
   SheetPartsContext,
 } from "./SheetParts";
 
+const TOAST_CLEARANCE = 56;
 const ANIMATION_CONFIG = { duration: motion.durationMs.standard };
 // On Android, a pan that activates in any direction takes the touches of a horizontal list.
 const PAN_OFFSET_Y = [-layout.touchSlop, layout.touchSlop];
@@ -38,6 +40,8 @@ export function Sheet({
   const closeSheet = useCloseSheet();
   const sheetRef = useRef(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  // A toast moves to the top of the screen, where it would cover the header of a tall sheet.
+  const [toastClearance] = useState(() => (useToastStore.getState().toast ? TOAST_CLEARANCE : 0));
   const bottomSpace = footer ? Math.max(footerHeight - spacing.sm, 0) : insets.bottom + spacing.sm;
 
   async function dismissSheet() {
@@ -67,7 +71,7 @@ export function Sheet({
         keyboardBlurBehavior="restore"
         onClose={closeSheet}
         ref={sheetRef}
-        topInset={insets.top + spacing.md}
+        topInset={insets.top + spacing.md + toastClearance}
       >
         <BottomSheetScrollView
           contentContainerStyle={[styles.content, { paddingHorizontal: pagePadding }]}

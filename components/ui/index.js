@@ -16,6 +16,7 @@ export { EmptyState } from "./EmptyState";
 export { FieldError } from "./FieldError";
 export { FormSheet } from "./FormSheet";
 export { FormTextField } from "./FormTextField";
+export { FullTitle } from "./FullTitle";
 export { HighlightedText } from "./HighlightedText";
 export { Icon } from "./Icon";
 export { IconButton } from "./IconButton";

@@ -58,15 +58,16 @@ function buildCanopyPaths({ seed, sizeRatio, limbs }) {
   return layers;
 }
 
-/** A young tree with no task yet ends each shoot in a pair of seed leaves. */
+/** A young tree has a pair of seed leaves on its stem until it forks, and on each empty limb. */
 function buildSeedLeafPaths({ trunk, limbs }) {
-  const shoots =
-    limbs.length === 0 ? [trunk] : limbs.filter((limb) => limb.leafShapes.length === 0);
-  const length = limbs.length === 0 ? 32 : 10;
-  const tips = shoots.map(({ curve }) => getCurvePoint(curve, 0.99));
+  const shoots = limbs
+    .filter((limb) => limb.leafShapes.length === 0)
+    .map(({ curve }) => ({ curve, length: 10 }));
+  if (limbs.length < 2) shoots.push({ curve: trunk.curve, length: 32 });
+  const tips = shoots.map(({ curve, length }) => ({ ...getCurvePoint(curve, 0.99), length }));
   return [
-    tips.map((tip) => buildLeafPath(tip, tip.angle - 0.95, length * 0.86)).join(""),
-    tips.map((tip) => buildLeafPath(tip, tip.angle + 0.8, length)).join(""),
+    tips.map((tip) => buildLeafPath(tip, tip.angle - 0.95, tip.length * 0.86)).join(""),
+    tips.map((tip) => buildLeafPath(tip, tip.angle + 0.8, tip.length)).join(""),
   ];
 }
 

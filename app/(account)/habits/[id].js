@@ -2,15 +2,13 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 
 import { HabitDetail } from "../../../components/habits";
 import { IconButton, NavigationHeader, QueryBoundary, Screen } from "../../../components/ui";
+import { layout } from "../../../design";
 import { useHabitDetailController } from "../../../hooks/habits/useHabitDetailController";
-
-// The header cuts a longer name off, so the page shows it instead.
-const MAX_HEADER_NAME_LENGTH = 40;
 
 export default function HabitScreen() {
   const { detailQuery, habit, openHabitMenu, openDayMenu, restoreHabit } =
     useHabitDetailController();
-  const isNameLong = habit?.name.length > MAX_HEADER_NAME_LENGTH;
+  const isNameLong = habit?.name.length > layout.maxHeaderTitleLength;
   const menuButton = habit && (
     <IconButton icon={Ellipsis} label="Habit menu" onPress={openHabitMenu} />
   );
