@@ -1,7 +1,12 @@
-// Exports the production Hermes bundles, and checks them and the generated native configuration.
+// Generates the native projects and the production Hermes bundles, and checks both.
 import { checkBundles } from "./checkBundles";
 import { checkNativeConfig } from "./checkNativeConfig";
 
-checkNativeConfig();
-checkBundles();
-console.log("The bundles and the native configuration passed.");
+async function checkBuild() {
+  await checkNativeConfig();
+  console.log("The native configuration passed.");
+  checkBundles();
+  console.log("The bundles passed.");
+}
+
+checkBuild();
