@@ -74,3 +74,16 @@ test("a planned task becomes the next block", async ({ openDevice }) => {
 
   await expect(getControl(page, /^Up next · 9:00.*Call the bank$/)).toBeVisible();
 });
+
+test("a double tap on Tomorrow does not postpone the task below", async ({ openDevice }) => {
+  const page = await openDevice({ now: MONDAY_MORNING });
+  await addTask(page, "Dig at 10am");
+  await pressControl(page, "Back");
+  await addTask(page, "Sow at 11am");
+  await getControl(page, "Tomorrow, Sow").waitFor();
+
+  await getControl(page, "Tomorrow, Dig").dblclick({ delay: 80 });
+  await pressControl(page, "Undo");
+
+  await expect(getControl(page, /^Tomorrow, /)).toHaveCount(2);
+});

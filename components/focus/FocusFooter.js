@@ -1,6 +1,5 @@
 import { BREAK_MINUTES } from "../../domain/focus/focusTimer";
-import { Text } from "../ui";
-import { DoubleTapGuard } from "./DoubleTapGuard";
+import { DoubleTapGuard, Text } from "../ui";
 import { TimerButtons } from "./TimerButtons";
 
 function describeNextStep(timer, plannedMin) {

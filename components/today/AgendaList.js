@@ -11,6 +11,7 @@ import { TaskRow } from "../tasks";
 import {
   BasketIllustration,
   CardRow,
+  DoubleTapGuard,
   EmptyState,
   ScreenScrollView,
   SectionHeader,
@@ -63,6 +64,7 @@ export function AgendaList({ view, sections, header, onEndReached }) {
   const { pagePadding } = usePageLayout();
   const listRef = useScrollReset(view);
   const taskActions = useTaskActions();
+  const rows = sections.flatMap(buildRows);
 
   function renderContent({ type, item }) {
     if (type === "habit") return <AgendaHabitRow habit={item} />;
@@ -90,7 +92,7 @@ export function AgendaList({ view, sections, header, onEndReached }) {
     }
     return (
       <CardRow isFirst={row.isFirst} isLast={row.isLast}>
-        {renderContent(row)}
+        <DoubleTapGuard contentKey={rows.length}>{renderContent(row)}</DoubleTapGuard>
       </CardRow>
     );
   }
@@ -106,7 +108,7 @@ export function AgendaList({ view, sections, header, onEndReached }) {
   return (
     <FlashList
       contentContainerStyle={{ paddingBottom: spacing.lg, paddingHorizontal: pagePadding }}
-      data={sections.flatMap(buildRows)}
+      data={rows}
       getItemType={(row) => row.type}
       keyExtractor={(row) => row.key}
       ListHeaderComponent={header}

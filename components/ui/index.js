@@ -12,6 +12,7 @@ export { DateTimeRow } from "./DateTimeRow";
 export { Dialog } from "./Dialog";
 export { DisclosureRow } from "./DisclosureRow";
 export { Divider } from "./Divider";
+export { DoubleTapGuard } from "./DoubleTapGuard";
 export { EmptyState } from "./EmptyState";
 export { FieldError } from "./FieldError";
 export { FormSheet } from "./FormSheet";
