@@ -3,24 +3,27 @@ import { StyleSheet, View } from "react-native";
 import { layout, spacing } from "../../design";
 import { QUESTION_TEXTS } from "../../domain/projectText";
 import { W5H1_QUESTIONS } from "../../domain/recordSchemas";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { ListGroup, Text, Touchable } from "../ui";
 
 function AnswerRow({ question, answer, onEdit }) {
   const { label, prompt } = QUESTION_TEXTS[question];
   const shownText = answer || (onEdit ? prompt : "Not answered");
+  const { hasLargeText } = usePageLayout();
+  const rowStyle = hasLargeText ? styles.stackedRow : styles.row;
   const content = (
     <>
       <Text color={answer ? "growth" : "textMuted"} style={styles.question} variant="label">
         {label}
       </Text>
-      <Text color={answer ? "text" : "textMuted"} style={styles.answer}>
+      <Text color={answer ? "text" : "textMuted"} style={!hasLargeText && styles.answer}>
         {shownText}
       </Text>
     </>
   );
-  if (!onEdit) return <View style={styles.row}>{content}</View>;
+  if (!onEdit) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable label={`${label}: ${shownText}`} onPress={() => onEdit(question)} style={styles.row}>
+    <Touchable label={`${label}: ${shownText}`} onPress={() => onEdit(question)} style={rowStyle}>
       {content}
     </Touchable>
   );
@@ -50,6 +53,7 @@ const styles = StyleSheet.create({
     minHeight: layout.touchTarget,
     paddingVertical: 14,
   },
+  stackedRow: { paddingVertical: 14 },
   question: { minWidth: 44 },
   answer: { flex: 1 },
 });

@@ -54,8 +54,10 @@ test("the canvas's sections and sheets", { tag: "@main" }, async ({ openDevice }
   await pressControl(page, /^Edit Roots/);
   await saveScreenshot(page, "canvas-answers-editor");
   await pressControl(page, "Done");
-  await page.getByText("Add a link").scrollIntoViewIfNeeded();
+  await page.getByText("By the end of term").scrollIntoViewIfNeeded();
   await saveScreenshot(page, "canvas-answers");
+  await page.getByText("Add a link").scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "canvas-resources");
   await pressControl(page, "Project menu");
   await saveScreenshot(page, "canvas-menu");
   await pressControl(page, "Delete");

@@ -28,6 +28,16 @@ test("planning a day", async ({ openDevice }) => {
   await saveScreenshot(page, "today-task");
 });
 
+test("a day with nothing left to plan", async ({ openDevice }) => {
+  const page = await openDemoAccount(openDevice);
+  await pressControl(page, /^Today, /);
+  await pressControl(page, "Plan my day");
+  await pressControl(page, /^Add \d blocks?$/);
+  await pressControl(page, "Plan my day");
+  await getText(page, "Your day is planned").waitFor();
+  await saveScreenshot(page, "today-plan-empty");
+});
+
 test("the coach", async ({ openDevice }) => {
   const page = await openDemoAccount(openDevice);
   await saveAiKey(page, "test-key-4f2a");
