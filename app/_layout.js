@@ -2,10 +2,12 @@ import { Stack } from "expo-router";
 
 import { renderInErrorBoundary, RootProviders } from "../components/shell";
 import { LoadFailedState, Screen } from "../components/ui";
+import { useDeepLinks } from "../hooks/account/useDeepLinks";
 import { useLaunchController } from "../hooks/account/useLaunchController";
 
 export default function RootLayout() {
   const { isReady, hasFailed, isSignedIn, retryLaunch } = useLaunchController();
+  useDeepLinks();
   if (!isReady) return null;
 
   return (

@@ -1,5 +1,5 @@
 import { isEqualWith } from "es-toolkit/predicate/isEqualWith";
-import { createContext, use } from "react";
+import { createContext, use, useEffect } from "react";
 import { Keyboard } from "react-native";
 import { create } from "zustand";
 
@@ -10,6 +10,7 @@ export const useSheetStore = create(() => ({ sheets: [] }));
 
 export const SheetEntryContext = createContext(null);
 
+const dirtySheetIds = new Set();
 let nextSheetId = 1;
 
 /** Callbacks are new on each render, so they are not compared. */
@@ -49,6 +50,22 @@ function closeSheet(id) {
     sheets: sheets.map((sheet) => (sheet.id === id ? { ...sheet, isClosing: true } : sheet)),
   }));
   setTimeout(() => removeSheet(id), motion.durationMs.standard);
+}
+
+/** Uncovers the screen before a navigation. A sheet with unsaved input stays open over it. */
+export function closeUneditedSheets() {
+  for (const { id } of useSheetStore.getState().sheets) {
+    if (!dirtySheetIds.has(id)) closeSheet(id);
+  }
+}
+
+/** Keeps `closeUneditedSheets` from closing the caller's sheet while `isDirty` is true. */
+export function useDirtySheetGuard(isDirty) {
+  const { id } = use(SheetEntryContext);
+  useEffect(() => {
+    if (isDirty) dirtySheetIds.add(id);
+    return () => dirtySheetIds.delete(id);
+  }, [id, isDirty]);
 }
 
 export function removeAllSheets() {

@@ -7,6 +7,11 @@ import { createSessionManager } from "../sync/sessionManager";
 import { addTestShortcuts, TEST_USER } from "./database";
 import { createFakeServices } from "./fakes/createFakeServices";
 
+async function saveTestSession(services) {
+  const sessionStore = await openSessionStore(services);
+  await sessionStore.saveSession({ user: TEST_USER, sessionToken: "test-token" });
+}
+
 /**
  * The real app on fake services, signed in, with sync stopped and fake timers set to `now`.
  * Fill `database`, then call `renderAt(url)`.
@@ -14,10 +19,7 @@ import { createFakeServices } from "./fakes/createFakeServices";
 export async function createTestApp({ now = "2027-01-12T09:00:00.000Z", isSignedIn = true } = {}) {
   jest.useFakeTimers({ now: new Date(now) });
   const services = createFakeServices();
-  if (isSignedIn) {
-    const sessionStore = await openSessionStore(services);
-    await sessionStore.saveSession({ user: TEST_USER, sessionToken: "test-token" });
-  }
+  if (isSignedIn) await saveTestSession(services);
   const sessionManager = createSessionManager(services);
   await sessionManager.restoreSession();
   const { account } = sessionManager.stateStore.getState();
@@ -36,7 +38,23 @@ export async function createTestApp({ now = "2027-01-12T09:00:00.000Z", isSigned
     await advanceTime(0);
   }
 
-  return { services, account, database: account && addTestShortcuts(account.database), renderAt };
+  /** Signs in to a rendered app without a request. */
+  async function signIn() {
+    await saveTestSession(services);
+    await act(async () => {
+      await sessionManager.restoreSession();
+      sessionManager.stateStore.getState().account.stopSync();
+    });
+    await advanceTime(0);
+  }
+
+  return {
+    services,
+    account,
+    database: account && addTestShortcuts(account.database),
+    renderAt,
+    signIn,
+  };
 }
 
 export function advanceTime(durationMs) {

@@ -2,17 +2,20 @@ import { useClock } from "../../context/clock";
 import { formatLocalTime, formatMinutes } from "../../domain/dateFormat";
 import { toLocalTime } from "../../domain/dates";
 import { joinCaption } from "../../domain/text";
+import { openItem } from "../../hooks/common/itemActions";
 import { ListRow, MenuButton, Text } from "../ui";
 
 export function SessionRow({ session, onOpenMenu }) {
   const { timeZone, uses24HourClock } = useClock();
   const startTime = formatLocalTime(toLocalTime(session.startedAt, timeZone), uses24HourClock);
   const length = session.completed ? formatMinutes(session.plannedMin) : "Stopped early";
+  const openProject = () => openItem({ type: "project", id: session.projectId });
 
   return (
     <ListRow
       description={joinCaption([startTime, length, session.taskTitle])}
       label={session.projectTitle ?? "Deleted project"}
+      onPress={session.projectTitle ? openProject : undefined}
       trailing={
         <>
           {session.completed && (

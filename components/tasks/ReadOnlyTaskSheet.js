@@ -2,8 +2,10 @@ import Lock from "lucide-react-native/icons/lock";
 
 import { useClock } from "../../context/clock";
 import { describeDue } from "../../domain/taskDue";
+import { LinkedBlocks } from "../calendar";
 import { SourceCapture } from "../captures";
 import { ConflictNotice } from "../conflicts";
+import { LinkedReminders } from "../reminders";
 import { Banner, Sheet, Text } from "../ui";
 import { TaskProjectLink } from "./TaskProjectLink";
 
@@ -25,6 +27,8 @@ export function ReadOnlyTaskSheet({ task, project }) {
         </Text>
       )}
       <TaskProjectLink project={project} />
+      <LinkedBlocks itemId={task.id} />
+      <LinkedReminders itemId={task.id} />
       <SourceCapture targetId={task.id} />
       <ConflictNotice recordId={task.id} />
       <Banner icon={Lock} message="Harvested. Reopen to make changes." />

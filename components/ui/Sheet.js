@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { confirmDiscard } from "../../context/dialog";
-import { SheetEntryContext, useCloseSheet } from "../../context/sheets";
+import { SheetEntryContext, useCloseSheet, useDirtySheetGuard } from "../../context/sheets";
 import { useToastStore } from "../../context/toast";
 import { layout, motion, spacing } from "../../design";
 import { useBackButton } from "../../hooks/common/useBackButton";
@@ -51,6 +51,7 @@ export function Sheet({
   }
 
   useBackButton(dismissSheet);
+  useDirtySheetGuard(isDirty);
   useEffect(() => {
     if (isClosing) sheetRef.current?.forceClose();
   }, [isClosing]);

@@ -1,14 +1,20 @@
 import { router } from "expo-router";
 
 import { ITEM_ICONS } from "../../constants/itemIcons";
-import { openSheet } from "../../context/sheets";
+import { ITEM_TYPES } from "../../constants/itemTypes";
+import { closeUneditedSheets, openSheet } from "../../context/sheets";
+
+function openScreen(pathname, id) {
+  closeUneditedSheets();
+  router.push({ pathname, params: { id } });
+}
 
 const ITEM_OPENERS = {
-  note: (id) => router.push({ pathname: "/notes/[id]", params: { id } }),
-  project: (id) => router.push({ pathname: "/projects/[id]", params: { id } }),
+  note: (id) => openScreen("/notes/[id]", id),
+  project: (id) => openScreen("/projects/[id]", id),
   task: (taskId) => openSheet("task", { taskId }),
-  capture: (id) => router.push({ pathname: "/captures/[id]", params: { id } }),
-  habit: (id) => router.push({ pathname: "/habits/[id]", params: { id } }),
+  capture: (id) => openScreen("/captures/[id]", id),
+  habit: (id) => openScreen("/habits/[id]", id),
   reminder: (reminderId) => openSheet("reminder", { reminderId }),
   calendarBlock: (blockId) => openSheet("calendarBlock", { blockId }),
 };
@@ -16,6 +22,15 @@ const ITEM_OPENERS = {
 /** Opens an item's screen or sheet. `type` is a key of `ITEM_TYPES`. */
 export function openItem({ type, id }) {
   ITEM_OPENERS[type](id);
+}
+
+/** The menu entry that leads to a linked item. */
+export function buildOpenAction(item) {
+  return {
+    label: `Open ${ITEM_TYPES[item.type].label.toLowerCase()}`,
+    icon: ITEM_ICONS[item.type],
+    onPress: () => openItem(item),
+  };
 }
 
 /** The "Remind me" entry of an item's menu. */

@@ -1,8 +1,11 @@
 import { router } from "expo-router";
 import Timer from "lucide-react-native/icons/timer";
 
+import { closeUneditedSheets } from "../../context/sheets";
+
 /** Opens the timer, with `projectId` and `taskId` preselected unless a session is running. */
 export function openFocus({ projectId, taskId } = {}) {
+  closeUneditedSheets();
   router.navigate({
     pathname: "/focus",
     params: { ...(projectId && { projectId }), ...(taskId && { taskId }) },

@@ -6,7 +6,7 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 import { NEW_NOTE_PARAMETER } from "../../constants/notes";
 import { openMenu, openSheet } from "../../context/sheets";
 import { deleteNote, moveNote, setNoteCategory } from "../../storage/notes";
-import { buildRemindAction } from "../common/itemActions";
+import { buildOpenAction, buildRemindAction } from "../common/itemActions";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
 import { useProjectOptions } from "../projects/projectQueries";
 
@@ -44,6 +44,7 @@ export function useNoteActions() {
     openMenu({
       title: note.title,
       actions: [
+        note.projectId && buildOpenAction({ type: "project", id: note.projectId }),
         { label: "Category", icon: Tag, onPress: () => pickCategory(note) },
         { label: "Move", icon: FolderInput, onPress: () => pickProject(note) },
         buildRemindAction({ type: "note", id: note.id, title: note.title }),

@@ -1,20 +1,10 @@
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash2 from "lucide-react-native/icons/trash-2";
 
-import { ITEM_ICONS } from "../../constants/itemIcons";
-import { ITEM_TYPES } from "../../constants/itemTypes";
 import { openMenu } from "../../context/sheets";
 import { completeReminder, deleteReminder, reopenReminder } from "../../storage/reminders";
-import { openItem } from "../common/itemActions";
+import { buildOpenAction, openItem } from "../common/itemActions";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
-
-function buildOpenAction(item) {
-  return {
-    label: `Open ${ITEM_TYPES[item.type].label.toLowerCase()}`,
-    icon: ITEM_ICONS[item.type],
-    onPress: () => openItem(item),
-  };
-}
 
 export function useReminderActions({ id, text, linkedItem }) {
   const runComplete = useDatabaseAction(completeReminder, { undoMessage: "Reminder done" });
