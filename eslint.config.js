@@ -79,21 +79,49 @@ const NATIVE_MODULES = {
   message: "Only services/ imports native modules; get the adapter from useServices().",
 };
 
-const MISSING_IN_HERMES = [
-  ...["toSorted", "toReversed", "toSpliced", "isWellFormed", "toWellFormed"].map((property) => ({
+const HERMES_MESSAGE = "Hermes or React Native may lack it.";
+
+function restrictProperties(properties, object) {
+  return properties.map((property) => ({
+    ...(object && { object }),
     property,
-  })),
-  ...["RelativeTimeFormat", "PluralRules", "ListFormat", "Segmenter", "Locale"].map((property) => ({
-    object: "Intl",
-    property,
-  })),
-  { object: "Object", property: "groupBy" },
-  { object: "Map", property: "groupBy" },
-  { object: "Array", property: "fromAsync" },
-  { object: "Promise", property: "withResolvers" },
-  { object: "crypto", property: "randomUUID" },
-  { object: "crypto", property: "subtle" },
-].map((restriction) => ({ ...restriction, message: "Hermes may lack it." }));
+    message: HERMES_MESSAGE,
+  }));
+}
+
+const PROPERTIES_MISSING_IN_HERMES = [
+  restrictProperties(["toSorted", "toReversed", "toSpliced", "isWellFormed", "toWellFormed"]),
+  restrictProperties(["isSubsetOf", "isSupersetOf", "isDisjointFrom", "symmetricDifference"]),
+  restrictProperties(["throwIfAborted", "toBase64", "fromBase64"]),
+  restrictProperties(["RelativeTimeFormat", "PluralRules", "ListFormat", "Segmenter"], "Intl"),
+  restrictProperties(["Locale", "DisplayNames", "DurationFormat", "supportedValuesOf"], "Intl"),
+  restrictProperties(["groupBy"], "Object"),
+  restrictProperties(["groupBy"], "Map"),
+  restrictProperties(["fromAsync"], "Array"),
+  restrictProperties(["escape"], "RegExp"),
+  restrictProperties(["withResolvers", "try"], "Promise"),
+].flat();
+
+const GLOBALS_MISSING_IN_HERMES = [
+  "Buffer",
+  "crypto",
+  "document",
+  "Iterator",
+  "localStorage",
+  "location",
+  "navigator",
+  "Temporal",
+  "WebAssembly",
+  "window",
+  "Worker",
+].map((name) => ({ name, message: HERMES_MESSAGE }));
+
+// Matches calls such as `map.values().filter(...)`.
+const ITERATOR_HELPERS = {
+  selector:
+    "MemberExpression[property.name!='next'][object.callee.object.name!='Object'][object.callee.property.name=/^(keys|values|entries|matchAll)$/]",
+  message: HERMES_MESSAGE,
+};
 
 module.exports = defineConfig([
   globalIgnores([
@@ -120,9 +148,11 @@ module.exports = defineConfig([
     },
   },
   {
-    files: APP_DIRECTORIES.map((name) => `${name}/**`),
+    files: ["App.js", "index.js", ...APP_DIRECTORIES.map((name) => `${name}/**`)],
     rules: {
-      "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
+      "no-restricted-globals": ["error", ...GLOBALS_MISSING_IN_HERMES],
+      "no-restricted-properties": ["error", ...PROPERTIES_MISSING_IN_HERMES],
+      "no-restricted-syntax": ["error", ITERATOR_HELPERS],
       "no-restricted-imports": [
         "error",
         {
