@@ -1,10 +1,5 @@
 // These tables are derived from `notes` by `storage/noteIndex.js`, and never sync.
 export const CREATE_NOTE_INDEX_TABLES = `
-CREATE INDEX notesByUpdatedAt ON notes (updatedAt);
-CREATE INDEX notesByCategory ON notes (category, updatedAt) WHERE category IS NOT NULL;
-CREATE INDEX notesByProject ON notes (projectId) WHERE projectId IS NOT NULL;
-CREATE INDEX resourcesByNote ON resources (noteId) WHERE noteId IS NOT NULL;
-
 CREATE TABLE noteSummaries (id TEXT PRIMARY KEY, titleKey TEXT NOT NULL, excerpt TEXT NOT NULL);
 CREATE INDEX noteSummariesByTitleKey ON noteSummaries (titleKey, id);
 

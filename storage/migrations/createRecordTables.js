@@ -22,6 +22,7 @@ CREATE TABLE resources (
   label TEXT NOT NULL
 );
 CREATE INDEX resourcesByProject ON resources (projectId);
+CREATE INDEX resourcesByNote ON resources (noteId) WHERE noteId IS NOT NULL;
 
 CREATE TABLE branches (
   ${RECORD_COLUMNS},
@@ -46,6 +47,10 @@ CREATE TABLE tasks (
   description TEXT NOT NULL
 );
 CREATE INDEX tasksByProject ON tasks (projectId, branchId, done, "order");
+CREATE INDEX tasksByActivity ON tasks (projectId, updatedAt);
+CREATE INDEX openTasksByDue ON tasks (coalesce(dueAt, dueDate), createdAt, dueAt, dueDate, projectId, done)
+  WHERE done = 0;
+CREATE INDEX doneTasksByTime ON tasks (doneAt, projectId) WHERE done = 1;
 
 CREATE TABLE captures (
   ${RECORD_COLUMNS},
@@ -71,6 +76,11 @@ CREATE TABLE notes (
   links TEXT NOT NULL,
   blocks TEXT NOT NULL
 );
+CREATE INDEX notesByProject ON notes (projectId) WHERE projectId IS NOT NULL;
+-- The expression must match NOTE_EDITED_AT in storage/noteLists.js.
+CREATE INDEX notesByCategory ON notes (category, max(updatedAt, createdAt)) WHERE category IS NOT NULL;
+CREATE INDEX notesByEditTime ON notes (max(updatedAt, createdAt));
+CREATE INDEX notesByActivity ON notes (projectId, updatedAt) WHERE projectId IS NOT NULL;
 
 CREATE TABLE habits (
   ${RECORD_COLUMNS},
@@ -82,6 +92,7 @@ CREATE TABLE habits (
   startDate TEXT,
   scheduleHistory TEXT NOT NULL
 );
+CREATE INDEX habitsByActivity ON habits (projectId, updatedAt);
 
 CREATE TABLE habitLogs (
   ${RECORD_COLUMNS},
@@ -90,6 +101,8 @@ CREATE TABLE habitLogs (
   done INTEGER NOT NULL,
   skipped INTEGER NOT NULL
 );
+-- The expression is the log's day number; a query that repeats it reads only this index.
+CREATE INDEX habitLogsByHabit ON habitLogs (habitId, unixepoch(date) / 86400, done, skipped);
 
 CREATE TABLE reminders (
   ${RECORD_COLUMNS},
@@ -102,6 +115,8 @@ CREATE TABLE reminders (
   completedAt TEXT,
   snoozedUntil TEXT
 );
+CREATE INDEX remindersByLinkedItem ON reminders (linkedId) WHERE linkedId IS NOT NULL;
+CREATE INDEX remindersByStatus ON reminders (repeat, completedAt, fireAt);
 
 CREATE TABLE calendarBlocks (
   ${RECORD_COLUMNS},
@@ -115,6 +130,9 @@ CREATE TABLE calendarBlocks (
   taskId TEXT,
   habitId TEXT
 );
+CREATE INDEX calendarBlocksByEnd ON calendarBlocks (repeatWeekly, "end", start);
+CREATE INDEX calendarBlocksByTask ON calendarBlocks (taskId);
+CREATE INDEX calendarBlocksByHabit ON calendarBlocks (habitId);
 
 CREATE TABLE focusSessions (
   ${RECORD_COLUMNS},
@@ -127,6 +145,8 @@ CREATE TABLE focusSessions (
   pointsAwarded INTEGER NOT NULL
 );
 CREATE INDEX focusSessionsByProject ON focusSessions (projectId, completed, pointsAwarded, plannedMin);
+CREATE INDEX focusSessionsByStartTime ON focusSessions (startedAt);
+CREATE INDEX focusSessionsByActivity ON focusSessions (projectId, startedAt);
 
 CREATE TABLE coachAdvice (
   ${RECORD_COLUMNS},

@@ -1,9 +1,5 @@
-import { CREATE_ACTIVITY_INDEXES } from "./createActivityIndexes";
-import { CREATE_CALENDAR_INDEXES } from "./createCalendarIndexes";
 import { CREATE_DEVICE_STATE_TABLE } from "./createDeviceStateTable";
-import { CREATE_HABIT_AND_REMINDER_INDEXES } from "./createHabitAndReminderIndexes";
 import { CREATE_MEDIA_FILES_TABLE } from "./createMediaFilesTable";
-import { CREATE_NOTE_EDIT_TIME_INDEXES } from "./createNoteEditTimeIndexes";
 import { CREATE_NOTE_INDEX_TABLES } from "./createNoteIndexTables";
 import { CREATE_RECORD_TABLES } from "./createRecordTables";
 import { CREATE_SEARCH_TABLES } from "./createSearchTables";
@@ -19,11 +15,7 @@ export const USER_MIGRATIONS = [
   CREATE_SYNC_TABLES,
   CREATE_MEDIA_FILES_TABLE,
   CREATE_NOTE_INDEX_TABLES,
-  CREATE_HABIT_AND_REMINDER_INDEXES,
   CREATE_SEARCH_TABLES,
-  CREATE_CALENDAR_INDEXES,
-  CREATE_NOTE_EDIT_TIME_INDEXES,
-  CREATE_ACTIVITY_INDEXES,
 ];
 
 export async function applyMigrations(driver, migrations) {
