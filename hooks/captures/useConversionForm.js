@@ -1,6 +1,8 @@
+import { delay } from "es-toolkit/promise/delay";
 import { useEffectEvent, useLayoutEffect, useMemo } from "react";
 import { useWatch } from "react-hook-form";
 
+import { DOUBLE_TAP_TIMEOUT_MS } from "../../constants/timing";
 import { useClock } from "../../context/clock";
 import { useServices } from "../../context/services";
 import {
@@ -12,8 +14,6 @@ import {
 import { convertCapture } from "../../storage/captureConversion";
 import { useDatabaseMutation } from "../common/useDatabaseMutation";
 import { useSaveForm } from "../common/useSaveForm";
-
-const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /** The Sort Wizard's form. It starts over whenever `capture` is another one. */
 export function useConversionForm({ capture, onConverted }) {
@@ -31,7 +31,7 @@ export function useConversionForm({ capture, onConverted }) {
       haptics.playSuccess();
       onConverted?.();
       // The form ignores taps until this resolves, so a double tap cannot sort the next capture too.
-      await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+      await delay(DOUBLE_TAP_TIMEOUT_MS);
     },
   });
   const [targetType, dueDate] = useWatch({
