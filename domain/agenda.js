@@ -1,12 +1,12 @@
 import { groupBy } from "es-toolkit/array/groupBy";
 
 import {
+  formatInstantTime,
   formatLocalDate,
-  formatLocalTime,
   formatRelativeDate,
   formatShortDate,
 } from "./dateFormat";
-import { countDaysBetween, toLocalDate, toLocalTime } from "./dates";
+import { countDaysBetween, toLocalDate } from "./dates";
 import { parseDueDate } from "./dueDateParser";
 import { getLocalDue, toDueFields } from "./taskDue";
 import { formatCount, joinCaption } from "./text";
@@ -14,10 +14,6 @@ import { formatCount, joinCaption } from "./text";
 /** Returns the unfinished block that is running at `now` or starts next, or undefined. */
 export function findUpcomingOccurrence(occurrences, now) {
   return occurrences.find((occurrence) => occurrence.end > now && !occurrence.isDone);
-}
-
-function formatInstantTime(instant, { timeZone, uses24HourClock }) {
-  return formatLocalTime(toLocalTime(instant, timeZone), uses24HourClock);
 }
 
 /** Returns, for example, "3 leaves · 2 habits · next at 10:00". */

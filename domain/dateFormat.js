@@ -1,7 +1,7 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 
-import { countDaysBetween } from "./dates";
+import { countDaysBetween, toLocalTime } from "./dates";
 
 const RELATIVE_DAY_NAMES = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" };
 
@@ -31,6 +31,10 @@ export function formatRelativeDate(localDate, today) {
 
 export function formatLocalTime(localTime, uses24HourClock) {
   return format(parseISO(`2000-01-01T${localTime}`), uses24HourClock ? "H:mm" : "h:mm a");
+}
+
+export function formatInstantTime(instant, { timeZone, uses24HourClock }) {
+  return formatLocalTime(toLocalTime(instant, timeZone), uses24HourClock);
 }
 
 /** Returns, for example, "45m", "2h" or "7h 20m". */

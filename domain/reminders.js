@@ -1,4 +1,4 @@
-import { formatLocalTime, formatRelativeDate } from "./dateFormat";
+import { formatInstantTime, formatRelativeDate } from "./dateFormat";
 import {
   addLocalDays,
   getWeekday,
@@ -70,9 +70,9 @@ export function getOccurrenceOnDate(reminder, localDate, timeZone) {
 
 /** Says when the reminder next fires, or when it did. */
 export function describeFireTime(reminder, clock) {
-  const { today, timeZone, uses24HourClock } = clock;
+  const { today, timeZone } = clock;
   const instant = getNextFireTime(reminder, clock) ?? reminder.fireAt;
-  const label = `${formatRelativeDate(toLocalDate(instant, timeZone), today)} at ${formatLocalTime(toLocalTime(instant, timeZone), uses24HourClock)}`;
+  const label = `${formatRelativeDate(toLocalDate(instant, timeZone), today)} at ${formatInstantTime(instant, clock)}`;
   if (instant === reminder.snoozedUntil) return `Snoozed · ${label}`;
   return reminder.repeat === "none" ? label : `${label} · ${REPEAT_LABELS[reminder.repeat]}`;
 }

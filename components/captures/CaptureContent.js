@@ -4,7 +4,8 @@ import { StyleSheet } from "react-native";
 
 import { useClock } from "../../context/clock";
 import { spacing } from "../../design";
-import { formatCaptureDate, formatCaptureTime } from "../../domain/captures/captureText";
+import { formatCaptureDate } from "../../domain/captures/captureText";
+import { formatInstantTime } from "../../domain/dateFormat";
 import { joinCaption } from "../../domain/text";
 import { formatDisplayUrl } from "../../domain/urls";
 import { openExternalUrl } from "../../hooks/common/navigation";
@@ -41,7 +42,10 @@ export function CaptureContent({ capture }) {
         </Card>
       ) : null}
       <Text color="textMuted" variant="label">
-        {joinCaption([formatCaptureDate(capture, clock), formatCaptureTime(capture, clock)])}
+        {joinCaption([
+          formatCaptureDate(capture, clock),
+          formatInstantTime(capture.createdAt, clock),
+        ])}
       </Text>
     </>
   );

@@ -7,9 +7,9 @@ import { layout, radius, spacing } from "../../design";
 import {
   CAPTURE_KIND_LABELS,
   formatCaptureDate,
-  formatCaptureTime,
   getCaptureTitle,
 } from "../../domain/captures/captureText";
+import { formatInstantTime } from "../../domain/dateFormat";
 import { joinCaption } from "../../domain/text";
 import { formatDisplayUrl } from "../../domain/urls";
 import { MediaImage } from "../media";
@@ -30,7 +30,7 @@ export function CapturePreview({ capture, showsDate = false, ...touchableProps }
   const details = joinCaption([
     describeSource(capture),
     showsDate && formatCaptureDate(capture, clock),
-    formatCaptureTime(capture, clock),
+    formatInstantTime(capture.createdAt, clock),
   ]);
   const label = `${title}, ${details}`;
 

@@ -1,5 +1,5 @@
-import { formatLocalTime, formatRelativeDate } from "../dateFormat";
-import { toLocalDate, toLocalTime } from "../dates";
+import { formatRelativeDate } from "../dateFormat";
+import { toLocalDate } from "../dates";
 import { truncateText } from "../text";
 import { formatDisplayUrl } from "../urls";
 
@@ -29,10 +29,6 @@ export function getCaptureBody({ text, url }) {
 
 export function formatCaptureDate({ createdAt }, { today, timeZone }) {
   return formatRelativeDate(toLocalDate(createdAt, timeZone), today);
-}
-
-export function formatCaptureTime({ createdAt }, { timeZone, uses24HourClock }) {
-  return formatLocalTime(toLocalTime(createdAt, timeZone), uses24HourClock);
 }
 
 /** Returns, for example, "0:42" or "10:00". */

@@ -1,14 +1,14 @@
 import { z } from "zod/v3";
 
 import { MAX_LENGTH } from "../../constants/limits";
-import { formatShortDate } from "../dateFormat";
+import { formatInstantTime, formatShortDate } from "../dateFormat";
 import { toLocalDate } from "../dates";
 import { parseDueDate } from "../dueDateParser";
 import { allowNull, localTime } from "../fieldSchemas";
 import { noteSchema, projectSchema, taskSchema } from "../recordSchemas";
 import { truncateText } from "../text";
 import { formatDisplayUrl } from "../urls";
-import { CAPTURE_KIND_LABELS, formatCaptureTime } from "./captureText";
+import { CAPTURE_KIND_LABELS } from "./captureText";
 
 export const MAX_TITLE_LENGTHS = {
   note: MAX_LENGTH.noteTitle,
@@ -33,7 +33,7 @@ export function findCaptureDue({ text, createdAt }, timeZone) {
 function buildFallbackTitle(capture, clock) {
   if (capture.url) return formatDisplayUrl(capture.url);
   const date = formatShortDate(toLocalDate(capture.createdAt, clock.timeZone), clock.today);
-  return `${CAPTURE_KIND_LABELS[capture.kind]}, ${date} ${formatCaptureTime(capture, clock)}`;
+  return `${CAPTURE_KIND_LABELS[capture.kind]}, ${date} ${formatInstantTime(capture.createdAt, clock)}`;
 }
 
 /** Returns the first line of the text, shortened to fit. A task's title omits the date phrase. */

@@ -1,6 +1,6 @@
 // Renders the fields of a record of any collection as text, for comparing two versions.
-import { formatLocalTime, formatMinutes, formatShortDate } from "../dateFormat";
-import { toLocalDate, toLocalTime } from "../dates";
+import { formatInstantTime, formatLocalTime, formatMinutes, formatShortDate } from "../dateFormat";
+import { toLocalDate } from "../dates";
 import { getMediaId } from "../media";
 import { QUESTION_TEXTS } from "../projectText";
 
@@ -26,7 +26,7 @@ function formatTime(localTime, { uses24HourClock }) {
 /** Returns, for example, "4 Jan, 10:00". */
 export function formatInstant(instant, clock) {
   const date = formatDate(toLocalDate(instant, clock.timeZone), clock);
-  return `${date}, ${formatTime(toLocalTime(instant, clock.timeZone), clock)}`;
+  return `${date}, ${formatInstantTime(instant, clock)}`;
 }
 
 function formatFlag(isSet) {
