@@ -3,7 +3,7 @@ import MicOff from "lucide-react-native/icons/mic-off";
 import { useState } from "react";
 
 import { useServices } from "../../context/services";
-import { usePermission } from "../../hooks/captures/usePermission";
+import { usePermissionRequest } from "../../hooks/captures/usePermissionRequest";
 import { Button, Sheet } from "../ui";
 import { DeviceNotice } from "./DeviceNotice";
 import { RecordingSheet } from "./RecordingSheet";
@@ -18,7 +18,7 @@ const GRANTED_NOTICE = { icon: Mic, title: "The microphone is ready" };
 /** Asks for the microphone and records at once. After a visit to settings it waits for a tap. */
 export function RecorderSheet({ onCaptured }) {
   const { audio } = useServices();
-  const isGranted = usePermission(audio);
+  const isGranted = usePermissionRequest(audio);
   const [showsNotice, setShowsNotice] = useState(false);
   if (isGranted === false && !showsNotice) setShowsNotice(true);
 

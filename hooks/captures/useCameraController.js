@@ -3,12 +3,12 @@ import { useState } from "react";
 import { useServices } from "../../context/services";
 import { useCloseSheet } from "../../context/sheets";
 import { useImageCapture } from "./useImageCapture";
-import { usePermission } from "./usePermission";
+import { usePermissionRequest } from "./usePermissionRequest";
 
 export function useCameraController({ onCaptured }) {
   const { camera } = useServices();
   const closeSheet = useCloseSheet();
-  const isGranted = usePermission(camera);
+  const isGranted = usePermissionRequest(camera);
   const [previewStatus, setPreviewStatus] = useState("starting");
   const [facing, setFacing] = useState("back");
   const imageCapture = useImageCapture({

@@ -1,27 +1,17 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
-
 import { useAccount } from "../../context/account";
 import { useServices } from "../../context/services";
 import { showToast } from "../../context/toast";
-import { useAppStateChange } from "../common/useAppStateChange";
-
-const QUERY_KEY = ["notificationPermission"];
+import { usePermissionQuery } from "../common/usePermissionQuery";
 
 /** The permission, rechecked on foreground. `permission` is undefined until it has been read. */
 export function useNotificationPermission() {
   const { notifier } = useServices();
   const { notificationScheduler } = useAccount();
-  const queryClient = useQueryClient();
-  const query = useQuery({
-    queryKey: QUERY_KEY,
-    queryFn: () => notifier.getPermission(),
-    staleTime: 0,
-  });
-  useAppStateChange({ onForeground: query.refetch });
+  const query = usePermissionQuery("notifications", () => notifier.getPermission());
 
   async function requestPermission() {
     const permission = await notifier.requestPermission();
-    queryClient.setQueryData(QUERY_KEY, permission);
+    query.setPermission(permission);
     await notificationScheduler.rescheduleAll();
     return permission;
   }
@@ -42,9 +32,9 @@ export function useNotificationPermission() {
     });
   }
 
-  const canRequest = Boolean(query.data?.canAsk) && !query.data.isGranted;
+  const canRequest = Boolean(query.permission?.canAsk) && !query.permission.isGranted;
   const settingsAction = canRequest
     ? { label: "Turn on", onPress: requestPermission }
     : { label: "Open settings", onPress: notifier.openSettings };
-  return { permission: query.data, settingsAction, requestIfUnasked, requestAfterSave };
+  return { permission: query.permission, settingsAction, requestIfUnasked, requestAfterSave };
 }

@@ -6,7 +6,7 @@ import { useAppStateChange } from "../common/useAppStateChange";
  * Asks for the permission of `service` (the camera or audio service) on mount, and rechecks a
  * denial on foreground. Returns whether it is granted, or null until the user has answered.
  */
-export function usePermission(service) {
+export function usePermissionRequest(service) {
   const [isGranted, setIsGranted] = useState(null);
 
   useEffect(() => {
