@@ -19,15 +19,18 @@ async function recoverPickedImage() {
 async function reduceImage(uri) {
   const context = ImageManipulator.manipulate(uri);
   // The picker can report a size of 0, so the decoded image is measured.
-  let image = await context.renderAsync();
+  const sourceImage = await context.renderAsync();
+  let resizedImage;
   try {
-    const resizeTarget = getResizeTarget(image);
-    if (resizeTarget) image = await context.resize(resizeTarget).renderAsync();
+    const resizeTarget = getResizeTarget(sourceImage);
+    if (resizeTarget) resizedImage = await context.resize(resizeTarget).renderAsync();
+    const image = resizedImage ?? sourceImage;
     const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     return { uri: result.uri };
   } finally {
     context.release();
-    image.release();
+    sourceImage.release();
+    resizedImage?.release();
   }
 }
 

@@ -14,6 +14,8 @@ jest.mock("expo-image-manipulator", () => ({
 
 const PICKER_RESULT = { canceled: false, assets: [{ uri: "file:///a.heic", width: 0, height: 0 }] };
 
+const releaseImage = jest.fn();
+
 /** Like the native module, `resize` also enlarges, and distorts when it is given both sides. */
 function mockSourceImage(sourceSize) {
   let size = sourceSize;
@@ -30,7 +32,7 @@ function mockSourceImage(sourceSize) {
         savedImages.push({ ...renderedSize, ...options });
         return { uri: "file:///reduced.jpg" };
       }
-      return { ...renderedSize, saveAsync, release() {} };
+      return { ...renderedSize, saveAsync, release: releaseImage };
     },
     release() {},
   };
@@ -51,6 +53,15 @@ test.each([
   expect(savedImages).toEqual([
     { width: expectedWidth, height: expectedHeight, format: "jpeg", compress: 0.8 },
   ]);
+});
+
+test("releases the full-size bitmap as well as the resized one", async () => {
+  mockSourceImage({ width: 4000, height: 3000 });
+  releaseImage.mockClear();
+
+  await images.reduceImage("file:///a.heic");
+
+  expect(releaseImage).toHaveBeenCalledTimes(2);
 });
 
 test.each([
