@@ -1,5 +1,5 @@
 import { getCaptureBody, getCaptureTitle } from "../domain/captures/captureText";
-import { conversionSchema, getOverflowText } from "../domain/captures/conversion";
+import { conversionSchema, getOverflowText, omitTitleLine } from "../domain/captures/conversion";
 import { RuleError } from "../domain/errors";
 import { buildBlocksFromText, createBlock } from "../domain/notes/blocks";
 import { toDueFields } from "../domain/taskDue";
@@ -10,7 +10,7 @@ import { createTask } from "./tasks";
 import { requireRecord, updateRecord } from "./writePath";
 
 function createNoteTarget(transaction, capture, { title, projectId }) {
-  const body = getCaptureBody(capture);
+  const body = getCaptureBody({ text: omitTitleLine(capture.text, title), url: capture.url });
   const imageBlocks =
     capture.kind === "image" ? [createBlock({ type: "image", mediaPath: capture.mediaPath })] : [];
   const textBlocks = body ? buildBlocksFromText(body) : [];

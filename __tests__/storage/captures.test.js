@@ -116,6 +116,14 @@ describe("converting a capture", () => {
     ]);
   });
 
+  test("into a note does not repeat the title as the first block", async () => {
+    const capture = await addCapture({ text: "Lighting\nWarm bulbs" });
+
+    const note = await runConversion(capture, { targetType: "note", title: "Lighting" });
+
+    expect(note.blocks).toMatchObject([{ text: "Warm bulbs" }]);
+  });
+
   test("twice at once creates one target", async () => {
     const capture = await addCapture();
 

@@ -63,6 +63,11 @@ export function suggestConversion(capture, clock) {
   };
 }
 
+/** Returns `text` without a first line that only repeats `title`, if more lines follow it. */
+export function omitTitleLine(text, title) {
+  return text?.startsWith(`${title}\n`) ? text.slice(title.length).replace(/^\n+/, "") : text;
+}
+
 /** Returns the whole text of `capture`, or "" if `title` and `dueDate` already hold all of it. */
 export function getOverflowText(capture, { title, dueDate }, timeZone) {
   const text = capture.text?.trim() ?? "";
