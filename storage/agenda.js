@@ -11,6 +11,8 @@ import { selectRecords } from "./recordTables";
 import { addLinkedItems } from "./reminderLists";
 import { countDueTasks, listDueTasks, listRecentlyDoneTasks, sortByDue } from "./taskLists";
 
+const MAX_OVERDUE_REMINDER_COUNT = 20;
+
 /** Returns the habits that are scheduled on `today` and not skipped, each with `done`. */
 async function listScheduledHabits(reader, today) {
   const dayNumber = toDayNumber(today);
@@ -31,6 +33,17 @@ async function listScheduledHabits(reader, today) {
   });
 }
 
+/** A one-off reminder of an earlier day stays listed until the end of the day of its completion. */
+function listOverdueReminders(reader, dayStart) {
+  const selectOverdue = "SELECT * FROM reminders WHERE repeat = 'none' AND fireAt < ?";
+  return selectRecords(
+    reader,
+    `${selectOverdue} AND completedAt IS NULL UNION ALL ${selectOverdue} AND completedAt >= ?
+     ORDER BY fireAt DESC LIMIT ?`,
+    [dayStart, dayStart, dayStart, MAX_OVERDUE_REMINDER_COUNT],
+  );
+}
+
 async function listDayReminders(reader, { today, timeZone }) {
   const { start, end } = getRangeBounds({ startDate: today, dayCount: 1, timeZone });
   const candidates = await selectRecords(
@@ -43,7 +56,8 @@ async function listDayReminders(reader, { today, timeZone }) {
     const occurrence = getOccurrenceOnDate(reminder, today, timeZone);
     return occurrence ? { ...reminder, time: occurrence.time } : [];
   });
-  return addLinkedItems(reader, sortBy(reminders, ["time", "id"]));
+  const overdueReminders = (await listOverdueReminders(reader, start)).reverse();
+  return addLinkedItems(reader, [...overdueReminders, ...sortBy(reminders, ["time", "id"])]);
 }
 
 /** A task that was completed today keeps its position, so a check can be taken back in place. */

@@ -64,6 +64,20 @@ test("today's reminders are listed in order of time", async () => {
   expect((await readToday()).reminders).toMatchObject([{ text: "Once" }, { text: "Weekly" }]);
 });
 
+test.each([
+  [null, 1],
+  ["2027-01-12T08:00:00.000Z", 1],
+  ["2027-01-11T11:00:00.000Z", 0],
+])(
+  "yesterday's reminder with completedAt %s counts %i today",
+  async (completedAt, expectedCount) => {
+    const fireAt = "2027-01-11T10:00:00.000Z";
+    await database.saveRecord("reminders", { text: "Call", fireAt, completedAt });
+
+    expect((await readToday()).reminders).toHaveLength(expectedCount);
+  },
+);
+
 test("an undated task with a missing project comes before the tasks of projects", async () => {
   const project = await database.saveRecord("projects", { title: "Garden" });
   await database.saveRecord("tasks", { title: "Dig", projectId: project.id });

@@ -5,6 +5,7 @@ import { readAgenda, readAgendaSummary } from "../../storage/agenda";
 import { OCCURRENCE_TABLES } from "../../storage/calendarOccurrences";
 import { listDoneTasks, listDueTasks, listUndatedTasks } from "../../storage/taskLists";
 import { useDatabaseQuery } from "../common/useDatabaseQuery";
+import { useIsFirstPull } from "../common/useIsFirstPull";
 import { useNow } from "../common/useNow";
 import { REMINDER_TABLES } from "../reminders/reminderQueries";
 
@@ -36,10 +37,11 @@ export function useTodayPageQuery({ view, limits }) {
 /** Returns one line about today, or undefined while it loads. */
 export function useAgendaCaption() {
   const clock = { ...useClock(), now: useNow() };
+  const isFirstPull = useIsFirstPull();
   const { data: summary } = useDatabaseQuery({
     queryKey: ["today", "summary", clock.today, clock.timeZone],
     tables: OCCURRENCE_TABLES,
     read: (reader) => readAgendaSummary(reader, clock),
   });
-  return summary && describeAgenda(summary, clock);
+  return summary && !isFirstPull ? describeAgenda(summary, clock) : undefined;
 }
