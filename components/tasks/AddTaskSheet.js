@@ -4,11 +4,12 @@ import Plus from "lucide-react-native/icons/plus";
 import { MAX_LENGTH } from "../../constants/limits";
 import { useBranchOptions } from "../../hooks/projects/projectQueries";
 import { useAddTaskForm } from "../../hooks/tasks/taskForms";
-import { Badge, Chip, ChipRow, FormSheet, FormTextField } from "../ui";
+import { Badge, Chip, ChipRow, FormSheet, FormTextField, ListGroup } from "../ui";
 import { NO_BRANCH_OPTION } from "./TaskLocationRows";
+import { TypedDueRow } from "./TypedDueRow";
 
 export function AddTaskSheet({ projectId, branchId: initialBranchId = null }) {
-  const { form, branchId, addedTitles, selectBranch } = useAddTaskForm({
+  const { form, draft, typedDue, branchId, addedTitles, selectBranch } = useAddTaskForm({
     projectId,
     initialBranchId,
   });
@@ -53,6 +54,9 @@ export function AddTaskSheet({ projectId, branchId: initialBranchId = null }) {
           ))}
         </ChipRow>
       )}
+      <ListGroup>
+        <TypedDueRow draft={draft} typedDue={typedDue} />
+      </ListGroup>
     </FormSheet>
   );
 }

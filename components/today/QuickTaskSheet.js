@@ -1,14 +1,12 @@
-import Calendar from "lucide-react-native/icons/calendar";
 import Plus from "lucide-react-native/icons/plus";
 
 import { MAX_LENGTH } from "../../constants/limits";
 import { useQuickTaskForm } from "../../hooks/today/useQuickTaskForm";
-import { TaskLocationRows, TaskRepeatRow } from "../tasks";
-import { FormSheet, FormTextField, ListGroup, ListRow, TextButton } from "../ui";
+import { TaskLocationRows, TaskRepeatRow, TypedDueRow } from "../tasks";
+import { FormSheet, FormTextField, ListGroup } from "../ui";
 
 export function QuickTaskSheet({ defaultDueDate }) {
-  const { form, dueLabel, hasParsedDate, usesParsedDate, toggleParsedDate } =
-    useQuickTaskForm(defaultDueDate);
+  const { form, draft, typedDue } = useQuickTaskForm(defaultDueDate);
 
   return (
     <FormSheet form={form} submitIcon={Plus} submitLabel="Add" title="Add a leaf">
@@ -22,21 +20,7 @@ export function QuickTaskSheet({ defaultDueDate }) {
         placeholder="Call the bank on Friday at 10am"
       />
       <ListGroup>
-        <ListRow
-          color={hasParsedDate && usesParsedDate ? "growth" : "text"}
-          icon={Calendar}
-          label={dueLabel}
-          description={hasParsedDate ? null : "Type a day or a time to change it"}
-          trailing={
-            hasParsedDate && (
-              <TextButton
-                color="textSecondary"
-                label={usesParsedDate ? "Keep as text" : "Use typed date"}
-                onPress={toggleParsedDate}
-              />
-            )
-          }
-        />
+        <TypedDueRow draft={draft} typedDue={typedDue} />
         <TaskRepeatRow form={form} />
         <TaskLocationRows form={form} />
       </ListGroup>

@@ -1,5 +1,6 @@
 // The controllers of the task sheets.
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 
 import { useClock } from "../../context/clock";
 import { useServices } from "../../context/services";
@@ -12,6 +13,7 @@ import { createTask, editTask, moveTask } from "../../storage/tasks";
 import { useDatabaseMutation } from "../common/useDatabaseMutation";
 import { useRecordForm } from "../common/useRecordForm";
 import { useSaveForm } from "../common/useSaveForm";
+import { useTypedDueDate } from "./useTypedDueDate";
 
 const titleFormSchema = taskSchema.pick({ title: true });
 const locationFormSchema = taskSchema.pick({ projectId: true, branchId: true });
@@ -25,13 +27,15 @@ export function useAddTaskForm({ projectId, initialBranchId }) {
   const runCreate = useDatabaseMutation(createTask);
   const [branchId, setBranchId] = useState(initialBranchId);
   const [addedTitles, setAddedTitles] = useState([]);
+  const typedDue = useTypedDueDate();
 
   const form = useSaveForm({
     schema: titleFormSchema,
     defaultValues: { title: "" },
     async onSave({ title }) {
       const submittedText = form.getValues("title");
-      await runCreate({ projectId, branchId, title });
+      await runCreate(typedDue.applyDate({ projectId, branchId, title }));
+      typedDue.setIsEnabled(true);
       haptics.playSelection();
       setAddedTitles((titles) => [...titles, title]);
       // Characters typed during the save start the next title.
@@ -41,7 +45,8 @@ export function useAddTaskForm({ projectId, initialBranchId }) {
       form.setFocus("title");
     },
   });
-  return { form, branchId, addedTitles, selectBranch: setBranchId };
+  const draft = useWatch({ control: form.control });
+  return { form, draft, typedDue, branchId, addedTitles, selectBranch: setBranchId };
 }
 
 export function useTaskForm(task) {
