@@ -88,7 +88,7 @@ test("an image survives the round trip with its caption", async () => {
   expect([...(await target.mediaStore.readFile(image.mediaPath))]).toEqual([1, 2]);
 });
 
-test.each(["# 1 seller", "Total\n---", "---\ntags: [a]\n---"])(
+test.each(["# 1 seller", "&#32;", "Total\n---", "---\ntags: [a]\n---"])(
   "the paragraph %j reads the same after the round trip",
   async (text) => {
     const source = await createImportDevice();
@@ -114,6 +114,9 @@ test("the blocks after an unclosed code fence keep their type", async () => {
 test.each([
   { type: "heading", text: "Order #" },
   { type: "paragraph", text: "- ```\n  depth\n  ```" },
+  { type: "paragraph", text: "    Sow in March" },
+  { type: "paragraph", text: "\tSow in March\n\tor April" },
+  { type: "checklist", text: "Dig\n\nthe north bed" },
 ])("the $type $text is unchanged by the round trip", async (noteBlock) => {
   const source = await createImportDevice();
   await source.runWrite(createNote, { title: "Seeds", blocks: [noteBlock] });
@@ -122,6 +125,22 @@ test.each([
 
   expect((await target.findNote("Seeds")).blocks).toMatchObject([noteBlock]);
 });
+
+test.each(["  Then rest", "    - Spade\n    - Fork"])(
+  "the paragraph %j stays separate from a checklist item above it",
+  async (text) => {
+    const source = await createImportDevice();
+    const blocks = [
+      { type: "checklist", text: "Dig" },
+      { type: "paragraph", text },
+    ];
+    await source.runWrite(createNote, { title: "Bed", blocks });
+
+    const target = await moveNotes(source);
+
+    expect((await target.findNote("Bed")).blocks).toMatchObject(blocks);
+  },
+);
 
 test.each([
   ["../Plan: A/B?", "Plan A B"],

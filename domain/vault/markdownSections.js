@@ -1,8 +1,11 @@
+import { range } from "es-toolkit/math/range";
 import MarkdownIt from "markdown-it";
 
 const CHECKLIST_PATTERN = /^\s*(?:[-*+]|\d+[.)])\s+\[([ xX])\](?:\s|$)/;
 const QUOTE_MARKER_PATTERN = /^ {0,3}> ?/gm;
+const ENCODED_INDENT_PATTERN = /^&#(9|32);/gm;
 const LIST_TOKEN_TYPES = ["bullet_list_open", "ordered_list_open"];
+const PARAGRAPH_TOKEN_COUNT = 3;
 
 // Without the reference rule, a link definition stays a paragraph instead of being consumed.
 const blockParser = new MarkdownIt().disable(["inline", "reference"]);
@@ -23,7 +26,7 @@ function parseTopLevelSection(token, nextToken, source) {
     default:
       return {
         type: "paragraph",
-        text: source,
+        text: source.replace(ENCODED_INDENT_PATTERN, (_, code) => String.fromCharCode(code)),
         isProse: token.type === "paragraph_open",
         isTable: token.type === "table_open",
       };
@@ -32,9 +35,25 @@ function parseTopLevelSection(token, nextToken, source) {
 
 function parseChecklistItem(source) {
   const match = CHECKLIST_PATTERN.exec(source);
-  if (!match) return null;
   const text = source.slice(match[0].length).replace(/\n[ \t]+/g, "\n");
   return { type: "checklist", text, checked: match[1] !== " " };
+}
+
+/** Returns the line range of the paragraph at `tokens[index]` and those that directly follow it. */
+function getParagraphRunLines(tokens, index) {
+  let lastIndex = index;
+  while (tokens[lastIndex + PARAGRAPH_TOKEN_COUNT].type === "paragraph_open") {
+    lastIndex += PARAGRAPH_TOKEN_COUNT;
+  }
+  return [tokens[index].map[0], tokens[lastIndex].map[1]];
+}
+
+/** Returns the indexes of the lines of `text` that Markdown reads as indented code. */
+export function listIndentedCodeLines(text) {
+  return blockParser
+    .parse(text, {})
+    .filter((token) => token.type === "code_block" && token.level === 0)
+    .flatMap((token) => range(...token.map));
 }
 
 /**
@@ -64,9 +83,9 @@ export function parseSections(body) {
     if (token.level === 0) {
       const source = readLines(...token.map);
       addSection(token.map, parseTopLevelSection(token, tokens[index + 1], source));
-    } else if (token.type === "paragraph_open") {
-      const item = parseChecklistItem(readLines(...token.map));
-      if (item) addSection(token.map, item);
+    } else if (token.type === "paragraph_open" && CHECKLIST_PATTERN.test(lines[token.map[0]])) {
+      const itemLines = getParagraphRunLines(tokens, index);
+      addSection(itemLines, parseChecklistItem(readLines(...itemLines)));
     }
   });
   addUnclaimedLines(lines.length);

@@ -5,6 +5,7 @@ import { splitFencedCode } from "../notes/markdown";
 import { getTitleKey } from "../notes/titles";
 import { countUtf8Bytes } from "../text";
 import { addExportedNames, hasFrontMatter } from "./frontMatter";
+import { listIndentedCodeLines } from "./markdownSections";
 
 export const ATTACHMENT_DIRECTORY = "Attachments";
 
@@ -13,11 +14,12 @@ const UNSAFE_CHARACTER_PATTERN = /[\p{Cc}<>:"/\\|?*#^[\]]/gu;
 const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 // A name has at most 255 bytes, which must leave room for a number and the extension.
 const MAX_NAME_BYTES = 200;
-const BLOCK_MARKER_PATTERN = /^(?=#{1,6}(?: |$)|>|[-*+] \[[ xX]\])/gm;
+const BLOCK_MARKER_PATTERN = /^(?=#{1,6}(?: |$)|>|[-*+] \[[ xX]\]|&#(?:9|32);)/gm;
 const HEADING_UNDERLINE_PATTERN = /(\S *\n)(?=(?:-+|=+) *$)/gm;
 const HEADING_CLOSER_PATTERN = /(^| )#+ *$/;
 // An indented fence belongs to a list item, and ends with it.
 const OPENING_FENCE_PATTERN = /^(`{3,}|~{3,})/;
+const NESTED_BLOCK_PATTERN = /^\s+(?:[-*+] |\d+[.)] |```|~~~)/;
 
 function toSafeName(text) {
   const characters = Array.from(text.normalize("NFC").replace(UNSAFE_CHARACTER_PATTERN, " "));
@@ -50,7 +52,7 @@ export function getAttachmentPath(mediaPath) {
   return `${ATTACHMENT_DIRECTORY}/${parsePath(mediaPath).fileName}`;
 }
 
-/** Keeps a paragraph's line from being read as a heading, a quote or a checklist item. */
+/** Keeps a paragraph's line from being read as a heading, quote, checklist item or indent. */
 function escapeBlockMarkers(text) {
   return splitFencedCode(text)
     .map((segment) =>
@@ -61,6 +63,21 @@ function escapeBlockMarkers(text) {
             .replace(HEADING_UNDERLINE_PATTERN, "$1\\"),
     )
     .join("");
+}
+
+/**
+ * Markdown reads an indented line as code, or as part of a checklist item above it, so the indent's
+ * first character is written as a character reference. A list or fence stays nested in that item.
+ */
+function encodeIndents(text, followsChecklist) {
+  if (followsChecklist && NESTED_BLOCK_PATTERN.test(text)) return text;
+  const lineIndexes = new Set(listIndentedCodeLines(text));
+  if (followsChecklist) lineIndexes.add(0);
+  const encodeIndent = (line) => line.replace(/^[ \t]/, (indent) => `&#${indent.charCodeAt(0)};`);
+  return text
+    .split("\n")
+    .map((line, index) => (lineIndexes.has(index) ? encodeIndent(line) : line))
+    .join("\n");
 }
 
 /** An unclosed fence ends with its block in a note, but would extend to the end of a file. */
@@ -76,7 +93,7 @@ function formatHeading(text) {
   return HEADING_CLOSER_PATTERN.test(line) ? `## ${line} #` : `## ${line}`;
 }
 
-function formatBlock({ type, text, checked, mediaPath }, rootPath) {
+function formatBlock({ type, text, checked, mediaPath }, rootPath, followsChecklist) {
   if (type === "heading") return formatHeading(text);
   if (type === "quote") return `> ${text.replace(/\n/g, "\n> ")}`;
   if (type === "checklist") return `- [${checked ? "x" : " "}] ${text.replace(/\n/g, "\n  ")}`;
@@ -84,7 +101,8 @@ function formatBlock({ type, text, checked, mediaPath }, rootPath) {
     const label = text.replace(/[[\]\\]/g, "\\$&").replace(/\n/g, " ");
     return `![${label}](${rootPath}${getAttachmentPath(mediaPath)})`;
   }
-  return closeFence(hasFrontMatter(text) ? text : escapeBlockMarkers(text));
+  if (hasFrontMatter(text)) return closeFence(text);
+  return closeFence(encodeIndents(escapeBlockMarkers(text), followsChecklist));
 }
 
 /** Returns the text of the file at `path`. The links of `blocks` must already be file names. */
@@ -96,7 +114,8 @@ export function formatNoteFile({ title, category, blocks }, path) {
       const nextBlock = writtenBlocks[index + 1];
       const isInChecklist = block.type === "checklist" && nextBlock?.type === "checklist";
       const separator = !nextBlock || isInChecklist ? "\n" : "\n\n";
-      return formatBlock(block, "../".repeat(directories.length)) + separator;
+      const followsChecklist = writtenBlocks[index - 1]?.type === "checklist";
+      return formatBlock(block, "../".repeat(directories.length), followsChecklist) + separator;
     })
     .join("");
 
