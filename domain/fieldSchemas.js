@@ -1,3 +1,4 @@
+import { mapValues } from "es-toolkit/object/mapValues";
 import { z } from "zod/v3";
 
 import { countCodePoints, formatCount } from "./text";
@@ -22,8 +23,12 @@ function isStorableJson(value, depth = 0) {
 }
 
 /** PostgreSQL cannot store NUL or a lone surrogate, and a user can neither see nor fix one. */
-export const text = z.string().transform((value) => value.replace(UNSTORABLE_CHARACTERS, "\uFFFD"));
-export const trimmedText = text.transform((value) => value.trim());
+function replaceUnstorableCharacters(value) {
+  return typeof value === "string" ? value.replace(UNSTORABLE_CHARACTERS, "\uFFFD") : value;
+}
+
+export const text = z.string().transform(replaceUnstorableCharacters);
+export const trimmedText = z.string().trim().transform(replaceUnstorableCharacters);
 
 export const id = z.string().uuid().toLowerCase();
 export const int32 = z
@@ -55,6 +60,16 @@ export function allowNull(schema) {
 
 export function defineList(itemSchema) {
   return z.array(itemSchema).default(() => []);
+}
+
+/**
+ * A list of objects whose strings are cleaned as `text` is. It has one transform for all items,
+ * because each zod transform retains its parse context until a full garbage collection.
+ */
+export function defineObjectList(shape) {
+  return defineList(z.object(shape)).transform((items) =>
+    items.map((item) => mapValues(item, replaceUnstorableCharacters)),
+  );
 }
 
 export function formatExcessLength(excessLength) {

@@ -12,6 +12,7 @@ import {
 import {
   allowNull,
   defineList,
+  defineObjectList,
   defineRequiredText,
   flag,
   id,
@@ -89,10 +90,10 @@ export const captureSchema = z.object({
   sortedToId: allowNull(id),
 });
 
-export const noteBlockSchema = z.object({
-  id: allowNull(text),
+const noteBlocksSchema = defineObjectList({
+  id: allowNull(z.string()),
   type: z.enum(["paragraph", "heading", "checklist", "image", "quote"]),
-  text: text.default(""),
+  text: z.string().default(""),
   checked: flag,
   mediaPath: allowNull(mediaPath),
 });
@@ -100,8 +101,8 @@ export const noteBlockSchema = z.object({
 export const noteSchema = z.object({
   title: defineRequiredText(MAX_LENGTH.noteTitle, "Give the note a title."),
   category: allowNull(text),
-  blocks: defineList(noteBlockSchema),
-  links: defineList(z.object({ toNoteId: allowNull(id), title: text })),
+  blocks: noteBlocksSchema,
+  links: defineObjectList({ toNoteId: allowNull(id), title: z.string() }),
   projectId: allowNull(id),
 });
 

@@ -53,7 +53,7 @@ function buildImageBlock(link, file, vault) {
 
 /** An image splits a paragraph. In any other section it stays as text, and its block follows. */
 function buildSectionBlocks(section, file, vault) {
-  const { type, checked } = section;
+  const { type, checked = false } = section;
   const blocks = [];
   const followingImages = [];
   let text = "";
@@ -82,5 +82,5 @@ export function buildNoteBlocks(file, vault) {
   return [{ type: "paragraph", text: file.frontMatter }, ...parseSections(file.body)]
     .flatMap((section) => buildSectionBlocks(section, file, vault))
     .filter((block) => block.type !== "paragraph" || block.text !== "")
-    .map((block, index) => ({ id: `block-${index}`, ...block }));
+    .map((block, index) => ({ id: `block-${index}`, checked: false, mediaPath: null, ...block }));
 }

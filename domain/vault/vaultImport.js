@@ -4,7 +4,6 @@ import { parsePath } from "../import/paths";
 import { MAX_MEDIA_BYTES } from "../media";
 import { appendTitleNumber, getTitleKey, sanitizeTitle } from "../notes/titles";
 import { buildNoteLinks, listLinkTargets } from "../notes/wikiLinks";
-import { noteSchema } from "../recordSchemas";
 import { countUtf8Bytes } from "../text";
 import { buildNoteBlocks } from "./noteBlocks";
 import { createVaultIndex } from "./vaultIndex";
@@ -82,12 +81,14 @@ export async function planVaultImport(vaultFiles, { storedNotes, reportProgress 
 
   function buildNotes(file) {
     const blocks = buildNoteBlocks(file, vault);
-    const content = noteSchema.parse({
+    // The write path validates the note. Every field is set here, so that its size is exact.
+    const content = {
       title: file.title,
-      category: file.category ?? parsePath(file.path).directories[0],
+      category: file.category ?? parsePath(file.path).directories[0] ?? null,
+      projectId: null,
       blocks,
       links: buildNoteLinks(listLinkTargets(blocks), linksByKey),
-    });
+    };
     if (countUtf8Bytes(JSON.stringify(content)) <= MAX_RECORD_BYTES) {
       return [{ id: file.id, updatedAt: file.updatedAt, ...content }];
     }
