@@ -1,17 +1,17 @@
 import { sumBy } from "es-toolkit/math/sumBy";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../design";
 import { formatMinutes } from "../../domain/dateFormat";
 import { formatCount } from "../../domain/text";
+import { usePageLimit } from "../../hooks/common/usePageLimit";
 import { Card, ProgressBar, Text, TextButton } from "../ui";
 
 const BAR_PAGE_SIZE = 6;
 
 /** `totals` is a list of `{id, title, minuteCount, sessionCount}`, largest first. */
 export function ProjectMinutesChart({ totals }) {
-  const [barCount, setBarCount] = useState(BAR_PAGE_SIZE);
+  const { limit, raiseLimit } = usePageLimit(BAR_PAGE_SIZE);
   const totalMinutes = sumBy(totals, (total) => total.minuteCount);
   const sessionCount = sumBy(totals, (total) => total.sessionCount);
 
@@ -29,7 +29,7 @@ export function ProjectMinutesChart({ totals }) {
         <Text role="heading" variant="cardTitle">
           By project
         </Text>
-        {totals.slice(0, barCount).map(({ id, title, minuteCount }) => {
+        {totals.slice(0, limit).map(({ id, title, minuteCount }) => {
           const label = title ?? "Deleted projects";
           return (
             <View key={String(id)} style={styles.bar}>
@@ -45,9 +45,7 @@ export function ProjectMinutesChart({ totals }) {
             </View>
           );
         })}
-        {totals.length > barCount && (
-          <TextButton label="Show more" onPress={() => setBarCount(barCount + BAR_PAGE_SIZE)} />
-        )}
+        {totals.length > limit && <TextButton label="Show more" onPress={raiseLimit} />}
       </Card>
     </>
   );

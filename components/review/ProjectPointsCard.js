@@ -1,11 +1,11 @@
 import { sumBy } from "es-toolkit/math/sumBy";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { layout, spacing } from "../../design";
 import { formatCount } from "../../domain/text";
 import { openItem } from "../../hooks/common/itemActions";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
+import { usePageLimit } from "../../hooks/common/usePageLimit";
 import { ProjectTree } from "../tree";
 import { Card, ProgressBar, Text, TextButton, Touchable } from "../ui";
 
@@ -15,7 +15,7 @@ const PAGE_SIZE = 6;
 /** `projects` is sorted by `points`, most first. */
 export function ProjectPointsCard({ projects }) {
   const { contentWidth } = usePageLayout();
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const { limit, raiseLimit } = usePageLimit(PAGE_SIZE);
   const summaries = projects.flatMap((project) => project.summary ?? []);
   const treeWidth = (contentWidth - spacing.lg) / summaries.length;
   const totalPoints = sumBy(projects, (project) => project.points);
@@ -53,9 +53,7 @@ export function ProjectPointsCard({ projects }) {
           </View>
         </Touchable>
       ))}
-      {projects.length > limit && (
-        <TextButton label="Show more" onPress={() => setLimit(limit + PAGE_SIZE)} />
-      )}
+      {projects.length > limit && <TextButton label="Show more" onPress={raiseLimit} />}
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { openSheet } from "../../context/sheets";
 import { CAPTURE_PAGE_SIZE } from "../../domain/captures/captureRows";
 import { formatNumber } from "../../domain/text";
 import { listOpenCaptureIds } from "../../storage/captures";
+import { usePageLimit } from "../common/usePageLimit";
 import { useCapturePageQuery } from "./captureQueries";
 import { useCaptureActions } from "./useCaptureActions";
 
@@ -15,17 +16,17 @@ function describeOpenCount(openCount) {
 export function useInboxController() {
   const { database } = useAccount();
   const [status, setStatus] = useState("open");
-  const [limit, setLimit] = useState(CAPTURE_PAGE_SIZE);
+  const { limit, raiseLimit, resetLimit } = usePageLimit(CAPTURE_PAGE_SIZE);
   const pageQuery = useCapturePageQuery({ status, limit });
   const page = pageQuery.data;
 
   function loadNextPage() {
-    if (page?.captures.length === limit) setLimit(limit + CAPTURE_PAGE_SIZE);
+    if (page?.captures.length === limit) raiseLimit();
   }
 
   function selectStatus(nextStatus) {
     setStatus(nextStatus);
-    setLimit(CAPTURE_PAGE_SIZE);
+    resetLimit();
   }
 
   async function convertAllCaptures() {

@@ -5,6 +5,7 @@ import { openSheet } from "../../context/sheets";
 import { createNote, findNoteIdByTitle } from "../../storage/notes";
 import { openItem } from "../common/itemActions";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
+import { usePageLimit } from "../common/usePageLimit";
 import { useCategories, useNotePageQuery } from "./noteQueries";
 import { openNewNote, useNoteActions } from "./useNoteActions";
 
@@ -19,15 +20,17 @@ function openNote({ id }) {
 
 export function useNoteListController() {
   const categories = useCategories();
-  const [filter, setFilter] = useState({ searchText: "", category: null, limit: NOTE_PAGE_SIZE });
+  const [filter, setFilter] = useState({ searchText: "", category: null });
+  const { limit, raiseLimit, resetLimit } = usePageLimit(NOTE_PAGE_SIZE);
   // A category ends with its last note, and the filter with it.
   const selectedCategory = categories.find(({ name }) => name === filter.category) ?? null;
   const category = selectedCategory?.name ?? null;
-  const pageQuery = useNotePageQuery({ ...filter, category });
+  const pageQuery = useNotePageQuery({ ...filter, category, limit });
   const runFindOrCreate = useDatabaseAction(findOrCreateNoteId);
 
   function changeFilter(changes) {
-    setFilter((current) => ({ ...current, limit: NOTE_PAGE_SIZE, ...changes }));
+    setFilter((current) => ({ ...current, ...changes }));
+    resetLimit();
   }
 
   function selectCategory(name) {
@@ -35,8 +38,7 @@ export function useNoteListController() {
   }
 
   function loadNextPage() {
-    if (!pageQuery.data?.hasMore || pageQuery.isFetching) return;
-    changeFilter({ limit: filter.limit + NOTE_PAGE_SIZE });
+    if (pageQuery.data?.hasMore && !pageQuery.isFetching) raiseLimit();
   }
 
   async function createSearchedNote() {

@@ -5,6 +5,7 @@ import { PROJECT_PAGE_SIZE } from "../../constants/limits";
 import { useClock } from "../../context/clock";
 import { openSheet } from "../../context/sheets";
 import { formatLongDate } from "../../domain/dateFormat";
+import { usePageLimit } from "../common/usePageLimit";
 import { useProjectPageQuery } from "./projectQueries";
 
 function openProject(project) {
@@ -15,12 +16,12 @@ export function useProjectListController() {
   const { today } = useClock();
   const [stageFilter, setStageFilter] = useState("all");
   const [includesArchived, setIncludesArchived] = useState(false);
-  const [limit, setLimit] = useState(PROJECT_PAGE_SIZE);
+  const { limit, raiseLimit, resetLimit } = usePageLimit(PROJECT_PAGE_SIZE);
   const pageQuery = useProjectPageQuery({ stageFilter, includesArchived, limit });
 
   function selectStageFilter(nextFilter) {
     setStageFilter(nextFilter);
-    setLimit(PROJECT_PAGE_SIZE);
+    resetLimit();
   }
 
   function revealNewProject() {
@@ -28,7 +29,7 @@ export function useProjectListController() {
   }
 
   function loadNextPage() {
-    if (pageQuery.data?.hasMore && !pageQuery.isFetching) setLimit(limit + PROJECT_PAGE_SIZE);
+    if (pageQuery.data?.hasMore && !pageQuery.isFetching) raiseLimit();
   }
 
   return {

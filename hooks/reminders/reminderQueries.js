@@ -1,3 +1,5 @@
+import { keepPreviousData } from "@tanstack/react-query";
+
 import { ITEM_TYPES } from "../../constants/itemTypes";
 import { useClock } from "../../context/clock";
 import { findReminder, listLinkedReminders, listReminderPage } from "../../storage/reminderLists";
@@ -14,7 +16,7 @@ export function useReminderPageQuery({ status, limit }) {
     queryKey: ["reminders", status, limit, now, timeZone],
     tables: REMINDER_TABLES,
     read: (reader) => listReminderPage(reader, { status, limit, now, timeZone }),
-    placeholderData: (previousData) => previousData,
+    placeholderData: keepPreviousData,
   });
 }
 

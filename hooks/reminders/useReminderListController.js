@@ -1,23 +1,29 @@
 import { useState } from "react";
 
 import { openSheet } from "../../context/sheets";
+import { usePageLimit } from "../common/usePageLimit";
 import { useReminderPageQuery } from "./reminderQueries";
 
 const PAGE_SIZE = 50;
 
 export function useReminderListController() {
-  const [page, setPage] = useState({ status: "upcoming", limit: PAGE_SIZE });
-  const remindersQuery = useReminderPageQuery(page);
+  const [status, setStatus] = useState("upcoming");
+  const { limit, raiseLimit, resetLimit } = usePageLimit(PAGE_SIZE);
+  const remindersQuery = useReminderPageQuery({ status, limit });
 
   function loadNextPage() {
-    if (remindersQuery.data?.length === page.limit)
-      setPage({ ...page, limit: page.limit + PAGE_SIZE });
+    if (remindersQuery.data?.length === limit) raiseLimit();
+  }
+
+  function selectStatus(nextStatus) {
+    setStatus(nextStatus);
+    resetLimit();
   }
 
   return {
     remindersQuery,
-    status: page.status,
-    selectStatus: (status) => setPage({ status, limit: PAGE_SIZE }),
+    status,
+    selectStatus,
     loadNextPage,
     openCreateForm: () => openSheet("reminderForm"),
   };

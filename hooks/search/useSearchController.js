@@ -8,19 +8,16 @@ import { searchItems } from "../../storage/search";
 import { openItem } from "../common/itemActions";
 import { useDatabaseQuery } from "../common/useDatabaseQuery";
 import { useDeviceState } from "../common/useDeviceState";
+import { usePageLimit } from "../common/usePageLimit";
 
 const SEARCHED_TABLES = Object.values(ITEM_TYPES).map(({ collection }) => collection);
 const MAX_RECENT_SEARCH_COUNT = 6;
 
 export function useSearchController() {
-  const [{ searchText, type, pageCount }, setFilter] = useState({
-    searchText: "",
-    type: null,
-    pageCount: 1,
-  });
+  const [{ searchText, type }, setFilter] = useState({ searchText: "", type: null });
+  const { limit, raiseLimit, resetLimit } = usePageLimit(SEARCH_PAGE_SIZE);
   const recentSearches = useDeviceState("recentSearches", []);
-  const limit = type ? pageCount * SEARCH_PAGE_SIZE : SEARCH_GROUP_SIZE;
-  const options = { searchText: searchText.trim(), type, limit };
+  const options = { searchText: searchText.trim(), type, limit: type ? limit : SEARCH_GROUP_SIZE };
   const resultsQuery = useDatabaseQuery({
     queryKey: ["search", options],
     tables: SEARCHED_TABLES,
@@ -29,12 +26,13 @@ export function useSearchController() {
   });
 
   function changeFilter(changes) {
-    setFilter((current) => ({ ...current, pageCount: 1, ...changes }));
+    setFilter((current) => ({ ...current, ...changes }));
+    resetLimit();
   }
 
   function loadNextPage() {
     const hasMore = type && resultsQuery.data?.groups[0]?.hasMore;
-    if (hasMore && !resultsQuery.isFetching) changeFilter({ pageCount: pageCount + 1 });
+    if (hasMore && !resultsQuery.isFetching) raiseLimit();
   }
 
   function openResult(result) {
