@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 
@@ -6,8 +5,7 @@ import { useClock } from "../../context/clock";
 import { spacing } from "../../design";
 import { buildCaptureRows } from "../../domain/captures/captureRows";
 import { formatRelativeDate } from "../../domain/dateFormat";
-import { usePageLayout } from "../../hooks/common/usePageLayout";
-import { BasketIllustration, EmptyState, ScreenScrollView, Text } from "../ui";
+import { BasketIllustration, EmptyState, ScreenList, ScreenScrollView, Text } from "../ui";
 import { InboxIllustration } from "./InboxIllustration";
 import { OpenCaptureRow } from "./OpenCaptureRow";
 import { SortedCaptureRow } from "./SortedCaptureRow";
@@ -26,7 +24,6 @@ const EMPTY_MESSAGES = {
 };
 
 export function CaptureList({ ref, page, actions, onEndReached }) {
-  const { pagePadding } = usePageLayout();
   const { today, timeZone } = useClock();
   const rows = useMemo(() => buildCaptureRows(page.captures, timeZone), [page.captures, timeZone]);
   const CaptureRow = page.status === "open" ? OpenCaptureRow : SortedCaptureRow;
@@ -49,14 +46,12 @@ export function CaptureList({ ref, page, actions, onEndReached }) {
   }
 
   return (
-    <FlashList
-      contentContainerStyle={{ paddingHorizontal: pagePadding }}
+    <ScreenList
       data={rows}
       getItemType={(row) => row.capture?.kind ?? "date"}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       keyExtractor={(row) => row.key}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       ref={ref}
       renderItem={renderRow}

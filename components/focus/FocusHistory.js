@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import Timer from "lucide-react-native/icons/timer";
 import { StyleSheet, View } from "react-native";
@@ -7,8 +6,7 @@ import { useClock } from "../../context/clock";
 import { spacing } from "../../design";
 import { formatMinutes, formatRelativeDate } from "../../domain/dateFormat";
 import { buildHistoryRows } from "../../domain/focus/historyRows";
-import { usePageLayout } from "../../hooks/common/usePageLayout";
-import { CardRow, EmptyState, SegmentedControl, Text } from "../ui";
+import { CardRow, EmptyState, ScreenList, SegmentedControl, Text } from "../ui";
 import { HourglassIllustration } from "./HourglassIllustration";
 import { ProjectMinutesChart } from "./ProjectMinutesChart";
 import { SessionRow } from "./SessionRow";
@@ -21,7 +19,6 @@ const PERIOD_OPTIONS = [
 
 export function FocusHistory({ history, dayCount, onSelectDayCount, onOpenMenu, onEndReached }) {
   const { today, timeZone } = useClock();
-  const { pagePadding } = usePageLayout();
 
   function renderRow({ item: row }) {
     if (row.type === "session") {
@@ -44,8 +41,8 @@ export function FocusHistory({ history, dayCount, onSelectDayCount, onOpenMenu, 
   }
 
   return (
-    <FlashList
-      contentContainerStyle={{ paddingBottom: spacing.xxl, paddingHorizontal: pagePadding }}
+    <ScreenList
+      bottomPadding={spacing.xxl}
       data={buildHistoryRows(history.sessions, timeZone)}
       getItemType={(row) => row.type}
       keyExtractor={(row) => row.key}
@@ -69,7 +66,6 @@ export function FocusHistory({ history, dayCount, onSelectDayCount, onOpenMenu, 
           )}
         </View>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       renderItem={renderRow}
     />

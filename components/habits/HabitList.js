@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { partition } from "es-toolkit/array/partition";
 import Archive from "lucide-react-native/icons/archive";
 import { useState } from "react";
@@ -6,9 +5,8 @@ import { StyleSheet, View } from "react-native";
 
 import { layout, spacing } from "../../design";
 import { isScheduledState } from "../../domain/habits/habitHistory";
-import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { NotificationPermissionBanner } from "../reminders";
-import { DisclosureRow, Text, WeekStrip } from "../ui";
+import { DisclosureRow, ScreenList, Text, WeekStrip } from "../ui";
 import { DayProgressCard } from "./DayProgressCard";
 import { HabitRow } from "./HabitRow";
 
@@ -16,7 +14,6 @@ const UNSCHEDULED_HEADER = { id: "unscheduledHeader" };
 const ARCHIVED_HEADER = { id: "archivedHeader" };
 
 export function HabitList({ habits, selectedDate, firstListedDate, onSelectDate, onSetDone }) {
-  const { pagePadding } = usePageLayout();
   const [showsArchived, setShowsArchived] = useState(false);
   const [archivedHabits, activeHabits] = partition(habits, (habit) => habit.archived);
   const [scheduledHabits, unscheduledHabits] = partition(activeHabits, (habit) =>
@@ -60,16 +57,12 @@ export function HabitList({ habits, selectedDate, firstListedDate, onSelectDate,
     </View>
   );
   return (
-    <FlashList
-      contentContainerStyle={{
-        paddingBottom: layout.floatingButtonClearance,
-        paddingHorizontal: pagePadding,
-      }}
+    <ScreenList
+      bottomPadding={layout.floatingButtonClearance}
       data={rows}
       getItemType={(item) => (item.name ? "habit" : item.id)}
       keyExtractor={(item) => item.id}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={renderRow}
     />
   );

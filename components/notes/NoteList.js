@@ -1,13 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
-
 import { layout } from "../../design";
-import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { useScrollReset } from "../../hooks/common/useScrollReset";
-import { CardRow, ScreenScrollView } from "../ui";
+import { CardRow, ScreenList, ScreenScrollView } from "../ui";
 import { NoteRow } from "./NoteRow";
 
 export function NoteList({ notes, filterKey, emptyState, onOpenNote, onOpenMenu, onEndReached }) {
-  const { pagePadding } = usePageLayout();
   const listRef = useScrollReset(filterKey);
   if (notes.length === 0) {
     return <ScreenScrollView keyboardDismissMode="on-drag">{emptyState}</ScreenScrollView>;
@@ -22,16 +18,12 @@ export function NoteList({ notes, filterKey, emptyState, onOpenNote, onOpenMenu,
   }
 
   return (
-    <FlashList
-      contentContainerStyle={{
-        paddingBottom: layout.floatingButtonClearance,
-        paddingHorizontal: pagePadding,
-      }}
+    <ScreenList
+      bottomPadding={layout.floatingButtonClearance}
       data={notes}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       keyExtractor={(note) => note.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       ref={listRef}
       renderItem={renderRow}

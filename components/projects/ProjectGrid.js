@@ -1,11 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { chunk } from "es-toolkit/array/chunk";
 import Moon from "lucide-react-native/icons/moon";
 import { StyleSheet, View } from "react-native";
 
 import { layout, spacing } from "../../design";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
-import { DisclosureRow } from "../ui";
+import { DisclosureRow, ScreenList } from "../ui";
 import { ProjectCard } from "./ProjectCard";
 
 const ARCHIVED_HEADER_ROW = { key: "archivedHeader" };
@@ -30,7 +29,7 @@ export function ProjectGrid({
   onOpenProject,
   onEndReached,
 }) {
-  const { contentWidth, pagePadding, isTablet, hasLargeText } = usePageLayout();
+  const { contentWidth, isTablet, hasLargeText } = usePageLayout();
   const columnCount = (isTablet ? 3 : 2) - (hasLargeText ? 1 : 0);
   const cardWidth = (contentWidth - spacing.md * (columnCount - 1)) / columnCount;
 
@@ -60,17 +59,13 @@ export function ProjectGrid({
   }
 
   return (
-    <FlashList
-      contentContainerStyle={{
-        paddingBottom: layout.floatingButtonClearance,
-        paddingHorizontal: pagePadding,
-      }}
+    <ScreenList
+      bottomPadding={layout.floatingButtonClearance}
       data={buildRows(page, columnCount)}
       getItemType={(row) => (row.projects ? "projects" : "header")}
       keyExtractor={(row) => row.key}
       ListEmptyComponent={emptyState}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       renderItem={renderRow}
     />

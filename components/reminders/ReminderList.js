@@ -1,9 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 
 import { spacing } from "../../design";
-import { usePageLayout } from "../../hooks/common/usePageLayout";
-import { BasketIllustration, Card, EmptyState, ScreenScrollView } from "../ui";
+import { BasketIllustration, Card, EmptyState, ScreenList, ScreenScrollView } from "../ui";
 import { ReminderIllustration } from "./ReminderIllustration";
 import { ReminderRow } from "./ReminderRow";
 
@@ -29,7 +27,6 @@ function renderReminder({ item }) {
 }
 
 export function ReminderList({ reminders, status, onEndReached }) {
-  const { pagePadding } = usePageLayout();
   if (reminders.length === 0) {
     return (
       <ScreenScrollView>
@@ -38,11 +35,9 @@ export function ReminderList({ reminders, status, onEndReached }) {
     );
   }
   return (
-    <FlashList
-      contentContainerStyle={{ paddingHorizontal: pagePadding }}
+    <ScreenList
       data={reminders}
       keyExtractor={(reminder) => reminder.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       renderItem={renderReminder}
     />

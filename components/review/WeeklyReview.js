@@ -1,9 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../design";
-import { usePageLayout } from "../../hooks/common/usePageLayout";
-import { EmptyState, SectionHeader, StatsCard } from "../ui";
+import { EmptyState, ScreenList, SectionHeader, StatsCard } from "../ui";
 import { BenchIllustration } from "./BenchIllustration";
 import { HabitRatesCard } from "./HabitRatesCard";
 import { HarvestCard } from "./HarvestCard";
@@ -13,7 +11,6 @@ import { TimeChartCard } from "./TimeChartCard";
 
 export function WeeklyReview({ review, projectActions }) {
   const { projects, days, habits, harvests, sortedCaptureCount, inactiveProjects } = review;
-  const { pagePadding } = usePageLayout();
   const hasMinutes = days.some((day) => day.plannedMinutes + day.focusedMinutes > 0);
   const isEmpty =
     !hasMinutes && projects.length + habits.length + harvests.length + sortedCaptureCount === 0;
@@ -46,12 +43,11 @@ export function WeeklyReview({ review, projectActions }) {
     </View>
   );
   return (
-    <FlashList
-      contentContainerStyle={{ paddingBottom: spacing.xxl, paddingHorizontal: pagePadding }}
+    <ScreenList
+      bottomPadding={spacing.xxl}
       data={inactiveProjects}
       keyExtractor={(project) => project.id}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => <InactiveProjectCard actions={projectActions} project={item} />}
     />
   );

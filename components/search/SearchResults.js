@@ -1,12 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 
 import { ITEM_TYPES } from "../../constants/itemTypes";
 import { spacing } from "../../design";
 import { truncateText } from "../../domain/text";
-import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { useScrollReset } from "../../hooks/common/useScrollReset";
-import { CardRow, EmptyState, ScreenScrollView, SectionHeader } from "../ui";
+import { CardRow, EmptyState, ScreenList, ScreenScrollView, SectionHeader } from "../ui";
 import { SearchIllustration } from "./SearchIllustration";
 import { SearchResultRow } from "./SearchResultRow";
 
@@ -24,7 +22,6 @@ function buildRows(groups) {
 
 export function SearchResults({ results, onOpenResult, onSelectType, onEndReached }) {
   const { groups, searchText, type } = results;
-  const { pagePadding } = usePageLayout();
   const listRef = useScrollReset(`${type}/${searchText}`);
 
   function renderRow({ item: { group, result, isFirst, isLast } }) {
@@ -60,14 +57,13 @@ export function SearchResults({ results, onOpenResult, onSelectType, onEndReache
     );
   }
   return (
-    <FlashList
-      contentContainerStyle={{ paddingBottom: spacing.xxl, paddingHorizontal: pagePadding }}
+    <ScreenList
+      bottomPadding={spacing.xxl}
       data={buildRows(groups)}
       getItemType={(row) => (row.result ? "result" : "header")}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       keyExtractor={(row) => row.key}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       ref={listRef}
       renderItem={renderRow}

@@ -1,9 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../design";
 import { joinCaption } from "../../domain/text";
-import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { useScrollReset } from "../../hooks/common/useScrollReset";
 import { useTaskActions } from "../../hooks/tasks/useTaskActions";
 import { ReminderRow } from "../reminders";
@@ -13,6 +11,7 @@ import {
   CardRow,
   DoubleTapGuard,
   EmptyState,
+  ScreenList,
   ScreenScrollView,
   SectionHeader,
   TextButton,
@@ -61,7 +60,6 @@ function buildRows(section) {
 
 /** `sections` come from `useTodayController`. */
 export function AgendaList({ view, sections, header, onEndReached }) {
-  const { pagePadding } = usePageLayout();
   const listRef = useScrollReset(view);
   const taskActions = useTaskActions();
   const rows = sections.flatMap(buildRows);
@@ -106,13 +104,12 @@ export function AgendaList({ view, sections, header, onEndReached }) {
     );
   }
   return (
-    <FlashList
-      contentContainerStyle={{ paddingBottom: spacing.lg, paddingHorizontal: pagePadding }}
+    <ScreenList
+      bottomPadding={spacing.lg}
       data={rows}
       getItemType={(row) => row.type}
       keyExtractor={(row) => row.key}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       ref={listRef}
       renderItem={renderRow}

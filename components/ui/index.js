@@ -37,6 +37,7 @@ export { QueryBoundary } from "./QueryBoundary";
 export { RainIllustration } from "./RainIllustration";
 export { SceneBackdrop } from "./SceneBackdrop";
 export { Screen } from "./Screen";
+export { ScreenList } from "./ScreenList";
 export { ScreenScrollView } from "./ScreenScrollView";
 export { SearchField } from "./SearchField";
 export { SectionHeader } from "./SectionHeader";
