@@ -1,13 +1,12 @@
 import { useClock } from "../../context/clock";
-import { formatLocalTime, formatMinutes } from "../../domain/dateFormat";
-import { toLocalTime } from "../../domain/dates";
+import { formatInstantTime, formatMinutes } from "../../domain/dateFormat";
 import { joinCaption } from "../../domain/text";
 import { openItem } from "../../hooks/common/itemActions";
 import { ListRow, MenuButton, Text } from "../ui";
 
 export function SessionRow({ session, onOpenMenu }) {
-  const { timeZone, uses24HourClock } = useClock();
-  const startTime = formatLocalTime(toLocalTime(session.startedAt, timeZone), uses24HourClock);
+  const clock = useClock();
+  const startTime = formatInstantTime(session.startedAt, clock);
   const length = session.completed ? formatMinutes(session.plannedMin) : "Stopped early";
   const openProject = () => openItem({ type: "project", id: session.projectId });
 

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../design";
+import { formatNumber } from "../../domain/text";
 import { Text, TextButton } from "../ui";
 
 const INITIAL_NAME_COUNT = 3;
@@ -17,7 +18,7 @@ export function OmissionRow({ title, explanation, count, names }) {
         <Text style={styles.title} variant="bodyStrong">
           {title}
         </Text>
-        <Text color="textSecondary">{count.toLocaleString("en")}</Text>
+        <Text color="textSecondary">{formatNumber(count)}</Text>
       </View>
       <Text color="textSecondary" variant="supporting">
         {explanation}

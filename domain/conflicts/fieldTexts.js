@@ -1,10 +1,9 @@
 // Renders the fields of a record of any collection as text, for comparing two versions.
 import { formatInstantTime, formatLocalTime, formatMinutes, formatShortDate } from "../dateFormat";
 import { toLocalDate } from "../dates";
+import { formatWeekday } from "../habits/habitSchedule";
 import { getMediaId } from "../media";
 import { QUESTION_TEXTS } from "../projectText";
-
-const WEEKDAY_NAMES = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
 
 /** The collection that each reference field points to. */
 export const REFERENCE_COLLECTIONS = {
@@ -71,7 +70,7 @@ const FIELDS = {
   done: { label: "Done", format: formatFlag },
   dueDate: { label: "Due date", format: formatDate },
   dueAt: { label: "Due time", format: formatInstant },
-  weekdays: { label: "Days", format: formatList((weekday) => WEEKDAY_NAMES[weekday], ", ") },
+  weekdays: { label: "Days", format: formatList((weekday) => formatWeekday(weekday, "EEE"), ", ") },
   remindAt: { label: "Reminder", format: formatTime },
   startDate: { label: "Started", format: formatDate },
   fireAt: { label: "Rings", format: formatInstant },

@@ -2,9 +2,10 @@ import { attempt } from "es-toolkit/util/attempt";
 
 import { BYTES_PER_MEGABYTE } from "../../constants/import";
 import { RuleError } from "../errors";
+import { formatNumber } from "../text";
 
 function formatMegabytes(byteCount) {
-  return `${Math.ceil(byteCount / BYTES_PER_MEGABYTE).toLocaleString("en")} MB`;
+  return `${formatNumber(Math.ceil(byteCount / BYTES_PER_MEGABYTE))} MB`;
 }
 
 /** `subject` starts the message for the user, as in "This file". */

@@ -2,7 +2,7 @@
 import { groupBy } from "es-toolkit/array/groupBy";
 import { uniq } from "es-toolkit/array/uniq";
 
-import { formatCount, joinCaption } from "../text";
+import { formatCount, formatNumber, joinCaption } from "../text";
 
 const COLLECTION_NOUNS = {
   projects: ["project"],
@@ -95,7 +95,7 @@ export function formatImportCount({ collection, count }) {
 
 export function describeMerge({ updatedCount, restoredCount }) {
   return joinCaption([
-    updatedCount > 0 && `${updatedCount.toLocaleString("en")} newer than yours`,
-    restoredCount > 0 && `${restoredCount.toLocaleString("en")} that you had deleted`,
+    updatedCount > 0 && `${formatNumber(updatedCount)} newer than yours`,
+    restoredCount > 0 && `${formatNumber(restoredCount)} that you had deleted`,
   ]);
 }
