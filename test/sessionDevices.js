@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { WebSocket } from "ws";
@@ -6,6 +5,7 @@ import { WebSocket } from "ws";
 import { createMemoryCalendar } from "../dev/fakes/memoryCalendar";
 import { createSessionManager } from "../sync/sessionManager";
 import { addTestShortcuts } from "./database";
+import { createEmail } from "./email";
 import { createFakeExportFiles } from "./fakes/exportFiles";
 import { createFakeMediaFiles } from "./fakes/mediaFiles";
 import { createFakeSecretStore } from "./fakes/secretStore";
@@ -15,10 +15,6 @@ const WAIT_TIMEOUT_MS = 20_000;
 const sessionManagers = [];
 
 globalThis.WebSocket ??= WebSocket;
-
-export function createEmail() {
-  return `${randomUUID()}@example.com`;
-}
 
 /** A phone without screens: the real session manager on fake services, against the real server. */
 export async function createSessionDevice(email = createEmail()) {

@@ -1,9 +1,8 @@
-import { randomUUID } from "node:crypto";
-
 import { createApiClient, createSession } from "../api/apiClient";
 import { pullRemoteChanges } from "../sync/pullChanges";
 import { pushPendingChanges } from "../sync/pushChanges";
 import { createTestDatabase } from "./database";
+import { createEmail } from "./email";
 
 /** A test database that pushes to and pulls from the real server, only when told to. */
 export async function createSyncDevice(
@@ -29,7 +28,7 @@ export async function createSyncDevice(
 
 /** Returns `deviceCount` devices of one new account. */
 export function createSyncDevices(deviceCount) {
-  const email = `${randomUUID()}@example.com`;
+  const email = createEmail();
   return Promise.all(Array.from({ length: deviceCount }, () => createSyncDevice(email)));
 }
 

@@ -1,5 +1,4 @@
 // Replays a generated history on three devices of one account, against the real server.
-import { randomUUID } from "node:crypto";
 
 import { createApiClient, createSession } from "../api/apiClient";
 import { saveEditedFields } from "../storage/editorWrites";
@@ -8,6 +7,7 @@ import { revertChanges } from "../storage/undo";
 import { deleteRecord, saveRecord } from "../storage/writePath";
 import { createSyncEngine } from "../sync/syncEngine";
 import { createTestDatabase } from "./database";
+import { createEmail } from "./email";
 import { createNodeSqlite } from "./nodeSqlite";
 
 export const DEVICE_COUNT = 3;
@@ -147,7 +147,7 @@ async function readState({ database }) {
  */
 export async function replayHistory({ clockOffsets, steps }) {
   const apiUrl = process.env.TEST_API_URL;
-  const { user, sessionToken } = await createSession(apiUrl, `dev:${randomUUID()}@example.com`);
+  const { user, sessionToken } = await createSession(apiUrl, `dev:${createEmail()}`);
   const devices = await Promise.all(clockOffsets.map((offsetMs) => createDevice(user, offsetMs)));
   const history = {
     user,

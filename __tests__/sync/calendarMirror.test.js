@@ -1,6 +1,7 @@
 import { addLocalDays, toLocalDate } from "../../domain/dates";
 import { deleteOccurrence, editOccurrence } from "../../storage/calendarBlocks";
-import { createEmail, createSessionDevice, stopAllDevices } from "../../test/sessionDevices";
+import { createEmail } from "../../test/email";
+import { createSessionDevice, stopAllDevices } from "../../test/sessionDevices";
 import { createSyncDevice } from "../../test/syncDevices";
 
 const DATE = addLocalDays(toLocalDate(Date.now(), "UTC"), 1);

@@ -1,9 +1,9 @@
-import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { countPendingChanges } from "../../storage/pendingChanges";
 import { saveRecords } from "../../storage/writePath";
 import { startApiServer } from "../../test/apiServer";
+import { createEmail } from "../../test/email";
 import { startPostgresCluster } from "../../test/postgresCluster";
 import { createSyncDevice } from "../../test/syncDevices";
 
@@ -45,7 +45,7 @@ test.each([
 ])(
   "%s during a push of 10,000 records loses and duplicates nothing",
   async (_name, startOutage, endOutage) => {
-    const email = `${randomUUID()}@example.com`;
+    const email = createEmail();
     const writer = await createSyncDevice(email, { apiUrl: apiServer.url });
     const reader = await createSyncDevice(email, { apiUrl: apiServer.url });
     const drafts = Array.from({ length: TASK_COUNT }, (_, index) => ({ title: `Task ${index}` }));

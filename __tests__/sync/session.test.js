@@ -2,8 +2,8 @@ import { createApiClient } from "../../api/apiClient";
 import { saveCaptureDraft } from "../../storage/captures";
 import { runBackgroundSync } from "../../sync/backgroundSync";
 import { createTestDatabase } from "../../test/database";
+import { createEmail } from "../../test/email";
 import {
-  createEmail,
   createSessionDevice,
   launchApp,
   stopAllDevices,
