@@ -72,7 +72,7 @@ def list_tables_containing(engine, value):
         ]
 
 
-def test_deletion_leaves_only_the_user_id(client, settings, engine):
+def test_deletion_retains_only_the_user_id(client, settings, engine):
     user_id = decode_session_token(settings, get_session_token(client)).user_id
     fill_account(client)
 
@@ -89,7 +89,7 @@ def test_deletion_removes_the_media_files(client, settings):
     assert list(settings.media_directory.rglob(media_id)) == []
 
 
-def test_deletion_leaves_the_data_of_another_user(client, other_client):
+def test_deletion_preserves_the_data_of_another_user(client, other_client):
     media_id = fill_account(other_client)
 
     client.delete("/account")

@@ -66,7 +66,7 @@ def test_download_omits_the_file_of_another_user(client, other_client):
     assert client.get(f"/media/{upload_media(other_client)}").status_code == 404
 
 
-def test_upload_with_an_equal_id_leaves_the_file_of_another_user(client, other_client):
+def test_upload_with_an_equal_id_preserves_the_file_of_another_user(client, other_client):
     media_id = upload_media(other_client, content=b"theirs")
 
     post_media(client, media_id, b"mine").raise_for_status()
@@ -90,7 +90,7 @@ def test_file_size_is_limited(client, settings, byte_count, status):
     assert post_media(client, str(uuid4()), b"x" * byte_count).status_code == status
 
 
-def test_upload_over_the_quota_is_refused_and_leaves_no_file(client, settings):
+def test_upload_over_the_quota_is_refused_and_stores_no_file(client, settings):
     settings.max_user_media_bytes = 10
     media_id = upload_media(client, content=b"123456")
 

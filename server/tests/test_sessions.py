@@ -94,7 +94,7 @@ def test_sign_out_revokes_the_token_from_before_a_refresh(client):
     assert get_error(client.get("/sync/pull")) == (401, "unauthorized")
 
 
-def test_sign_out_leaves_another_device_signed_in(anonymous_client):
+def test_sign_out_keeps_another_device_signed_in(anonymous_client):
     email = f"{uuid4().hex}@example.com"
     other_device = sign_in(TestClient(anonymous_client.app), email)
 
@@ -103,7 +103,7 @@ def test_sign_out_leaves_another_device_signed_in(anonymous_client):
     assert other_device.get("/sync/pull").status_code == 200
 
 
-def test_sign_out_leaves_another_user_signed_in(client, other_client):
+def test_sign_out_keeps_another_user_signed_in(client, other_client):
     client.delete("/auth/session")
 
     assert other_client.get("/sync/pull").status_code == 200

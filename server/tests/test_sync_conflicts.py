@@ -39,7 +39,7 @@ def test_losing_push_returns_the_stored_winner(client, task):
     assert response["records"]["tasks"] == pull_records(client, "tasks")
 
 
-def test_sequential_edit_leaves_no_copy(client, task):
+def test_sequential_edit_creates_no_copy(client, task):
     push_records(client, "device-b", tasks=[build_edit(task, 1, title="Dig bed")])
 
     assert pull_copy_titles(client) == []
@@ -85,7 +85,7 @@ def test_edit_that_loses_to_a_delete_becomes_a_copy(client, task):
     assert pull_copy_titles(client) == ["Edited"]
 
 
-def test_equal_content_leaves_no_copy(client, task):
+def test_equal_content_creates_no_copy(client, task):
     push_records(client, "device-a", tasks=[build_edit(task, 1, title="Same")])
     push_records(client, "device-b", tasks=[build_edit(task, 2, title="Same")])
 
@@ -105,7 +105,7 @@ def test_repeated_losing_push_does_not_restore_a_dismissed_copy(client, task):
     assert pull_copy_titles(client) == []
 
 
-def test_generated_version_leaves_no_copy(client, task):
+def test_generated_version_creates_no_copy(client, task):
     generated = task | {"title": "Generated", "updatedAt": "1970-01-01T00:00:00.000Z"}
 
     push_records(client, "device-b", tasks=[generated])
@@ -113,7 +113,7 @@ def test_generated_version_leaves_no_copy(client, task):
     assert pull_copy_titles(client) == []
 
 
-def test_habit_log_leaves_no_copy(client, task):
+def test_habit_log_creates_no_copy(client, task):
     log = build_record(habitId=task["id"], date="2027-01-11", done=True)
     push_records(client, "device-a", habitLogs=[log])
 
