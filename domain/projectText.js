@@ -23,7 +23,7 @@ export function formatTaskCount(taskCount) {
   return formatCount(taskCount, "leaf", "leaves");
 }
 
-export function formatBranchCount(branchCount) {
+function formatBranchCount(branchCount) {
   return formatCount(branchCount, "branch", "branches");
 }
 

@@ -74,7 +74,7 @@ export const taskSchema = z.object({
   repeatAnchorDate: allowNull(localDate),
 });
 
-export const captureSchema = z.object({
+const captureSchema = z.object({
   kind: z.enum(["text", "link", "image", "audio"]),
   text: allowNull(text),
   url: allowNull(text),
@@ -116,7 +116,7 @@ export const habitSchema = z.object({
   scheduleHistory: defineList(z.object({ effectiveFrom: localDate, weekdays })),
 });
 
-export const habitLogSchema = z.object({ habitId: id, date: localDate, done: flag, skipped: flag });
+const habitLogSchema = z.object({ habitId: id, date: localDate, done: flag, skipped: flag });
 
 export const reminderSchema = z.object({
   text: defineRequiredText(MAX_LENGTH.reminderText, "Say what to remind you of."),
@@ -156,13 +156,13 @@ export const focusSessionSchema = z.object({
   pointsAwarded: int32.min(0).default(0),
 });
 
-export const coachAdviceSchema = z.object({
+const coachAdviceSchema = z.object({
   text,
   basis: jsonObject.default(() => ({})),
   dismissed: flag,
 });
 
-export const conflictCopySchema = z.object({
+const conflictCopySchema = z.object({
   collection: text.refine((name) => COLLECTION_NAMES.includes(name)),
   recordId: id,
   record: jsonObject,

@@ -24,7 +24,7 @@ function addLocalMonths(localDate, monthCount) {
 }
 
 /** Returns the first date after `afterDate` with the weekday or day of the month of `anchorDate`. */
-export function getNextRepeatDate({ repeat, anchorDate, afterDate }) {
+function getNextRepeatDate({ repeat, anchorDate, afterDate }) {
   if (repeat === "daily") return addLocalDays(afterDate, 1);
   if (repeat === "weekly") return addLocalDays(getWeekStart(afterDate, getWeekday(anchorDate)), 7);
 

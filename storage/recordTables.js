@@ -29,7 +29,7 @@ const JSON_COLUMNS = new Set([
 export const JSON_LIST = "(SELECT value FROM json_each(?))";
 
 /** Converts, in place, the boolean and JSON columns of rows selected from a record table. */
-export function decodeRows(rows) {
+function decodeRows(rows) {
   const columns = Object.keys(rows[0] ?? {});
   const booleanColumns = columns.filter((column) => BOOLEAN_COLUMNS.has(column));
   const jsonColumns = columns.filter((column) => JSON_COLUMNS.has(column));

@@ -10,7 +10,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 const PYTHON_PATH = path.join(__dirname, "../scripts/python");
 const POLL_INTERVAL_MS = 100;
 
-export async function findFreePort() {
+async function findFreePort() {
   const server = createServer().listen(0, "127.0.0.1");
   await once(server, "listening");
   const { port } = server.address();

@@ -1,4 +1,3 @@
-export { Avatar } from "./Avatar";
 export { OverlayHost } from "./OverlayHost";
 export { RootProviders } from "./RootProviders";
 export { renderInErrorBoundary } from "./ScreenErrorBoundary";

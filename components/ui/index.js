@@ -28,7 +28,6 @@ export { LoadFailedState } from "./LoadFailedState";
 export { MenuButton } from "./MenuButton";
 export { MenuSheet } from "./MenuSheet";
 export { NavigationHeader } from "./NavigationHeader";
-export { NotFoundState } from "./NotFoundState";
 export { PickerRow } from "./PickerRow";
 export { PickerSheet } from "./PickerSheet";
 export { ProgressBar } from "./ProgressBar";

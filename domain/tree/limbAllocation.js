@@ -3,7 +3,7 @@ import { maxBy } from "es-toolkit/array/maxBy";
 import { clamp } from "es-toolkit/math/clamp";
 import { sumBy } from "es-toolkit/math/sumBy";
 
-export const MAX_LIMB_COUNT = 7;
+const MAX_LIMB_COUNT = 7;
 const PREFERRED_TASKS_PER_LIMB = 7;
 // Branches get further limbs only up to this total, so a tree with many tasks is not overcrowded.
 const PREFERRED_LIMB_COUNT = 5;

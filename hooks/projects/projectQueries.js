@@ -3,7 +3,7 @@ import { keepPreviousData } from "@tanstack/react-query";
 import { listBranches } from "../../storage/branches";
 import { findProjectDetail } from "../../storage/projectDetail";
 import { listProjectTitles } from "../../storage/projects";
-import { findProjectSummary, listProjectPage } from "../../storage/projectSummaries";
+import { listProjectPage } from "../../storage/projectSummaries";
 import { useDatabaseQuery } from "../common/useDatabaseQuery";
 
 export const PROJECT_SUMMARY_TABLES = ["projects", "branches", "tasks", "focusSessions"];
@@ -14,14 +14,6 @@ export function useProjectPageQuery(options) {
     tables: PROJECT_SUMMARY_TABLES,
     read: (reader) => listProjectPage(reader, options),
     placeholderData: keepPreviousData,
-  });
-}
-
-export function useProjectSummaryQuery(projectId) {
-  return useDatabaseQuery({
-    queryKey: ["projects", "summary", projectId],
-    tables: PROJECT_SUMMARY_TABLES,
-    read: (reader) => findProjectSummary(reader, projectId),
   });
 }
 
