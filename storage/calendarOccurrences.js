@@ -9,7 +9,8 @@ import {
 } from "../domain/calendar/recurrence";
 import { toDayNumber, toLocalDate } from "../domain/dates";
 import { LOG_DAY } from "./habitLogs";
-import { findRecord, findRecords, JSON_LIST, selectRecords } from "./recordTables";
+import { JSON_LIST } from "./jsonList";
+import { findRecord, findRecords, selectRecords } from "./recordTables";
 
 const MAX_LINKED_OCCURRENCE_COUNT = 100;
 

@@ -5,8 +5,9 @@ import { instant } from "../domain/fieldSchemas";
 import { RECORD_SCHEMAS } from "../domain/recordSchemas";
 import { getRecordTitle } from "../domain/recordText";
 import { saveConflictCopy } from "./editorWrites";
+import { JSON_LIST } from "./jsonList";
 import { assertProjectEditable, CHILD_COLLECTIONS } from "./projects";
-import { findRecord, findRecords, JSON_LIST, selectRecords } from "./recordTables";
+import { findRecord, findRecords, selectRecords } from "./recordTables";
 import { deleteRecord, requireRecord, saveRecord } from "./writePath";
 
 /** Returns those of `recordIds` that have a conflict copy. */

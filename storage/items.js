@@ -1,7 +1,7 @@
 // Reads records of any `ITEM_TYPES` type as `{type, id, title}`.
 import { ITEM_TYPES } from "../constants/itemTypes";
 import { parseSearchPhrases } from "../domain/search/searchText";
-import { JSON_LIST } from "./recordTables";
+import { JSON_LIST } from "./jsonList";
 import { searchRecords } from "./search";
 
 const MAX_TITLE_LENGTH = 200;

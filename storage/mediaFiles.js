@@ -1,5 +1,5 @@
 // The state of each media file on this device, and the queue of uploads and downloads.
-import { JSON_LIST } from "./recordTables";
+import { JSON_LIST } from "./jsonList";
 
 // Sorts before a new transfer, whose due time is 0.
 const PRIORITY_DUE_TIME = -1;

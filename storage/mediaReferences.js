@@ -1,5 +1,6 @@
 // Keeps `mediaReferences` equal to the media paths that the stored records hold.
 import { mediaPath } from "../domain/fieldSchemas";
+import { JSON_LIST } from "./jsonList";
 
 const COLLECTIONS_WITH_MEDIA = ["captures", "notes", "conflictCopies"];
 
@@ -15,7 +16,7 @@ function listMediaPaths(record) {
 export async function unindexMedia(transaction, collection, ids) {
   if (!COLLECTIONS_WITH_MEDIA.includes(collection)) return;
   await transaction.runStatement(
-    "DELETE FROM mediaReferences WHERE collection = ? AND recordId IN (SELECT value FROM json_each(?))",
+    `DELETE FROM mediaReferences WHERE collection = ? AND recordId IN ${JSON_LIST}`,
     [collection, JSON.stringify(ids)],
   );
 }

@@ -1,6 +1,7 @@
 // Keeps `noteSummaries` and `noteLinks` equal to what the stored notes imply.
 import { getTitleKey } from "../domain/notes/titles";
 import { listLinkTargets, splitLinkTarget } from "../domain/notes/wikiLinks";
+import { JSON_LIST } from "./jsonList";
 
 const EXCERPT_SOURCE_LENGTH = 400;
 
@@ -26,12 +27,9 @@ function listLinks({ links, blocks }) {
 
 export async function unindexNotes(transaction, ids) {
   const parameters = [JSON.stringify(ids)];
+  await transaction.runStatement(`DELETE FROM noteSummaries WHERE id IN ${JSON_LIST}`, parameters);
   await transaction.runStatement(
-    "DELETE FROM noteSummaries WHERE id IN (SELECT value FROM json_each(?))",
-    parameters,
-  );
-  await transaction.runStatement(
-    "DELETE FROM noteLinks WHERE fromNoteId IN (SELECT value FROM json_each(?))",
+    `DELETE FROM noteLinks WHERE fromNoteId IN ${JSON_LIST}`,
     parameters,
   );
 }

@@ -3,9 +3,10 @@ import { uniqBy } from "es-toolkit/array/uniqBy";
 import { getTitleKey, noteTitleSchema } from "../domain/notes/titles";
 import { parseSearchPhrases } from "../domain/search/searchText";
 import { buildExcerpt, highlightMatches } from "../domain/search/snippets";
+import { JSON_LIST } from "./jsonList";
 import { BACKLINK_COUNT, HAS_DUPLICATE_TITLE } from "./noteDetail";
 import { listPlainTexts } from "./noteLinks";
-import { JSON_LIST, selectRecords } from "./recordTables";
+import { selectRecords } from "./recordTables";
 import { listNoteSnippets, searchRecords } from "./search";
 
 // An imported note is stamped 1970 until its first edit (docs/sync.md, A8).

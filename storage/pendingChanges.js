@@ -1,7 +1,8 @@
 // The queue of local changes that the server has not stored yet.
 import { groupBy } from "es-toolkit/array/groupBy";
 
-import { findRecords, JSON_LIST } from "./recordTables";
+import { JSON_LIST } from "./jsonList";
+import { findRecords } from "./recordTables";
 
 /**
  * @typedef {object} PendingChange

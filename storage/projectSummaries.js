@@ -4,7 +4,8 @@ import { sumBy } from "es-toolkit/math/sumBy";
 
 import { calculateGrowthScore, getStage } from "../domain/growth";
 import { W5H1_QUESTIONS } from "../domain/recordSchemas";
-import { JSON_LIST, selectRecords } from "./recordTables";
+import { JSON_LIST } from "./jsonList";
+import { selectRecords } from "./recordTables";
 
 const SCORE_COLUMNS = `
   (SELECT count(*) FROM tasks WHERE projectId = projects.id AND done) AS doneTaskCount,

@@ -1,6 +1,7 @@
 // Converts between records and rows. Local and remote changes both end in `storeRecords` and
 // `storeTombstones`; repositories read through this module and write through `writePath.js`.
 import { listContentFields, RECORD_SCHEMAS } from "../domain/recordSchemas";
+import { JSON_LIST } from "./jsonList";
 import { indexMedia, unindexMedia } from "./mediaReferences";
 import { indexNotes, unindexNotes } from "./noteIndex";
 import { indexRecords, unindexRecords } from "./searchIndex";
@@ -24,9 +25,6 @@ const JSON_COLUMNS = new Set([
   "w5h1",
   "weekdays",
 ]);
-
-/** An SQL list for `IN`. Its one parameter is a JSON array, so the list has no length limit. */
-export const JSON_LIST = "(SELECT value FROM json_each(?))";
 
 /** Converts, in place, the boolean and JSON columns of rows selected from a record table. */
 function decodeRows(rows) {

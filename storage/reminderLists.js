@@ -3,7 +3,8 @@ import { sortBy } from "es-toolkit/array/sortBy";
 
 import { getNextFireTime } from "../domain/reminders";
 import { findItems } from "./items";
-import { findRecord, JSON_LIST, selectRecords } from "./recordTables";
+import { JSON_LIST } from "./jsonList";
+import { findRecord, selectRecords } from "./recordTables";
 import { listReminders } from "./reminders";
 
 export async function addLinkedItems(reader, reminders) {

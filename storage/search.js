@@ -4,8 +4,9 @@ import { ITEM_TYPES } from "../constants/itemTypes";
 import { DOCUMENT_BUILDERS } from "../domain/search/searchDocuments";
 import { buildMatchQuery, parseSearchPhrases } from "../domain/search/searchText";
 import { buildSnippet, hasMatch } from "../domain/search/snippets";
+import { JSON_LIST } from "./jsonList";
 import { listPlainTexts } from "./noteLinks";
-import { JSON_LIST, selectRecords } from "./recordTables";
+import { selectRecords } from "./recordTables";
 
 const TITLE_WEIGHT = 10;
 

@@ -3,6 +3,7 @@ import { chunk } from "es-toolkit/array/chunk";
 
 import { DOCUMENT_BUILDERS } from "../domain/search/searchDocuments";
 import { toIndexText } from "../domain/search/searchText";
+import { JSON_LIST } from "./jsonList";
 
 const ROWS_PER_STATEMENT = 1000;
 
@@ -30,8 +31,7 @@ export async function indexRecords(transaction, collection, records) {
 
 export async function unindexRecords(transaction, collection, ids) {
   if (!Object.hasOwn(DOCUMENT_BUILDERS, collection)) return;
-  const documents =
-    "searchDocuments WHERE collection = ? AND recordId IN (SELECT value FROM json_each(?))";
+  const documents = `searchDocuments WHERE collection = ? AND recordId IN ${JSON_LIST}`;
   const parameters = [collection, JSON.stringify(ids)];
   await transaction.runStatement(
     `DELETE FROM ${collection}Search WHERE rowid IN (SELECT documentId FROM ${documents})`,
