@@ -1,10 +1,12 @@
 import { isEqual } from "es-toolkit/predicate/isEqual";
 
+import { createOperationQueue } from "../storage/operationQueue";
 import { computeDueNotifications, computeExpectedNotifications } from "./expectedNotifications";
 import { NOTIFICATION_SOURCE_TABLES, readNotificationSources } from "./notificationSources";
 
 /** Keeps the system's scheduled notifications equal to the ones that the data calls for. */
 export function createNotificationScheduler({ database, notifier, locale }) {
+  const enqueueOperation = createOperationQueue();
   let appliedSchedule = null;
   let lastUpdate = Promise.resolve();
   let isUpdateQueued = false;
@@ -35,7 +37,9 @@ export function createNotificationScheduler({ database, notifier, locale }) {
   }
 
   function queueUpdate() {
-    if (!isUpdateQueued) lastUpdate = lastUpdate.then(updateNotifications).catch(handleUpdateError);
+    if (!isUpdateQueued) {
+      lastUpdate = enqueueOperation(() => updateNotifications().catch(handleUpdateError));
+    }
     isUpdateQueued = true;
     return lastUpdate;
   }
