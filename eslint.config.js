@@ -123,6 +123,14 @@ const ITERATOR_HELPERS = {
   message: HERMES_MESSAGE,
 };
 
+// Matches assertions such as `expect(screen.queryByText(text)).toBeNull()`.
+const GENERIC_ELEMENT_MATCHERS = {
+  selector:
+    "MemberExpression[property.name=/^to(Be|BeNull|BeFalsy|Equal|HaveLength)$/][object.arguments.0.callee.property.name=/^(get|query)(All)?By/]",
+  message:
+    "Use toBeOnTheScreen or compare .length: on failure this matcher takes minutes to print React's tree.",
+};
+
 module.exports = defineConfig([
   globalIgnores([
     "**/dist",
@@ -165,6 +173,10 @@ module.exports = defineConfig([
   {
     files: ["services/**", "components/ui/Text.js", "components/ui/TextInput.js"],
     rules: { "no-restricted-imports": ["error", { paths: BARREL_IMPORTS }] },
+  },
+  {
+    files: ["__tests__/**"],
+    rules: { "no-restricted-syntax": ["error", GENERIC_ELEMENT_MATCHERS] },
   },
   { files: TOOLING_FILES, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ]);

@@ -43,7 +43,7 @@ test.each([
   await screen.findByText("No leaves or habits due");
   await advanceTime(100);
 
-  expect(screen.queryAllByText("Rest.")).toHaveLength(expectedCount);
+  expect(screen.queryAllByText("Rest.").length).toBe(expectedCount);
 });
 
 test("the project list works while the provider has not answered", async () => {

@@ -65,7 +65,7 @@ test("a link closes a sheet that would cover its screen", async () => {
 
   await emitUrl("heartwood://today");
 
-  expect(screen.queryByLabelText("Title")).toBeNull();
+  expect(screen.queryByLabelText("Title")).not.toBeOnTheScreen();
 });
 
 test("a link leaves a sheet with typed text open", async () => {

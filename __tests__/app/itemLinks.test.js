@@ -65,5 +65,5 @@ test.each(["project", "focus"])("a tap on a %s notification closes an open sheet
   );
   await advanceTime(1000);
 
-  expect(screen.queryByLabelText("Title")).toBeNull();
+  expect(screen.queryByLabelText("Title")).not.toBeOnTheScreen();
 });

@@ -30,7 +30,7 @@ test("the link picker opens on the second bracket after composed text", async ()
 
   await fillField("Paragraph", "「土」");
   await fillField("Paragraph", "「土」[");
-  expect(screen.queryByLabelText("Close link picker")).toBeNull();
+  expect(screen.queryByLabelText("Close link picker")).not.toBeOnTheScreen();
   await fillField("Paragraph", "「土」[[");
 
   expect(screen.getByLabelText("Close link picker")).toBeOnTheScreen();

@@ -27,7 +27,7 @@ afterEach(() => jest.restoreAllMocks());
 test("opening a sheet again with equal props adds no sheet", () => {
   act(() => openSheet("projectForm", { onCreated() {} }));
 
-  expect(getSheetLayers()).toHaveLength(1);
+  expect(getSheetLayers().length).toBe(1);
 });
 
 test("a closing sheet keeps touches from the screen under it", async () => {
@@ -47,5 +47,5 @@ test("Android's back button asks nothing while a saved form closes", async () =>
 
   await pressBackButton();
 
-  expect(screen.queryByText("Discard your changes?")).toBeNull();
+  expect(screen.queryByText("Discard your changes?")).not.toBeOnTheScreen();
 });

@@ -75,7 +75,7 @@ test("a done task of a harvested project cannot be unchecked", async () => {
   await pressControl("Done", "tab");
 
   expect(await screen.findByText("Paint")).toBeOnTheScreen();
-  expect(screen.queryByRole("checkbox")).toBeNull();
+  expect(screen.queryByRole("checkbox")).not.toBeOnTheScreen();
 });
 
 test("a task's sheet leads to its project", async () => {
