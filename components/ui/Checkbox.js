@@ -1,6 +1,7 @@
 import Check from "lucide-react-native/icons/check";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
-import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 
 import { useServices } from "../../context/services";
 import { createThemedStyles, useColors } from "../../context/theme";
@@ -8,26 +9,37 @@ import { layout, motion, radius } from "../../design";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
+function CheckMark({ tone, size, isAnimated }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const scale = useSharedValue(isAnimated ? 0.4 : 1);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useEffect(() => {
+    if (isAnimated) scale.set(withSpring(1, motion.bouncySpring));
+  }, [isAnimated, scale]);
+
+  return (
+    <Animated.View style={[styles.fill, { backgroundColor: colors[tone] }, scaleStyle]}>
+      <Icon color="onPrimary" icon={Check} size={size * 0.6} strokeWidth={3} />
+    </Animated.View>
+  );
+}
+
 /** Without `onChange` it only shows the state. `tone` is a key of the palette. */
 export function Checkbox({ label, isChecked, tone = "growth", size = 24, onChange, style }) {
   const styles = useStyles();
-  const colors = useColors();
   const { haptics } = useServices();
-  const fillStyle = useAnimatedStyle(() => ({
-    opacity: isChecked ? 1 : 0,
-    transform: [{ scale: withSpring(isChecked ? 1 : 0.4, motion.bouncySpring) }],
-  }));
+  const [wasPressed, setWasPressed] = useState(false);
 
   function toggleValue() {
     if (!isChecked) haptics.playSuccess();
+    setWasPressed(true);
     return onChange(!isChecked);
   }
 
   const circle = (
     <View style={[styles.circle, { height: size, width: size }]}>
-      <Animated.View style={[styles.fill, { backgroundColor: colors[tone] }, fillStyle]}>
-        {isChecked && <Icon color="onPrimary" icon={Check} size={size * 0.6} strokeWidth={3} />}
-      </Animated.View>
+      {isChecked && <CheckMark isAnimated={wasPressed} size={size} tone={tone} />}
     </View>
   );
 

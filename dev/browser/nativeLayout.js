@@ -4,6 +4,7 @@ const MAX_TAP_MOVEMENT = 16;
 const STYLE_SHEET = `
   :where([dir="auto"]) { min-width: 0; }
   textarea { field-sizing: content; }
+  [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
   body { background: ${palettes.light.background}; }
   @media (prefers-color-scheme: dark) { body { background: ${palettes.dark.background}; } }
 `;
@@ -33,9 +34,11 @@ function cancelClicksAfterDrags() {
 }
 
 /**
- * Matches five behaviors of a phone: a multiline input grows with its text, text in a row shrinks
- * below its longest word, a view that clips its content does not scroll to reveal a focused input,
- * a tap on a toolbar leaves an input focused, and a swipe does not end in a press.
+ * Matches these behaviors of a phone:
+ * - a multiline input grows with its text, and text in a row shrinks below its longest word;
+ * - a covered screen keeps its layout, so its list does not load every page;
+ * - a view that clips its content does not scroll to reveal a focused input;
+ * - a tap on a toolbar leaves an input focused, and a swipe does not end in a press.
  */
 export function applyNativeLayoutBehavior() {
   cancelClicksAfterDrags();
