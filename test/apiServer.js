@@ -28,7 +28,7 @@ async function waitUntilHealthy(url, serverProcess) {
 }
 
 /** Runs the real server with test logins, on a free port and a new database. */
-export async function startApiServer({ environment = {} } = {}) {
+export async function startApiServer({ environment = {}, isSilent = false } = {}) {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const databaseName = `heartwood_test_${randomBytes(8).toString("hex")}`;
@@ -43,7 +43,7 @@ export async function startApiServer({ environment = {} } = {}) {
         MEDIA_DIRECTORY: mediaDirectory,
         ...environment,
       },
-      stdio: ["ignore", "inherit", "inherit"],
+      stdio: isSilent ? "ignore" : ["ignore", "inherit", "inherit"],
     });
   }
 

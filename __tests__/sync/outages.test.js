@@ -14,7 +14,8 @@ let apiServer;
 
 beforeAll(async () => {
   cluster = await startPostgresCluster();
-  apiServer = await startApiServer({ environment: { DATABASE_URL: cluster.url } });
+  // The server logs each outage that these tests cause.
+  apiServer = await startApiServer({ environment: { DATABASE_URL: cluster.url }, isSilent: true });
 });
 
 afterAll(async () => {
