@@ -10,6 +10,9 @@ from dev.databases import drop_database, prepare_database, replace_database_name
 from dev.settings import DevSettings
 from heartwood.startup import configure_garbage_collector, load_settings
 
+# uvicorn's default equals Node's, 5 seconds, so a busy test could reuse a closed connection.
+KEEP_ALIVE_TIMEOUT_SECONDS = 300
+
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
@@ -36,6 +39,7 @@ def main() -> None:
         port=arguments.port,
         log_level=arguments.log_level,
         access_log=False,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
     )
 
 
