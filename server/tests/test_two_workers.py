@@ -122,7 +122,7 @@ def test_sign_out_closes_the_live_connection_of_that_device(open_device):
         assert receive_close(websocket) == (4401, "unauthorized")
 
 
-def test_sign_out_leaves_the_live_connection_of_another_device(open_device):
+def test_sign_out_keeps_the_live_connection_of_another_device(open_device):
     device = open_device(0)
     with open_live_connection(device) as websocket:
         cursor = receive_cursor(websocket)
