@@ -63,12 +63,13 @@ export async function findRecord(reader, collection, id) {
 
 /** Returns the `updatedAt` of the records and tombstones with these `ids`, by id. */
 export async function findVersionTimes(reader, collection, ids) {
-  const idList = JSON.stringify(ids);
   const rows = await reader.selectRows(
-    `SELECT id, updatedAt FROM ${getTableName(collection)} WHERE id IN ${JSON_LIST}
-     UNION ALL
-     SELECT id, updatedAt FROM tombstones WHERE collection = ? AND id IN ${JSON_LIST}`,
-    [idList, collection, idList],
+    `SELECT value AS id, coalesce(record.updatedAt, tombstones.updatedAt) AS updatedAt
+     FROM json_each(?)
+     LEFT JOIN ${getTableName(collection)} AS record ON record.id = value
+     LEFT JOIN tombstones ON tombstones.collection = ? AND tombstones.id = value
+     WHERE record.id IS NOT NULL OR tombstones.id IS NOT NULL`,
+    [JSON.stringify(ids), collection],
   );
   return new Map(rows.map((row) => [row.id, row.updatedAt]));
 }
