@@ -1,5 +1,6 @@
 import { rmSync } from "node:fs";
 import path from "node:path";
+import { setImmediate } from "node:timers/promises";
 
 import Database from "libsql";
 
@@ -20,7 +21,11 @@ export function createNodeSqlite(directory) {
     async openDriver(name) {
       let connection = openConnection(name);
       return {
-        executeScript: async (sql) => connection.exec(sql),
+        async executeScript(sql) {
+          // On a phone, requests proceed while SQLite works. libsql blocks, so they get a turn first.
+          if (directory) await setImmediate();
+          connection.exec(sql);
+        },
         runStatement: async (sql, parameters) => connection.prepare(sql).run(parameters),
         selectRows: async (sql, parameters) => connection.prepare(sql).all(parameters),
         async close() {

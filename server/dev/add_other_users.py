@@ -28,11 +28,12 @@ def main() -> None:
     engine = create_database_engine(
         replace_database_name(DevSettings().database_url, database_name)
     )
-    with engine.begin() as connection:
+    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         connection.execute(
             INSERT_ROWS, {"user_count": row_count // ROWS_PER_USER, "rows_per_user": ROWS_PER_USER}
         )
-        connection.execute(text("ANALYZE"))
+        # Otherwise autovacuum would do this work during the measurement.
+        connection.execute(text("VACUUM ANALYZE"))
 
 
 if __name__ == "__main__":
