@@ -10,6 +10,8 @@ export const STAGE_LABELS = {
   harvested: "Harvested",
 };
 
+export const HABIT_DONE_LABEL = "Watered today";
+
 export const QUESTION_TEXTS = {
   who: { label: "Who", prompt: "Who is it for, and who can help?" },
   what: { label: "What", prompt: "What will exist when it's done?" },

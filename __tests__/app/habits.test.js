@@ -59,7 +59,7 @@ test("Done on a notification marks the linked project's card", async () => {
 
   await app.renderAt("/");
 
-  expect(await screen.findByText("Watered today")).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: /Watered today$/ })).toBeOnTheScreen();
 });
 
 describe("the reminder form", () => {

@@ -6,7 +6,7 @@ import { useClock } from "../../context/clock";
 import { spacing } from "../../design";
 import { formatMinutes, formatRelativeDate } from "../../domain/dateFormat";
 import { buildHistoryRows } from "../../domain/focus/historyRows";
-import { CardRow, EmptyState, ScreenList, SegmentedControl, Text } from "../ui";
+import { CardRow, EmptyState, ScreenList, ScreenScrollView, SegmentedControl, Text } from "../ui";
 import { HourglassIllustration } from "./HourglassIllustration";
 import { ProjectMinutesChart } from "./ProjectMinutesChart";
 import { SessionRow } from "./SessionRow";
@@ -40,13 +40,13 @@ export function FocusHistory({ history, dayCount, onSelectDayCount, onOpenMenu, 
     );
   }
 
-  return (
-    <ScreenList
-      bottomPadding={spacing.xxl}
-      data={buildHistoryRows(history.sessions, timeZone)}
-      getItemType={(row) => row.type}
-      keyExtractor={(row) => row.key}
-      ListEmptyComponent={
+  const periodControl = (
+    <SegmentedControl onChange={onSelectDayCount} options={PERIOD_OPTIONS} value={dayCount} />
+  );
+  if (history.sessions.length === 0) {
+    return (
+      <ScreenScrollView>
+        {periodControl}
         <EmptyState
           action={{
             label: "Open the timer",
@@ -57,10 +57,19 @@ export function FocusHistory({ history, dayCount, onSelectDayCount, onOpenMenu, 
           message="Finish one to see where your time goes."
           title={dayCount ? `No sessions in ${dayCount} days` : "No sessions yet"}
         />
-      }
+      </ScreenScrollView>
+    );
+  }
+
+  return (
+    <ScreenList
+      bottomPadding={spacing.xxl}
+      data={buildHistoryRows(history.sessions, timeZone)}
+      getItemType={(row) => row.type}
+      keyExtractor={(row) => row.key}
       ListHeaderComponent={
         <View style={styles.header}>
-          <SegmentedControl onChange={onSelectDayCount} options={PERIOD_OPTIONS} value={dayCount} />
+          {periodControl}
           {history.projectTotals.length > 0 && (
             <ProjectMinutesChart totals={history.projectTotals} />
           )}

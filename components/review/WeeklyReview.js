@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../design";
-import { EmptyState, ScreenList, SectionHeader, StatsCard } from "../ui";
+import { EmptyState, ScreenList, ScreenScrollView, SectionHeader, StatsCard } from "../ui";
 import { BenchIllustration } from "./BenchIllustration";
 import { HabitRatesCard } from "./HabitRatesCard";
 import { HarvestCard } from "./HarvestCard";
@@ -22,20 +22,22 @@ export function WeeklyReview({ review, projectActions }) {
     { value: harvests.length, label: harvests.length === 1 ? "harvest" : "harvests" },
   ];
 
+  const emptyState = (
+    <EmptyState
+      illustration={<BenchIllustration />}
+      message="Leaves you finish, time in focus and habits you keep show up here."
+      title="A quiet week"
+    />
+  );
+  if (isEmpty && inactiveProjects.length === 0)
+    return <ScreenScrollView>{emptyState}</ScreenScrollView>;
+
   const header = (
     <View style={styles.cards}>
       {projects.length > 0 && <ProjectPointsCard projects={projects} />}
       {hasMinutes && <TimeChartCard days={days} />}
       {habits.length > 0 && <HabitRatesCard habits={habits} />}
-      {isEmpty ? (
-        <EmptyState
-          illustration={<BenchIllustration />}
-          message="Leaves you finish, time in focus and habits you keep show up here."
-          title="A quiet week"
-        />
-      ) : (
-        <StatsCard stats={stats} />
-      )}
+      {isEmpty ? emptyState : <StatsCard stats={stats} />}
       {harvests.map((project) => (
         <HarvestCard key={project.id} project={project} />
       ))}
