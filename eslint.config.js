@@ -179,4 +179,6 @@ module.exports = defineConfig([
     rules: { "no-restricted-syntax": ["error", GENERIC_ELEMENT_MATCHERS] },
   },
   { files: TOOLING_FILES, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  // The worker imports a file that exists only once Metro has copied it.
+  { files: ["dev/public/**"], rules: { "import/no-unresolved": "off" } },
 ]);
