@@ -1,11 +1,9 @@
-import { isEqual } from "es-toolkit/predicate/isEqual";
 import Split from "lucide-react-native/icons/split";
-import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { spacing } from "../../design";
 import { getCaptureTitle } from "../../domain/captures/captureText";
-import { Card, IconButton, SwipeRow } from "../ui";
+import { Card, IconButton, memoizeRow, SwipeRow } from "../ui";
 import { CapturePreview } from "./CapturePreview";
 
 const ACCESSIBILITY_ACTIONS = [
@@ -13,7 +11,7 @@ const ACCESSIBILITY_ACTIONS = [
   { name: "menu", label: "Open menu" },
 ];
 
-function OpenCaptureRowContent({ capture, actions }) {
+export const OpenCaptureRow = memoizeRow(function OpenCaptureRow({ capture, actions }) {
   const openConversion = () => actions.openConversion(capture);
   const openMenu = () => actions.openMenu(capture);
 
@@ -38,10 +36,7 @@ function OpenCaptureRowContent({ capture, actions }) {
       </Card>
     </SwipeRow>
   );
-}
-
-// Each read returns new objects, so captures are compared by value.
-export const OpenCaptureRow = memo(OpenCaptureRowContent, isEqual);
+});
 
 const styles = StyleSheet.create({
   row: { marginBottom: 10 },

@@ -1,7 +1,6 @@
 import Check from "lucide-react-native/icons/check";
 import Flame from "lucide-react-native/icons/flame";
 import Undo2 from "lucide-react-native/icons/undo-2";
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useClock } from "../../context/clock";
@@ -11,7 +10,7 @@ import { isDoneState } from "../../domain/habits/habitHistory";
 import { formatWeekdays } from "../../domain/habits/habitSchedule";
 import { joinCaption } from "../../domain/text";
 import { openItem } from "../../hooks/common/itemActions";
-import { Badge, Card, Checkbox, SwipeRow, Text, Touchable } from "../ui";
+import { Badge, Card, Checkbox, memoizeRow, SwipeRow, Text, Touchable } from "../ui";
 import { RecentDayMarks } from "./RecentDayMarks";
 
 function buildCaption(habit, state, { firstWeekday, uses24HourClock }) {
@@ -24,7 +23,7 @@ function buildCaption(habit, state, { firstWeekday, uses24HourClock }) {
 }
 
 /** A habit summary with its check button for `date`. A swipe does the same as the button. */
-export const HabitRow = memo(function HabitRow({ habit, date, onSetDone }) {
+export const HabitRow = memoizeRow(function HabitRow({ habit, date, onSetDone }) {
   const state = habit.recentStates[date];
   const caption = buildCaption(habit, state, useClock());
   const isDone = isDoneState(state);

@@ -12,7 +12,7 @@ export function NoteList({ notes, filterKey, emptyState, onOpenNote, onOpenMenu,
   function renderRow({ item: note, index }) {
     return (
       <CardRow isFirst={index === 0} isLast={index === notes.length - 1}>
-        <NoteRow note={note} onOpenMenu={() => onOpenMenu(note)} onPress={() => onOpenNote(note)} />
+        <NoteRow note={note} onOpenMenu={onOpenMenu} onPress={onOpenNote} />
       </CardRow>
     );
   }

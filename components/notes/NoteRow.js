@@ -7,12 +7,12 @@ import { spacing } from "../../design";
 import { formatEditTime } from "../../domain/notes/noteTime";
 import { formatCount, joinCaption } from "../../domain/text";
 import { joinSpanText } from "../../domain/textSpans";
-import { HighlightedText, Icon, Text, Touchable } from "../ui";
+import { HighlightedText, Icon, memoizeRow, Text, Touchable } from "../ui";
 import { DuplicateTitleBadge } from "./DuplicateTitleBadge";
 
 const MENU_ACTIONS = [{ name: "longpress", label: "Open menu" }];
 
-export function NoteRow({ note, onPress, onOpenMenu }) {
+export const NoteRow = memoizeRow(function NoteRow({ note, onPress, onOpenMenu }) {
   const { title, titleSpans, excerptSpans, category, backlinkCount, hasDuplicateTitle } = note;
   const editTime = formatEditTime(note.editedAt, useClock());
   const backlinkLabel = backlinkCount > 0 && formatCount(backlinkCount, "backlink");
@@ -31,9 +31,9 @@ export function NoteRow({ note, onPress, onOpenMenu }) {
         joinSpanText(excerptSpans),
       ])}
       label={hasDuplicateTitle ? `${title}, Duplicate title` : title}
-      onAccessibilityAction={onOpenMenu}
-      onLongPress={onOpenMenu}
-      onPress={onPress}
+      onAccessibilityAction={() => onOpenMenu(note)}
+      onLongPress={() => onOpenMenu(note)}
+      onPress={() => onPress(note)}
       style={styles.row}
     >
       <View style={styles.heading}>
@@ -70,7 +70,7 @@ export function NoteRow({ note, onPress, onOpenMenu }) {
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { gap: 2, paddingVertical: 14 },

@@ -1,5 +1,4 @@
 import Droplets from "lucide-react-native/icons/droplets";
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../design";
@@ -8,12 +7,12 @@ import { describeOpenTasks, HABIT_DONE_LABEL, STAGE_LABELS } from "../../domain/
 import { formatCount } from "../../domain/text";
 import { useHasHabitDoneToday } from "../../hooks/habits/habitQueries";
 import { ProjectTree, STAGE_ICONS } from "../tree";
-import { Card, Icon, ProgressBar, Text } from "../ui";
+import { Card, Icon, memoizeRow, ProgressBar, Text } from "../ui";
 
 const MIN_TREE_HEIGHT = 132;
 const TREE_HEIGHT_RATIO = 0.7;
 
-export const ProjectCard = memo(function ProjectCard({ project, width, onPress }) {
+export const ProjectCard = memoizeRow(function ProjectCard({ project, width, onPress }) {
   const { title, stage, growthScore } = project;
   const isHarvested = stage === "harvested";
   const tone = isHarvested ? "harvest" : "growth";

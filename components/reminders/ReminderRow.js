@@ -7,13 +7,13 @@ import { layout, spacing } from "../../design";
 import { describeFireTime, getNextFireTime, getOccurrenceOnDate } from "../../domain/reminders";
 import { useNow } from "../../hooks/common/useNow";
 import { useReminderActions } from "../../hooks/reminders/useReminderActions";
-import { Checkbox, Icon, MenuButton, Text, Touchable } from "../ui";
+import { Checkbox, Icon, memoizeRow, MenuButton, Text, Touchable } from "../ui";
 
 /**
  * A repeating reminder can be checked only on a day that it fires, and only for that day.
  * A link to `parentItemId`, the item whose screen lists the row, is not shown.
  */
-export function ReminderRow({ reminder, parentItemId }) {
+export const ReminderRow = memoizeRow(function ReminderRow({ reminder, parentItemId }) {
   const { text } = reminder;
   const linkedItem = reminder.linkedId === parentItemId ? null : reminder.linkedItem;
   const clock = { ...useClock(), now: useNow() };
@@ -53,7 +53,7 @@ export function ReminderRow({ reminder, parentItemId }) {
       <MenuButton itemName={text} onPress={actions.openMenu} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { alignItems: "center", flexDirection: "row" },

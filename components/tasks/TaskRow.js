@@ -1,7 +1,6 @@
 import Repeat from "lucide-react-native/icons/repeat";
 import Sunrise from "lucide-react-native/icons/sunrise";
 import AlignLeft from "lucide-react-native/icons/text-align-start";
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useClock } from "../../context/clock";
@@ -9,13 +8,13 @@ import { layout, spacing } from "../../design";
 import { POINTS_PER_TASK } from "../../domain/growth";
 import { describeDue } from "../../domain/taskDue";
 import { TASK_REPEAT_LABELS } from "../../domain/taskRepeat";
-import { Checkbox, Icon, IconButton, MenuButton, Text, Touchable } from "../ui";
+import { Checkbox, Icon, IconButton, memoizeRow, MenuButton, Text, Touchable } from "../ui";
 
 /**
  * `actions` comes from `useTaskActions`. `caption` is a second line, such as the project's title.
  * With `hasDateHeading` the list names the due date, so the row shows only a time.
  */
-export const TaskRow = memo(function TaskRow({
+export const TaskRow = memoizeRow(function TaskRow({
   task,
   caption,
   actions,

@@ -2,9 +2,10 @@ import { useClock } from "../../context/clock";
 import { formatLocalTime } from "../../domain/dateFormat";
 import { openItem } from "../../hooks/common/itemActions";
 import { useHabitCheck } from "../../hooks/today/useHabitCheck";
+import { memoizeRow } from "../ui";
 import { CheckRow } from "./CheckRow";
 
-export function AgendaHabitRow({ habit }) {
+export const AgendaHabitRow = memoizeRow(function AgendaHabitRow({ habit }) {
   const { uses24HourClock } = useClock();
   return (
     <CheckRow
@@ -17,4 +18,4 @@ export function AgendaHabitRow({ habit }) {
       value={habit.remindAt && formatLocalTime(habit.remindAt, uses24HourClock)}
     />
   );
-}
+});

@@ -25,6 +25,7 @@ export { Illustration } from "./Illustration";
 export { ListGroup } from "./ListGroup";
 export { ListRow } from "./ListRow";
 export { LoadFailedState } from "./LoadFailedState";
+export { memoizeRow } from "./memoizeRow";
 export { MenuButton } from "./MenuButton";
 export { MenuSheet } from "./MenuSheet";
 export { NavigationHeader } from "./NavigationHeader";

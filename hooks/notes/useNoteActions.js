@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import FolderInput from "lucide-react-native/icons/folder-input";
 import Tag from "lucide-react-native/icons/tag";
 import Trash2 from "lucide-react-native/icons/trash-2";
+import { useMemo } from "react";
 
 import { NEW_NOTE_PARAMETER } from "../../constants/notes";
 import { openMenu, openSheet } from "../../context/sheets";
@@ -15,43 +16,45 @@ export function openNewNote(fields) {
   router.push({ pathname: "/notes/[id]", params: { ...fields, id: NEW_NOTE_PARAMETER } });
 }
 
-/** The actions on a note, in the list and in the editor. */
+/** The actions on a note, in the list and in the editor. The result is stable, so rows can be memoized. */
 export function useNoteActions() {
   const projectOptions = useProjectOptions();
   const runSetCategory = useDatabaseAction(setNoteCategory);
   const runMove = useDatabaseAction(moveNote, { undoMessage: "Note moved" });
   const runDelete = useDatabaseAction(deleteNote, { undoMessage: "Note deleted" });
 
-  function pickCategory({ id, category }, onPick = runSetCategory) {
-    openSheet("noteCategory", { category, onSelect: (name) => onPick({ id, category: name }) });
-  }
-
-  function pickProject({ id, projectId }, onPick = runMove) {
-    openSheet("picker", {
-      title: "Project",
-      options: [{ value: null, label: "No project" }, ...projectOptions],
-      selectedValue: projectId,
-      onSelect: (value) => onPick({ id, projectId: value }),
-    });
-  }
-
-  function openNoteMenu(note, { onDelete } = {}) {
-    function handleDelete() {
-      onDelete?.();
-      return runDelete(note.id);
+  return useMemo(() => {
+    function pickCategory({ id, category }, onPick = runSetCategory) {
+      openSheet("noteCategory", { category, onSelect: (name) => onPick({ id, category: name }) });
     }
 
-    openMenu({
-      title: note.title,
-      actions: [
-        note.projectId && buildOpenAction({ type: "project", id: note.projectId }),
-        { label: "Category", icon: Tag, onPress: () => pickCategory(note) },
-        { label: "Move", icon: FolderInput, onPress: () => pickProject(note) },
-        buildRemindAction({ type: "note", id: note.id, title: note.title }),
-        { label: "Delete", icon: Trash2, isDestructive: true, onPress: handleDelete },
-      ],
-    });
-  }
+    function pickProject({ id, projectId }, onPick = runMove) {
+      openSheet("picker", {
+        title: "Project",
+        options: [{ value: null, label: "No project" }, ...projectOptions],
+        selectedValue: projectId,
+        onSelect: (value) => onPick({ id, projectId: value }),
+      });
+    }
 
-  return { pickCategory, pickProject, openMenu: openNoteMenu };
+    function openNoteMenu(note, { onDelete } = {}) {
+      function handleDelete() {
+        onDelete?.();
+        return runDelete(note.id);
+      }
+
+      openMenu({
+        title: note.title,
+        actions: [
+          note.projectId && buildOpenAction({ type: "project", id: note.projectId }),
+          { label: "Category", icon: Tag, onPress: () => pickCategory(note) },
+          { label: "Move", icon: FolderInput, onPress: () => pickProject(note) },
+          buildRemindAction({ type: "note", id: note.id, title: note.title }),
+          { label: "Delete", icon: Trash2, isDestructive: true, onPress: handleDelete },
+        ],
+      });
+    }
+
+    return { pickCategory, pickProject, openMenu: openNoteMenu };
+  }, [projectOptions, runDelete, runMove, runSetCategory]);
 }

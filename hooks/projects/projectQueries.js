@@ -1,4 +1,5 @@
 import { keepPreviousData } from "@tanstack/react-query";
+import { useMemo } from "react";
 
 import { listBranches } from "../../storage/branches";
 import { findProjectDetail } from "../../storage/projectDetail";
@@ -34,13 +35,17 @@ export function useProjectOptions(selectedId) {
     tables: ["projects"],
     read: listProjectTitles,
   });
-  return projects
-    .filter((project) => !project.harvestedAt || project.id === selectedId)
-    .map((project) => ({
-      value: project.id,
-      label: project.title,
-      description: project.archivedAt ? "Resting" : undefined,
-    }));
+  return useMemo(
+    () =>
+      projects
+        .filter((project) => !project.harvestedAt || project.id === selectedId)
+        .map((project) => ({
+          value: project.id,
+          label: project.title,
+          description: project.archivedAt ? "Resting" : undefined,
+        })),
+    [projects, selectedId],
+  );
 }
 
 export function useBranchOptions(projectId) {
