@@ -30,10 +30,11 @@ export async function readFocusHistory(reader, { dayCount, limit, today, timeZon
     ? toInstant(addLocalDays(today, 1 - dayCount), "00:00", timeZone)
     : "";
   const pageStart = await findPageStart(reader, { periodStart, limit, timeZone });
+  // The unary plus makes SQLite search the period by `startedAt` instead of scanning by project.
   const projectTotals = await reader.selectRows(
     `SELECT projects.id, title, sum(minuteCount) AS minuteCount, sum(sessionCount) AS sessionCount
      FROM (SELECT projectId, sum(plannedMin) AS minuteCount, count(*) AS sessionCount
-           FROM focusSessions WHERE startedAt >= ? AND completed GROUP BY projectId)
+           FROM focusSessions WHERE startedAt >= ? AND completed GROUP BY +projectId)
      LEFT JOIN projects ON projects.id = projectId
      GROUP BY projects.id ORDER BY minuteCount DESC, title`,
     [periodStart],

@@ -66,6 +66,7 @@ CREATE TABLE captures (
   text TEXT
 );
 CREATE INDEX capturesByStatus ON captures (status, createdAt);
+CREATE INDEX sortedCapturesByTime ON captures (status, updatedAt) WHERE status = 'sorted';
 CREATE INDEX capturesByTarget ON captures (sortedToId) WHERE sortedToId IS NOT NULL;
 
 CREATE TABLE notes (
