@@ -90,6 +90,7 @@ export async function openDatabase(driver, { migrations, getNow = () => new Date
   return {
     read: (callback) => enqueueOperation(() => callback(reader)),
     write: (callback) => enqueueOperation(() => runWrite(callback)),
+    waitForQueuedOperations: () => enqueueOperation(() => {}),
     close: () => enqueueOperation(() => driver.close()),
     /** @param {(event: CommitEvent) => void} listener */
     subscribeToCommits(listener) {
