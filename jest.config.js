@@ -15,6 +15,8 @@ module.exports = {
   globalTeardown: "<rootDir>/test/globalTeardown.js",
   // The first screen test of a run compiles every route.
   testTimeout: 180_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: "100%",
   projects: [
     {
       displayName: "logic",
