@@ -4,6 +4,7 @@ import { Keyboard } from "react-native";
 import { create } from "zustand";
 
 import { motion } from "../design";
+import { clearFormDraft, setFormDraft } from "./formDrafts";
 
 /** The open sheets, bottom first. `components/shell/SheetHost.js` renders them. */
 export const useSheetStore = create(() => ({ sheets: [] }));
@@ -20,16 +21,24 @@ function arePropsEqual(props, otherProps) {
   );
 }
 
+function addSheet(sheet) {
+  useSheetStore.setState(({ sheets }) => ({ sheets: [...sheets, { ...sheet, isClosing: false }] }));
+}
+
 /** Opens the sheet registered as `name` over any open ones. A double tap opens it once. */
 export function openSheet(name, props = {}) {
-  const { sheets } = useSheetStore.getState();
-  const topSheet = sheets.at(-1);
+  const topSheet = useSheetStore.getState().sheets.at(-1);
   if (topSheet?.name === name && !topSheet.isClosing && arePropsEqual(topSheet.props, props))
     return;
   Keyboard.dismiss();
-  useSheetStore.setState({
-    sheets: [...sheets, { id: nextSheetId++, name, props, isClosing: false }],
-  });
+  addSheet({ id: nextSheetId++, name, props });
+}
+
+/** @param {import("./formDrafts").FormDraft} draft */
+export function reopenSheet(draft) {
+  const id = nextSheetId++;
+  setFormDraft(id, draft);
+  addSheet({ id, name: draft.name, props: draft.props });
 }
 
 /**
@@ -41,11 +50,16 @@ export function openMenu({ title, actions }) {
   openSheet("menu", { title, actions: actions.filter(Boolean) });
 }
 
+export function isSheetOpen(id) {
+  return useSheetStore.getState().sheets.some((sheet) => sheet.id === id && !sheet.isClosing);
+}
+
 function removeSheet(id) {
   useSheetStore.setState(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet.id !== id) }));
 }
 
 function closeSheet(id) {
+  clearFormDraft(id);
   useSheetStore.setState(({ sheets }) => ({
     sheets: sheets.map((sheet) => (sheet.id === id ? { ...sheet, isClosing: true } : sheet)),
   }));
@@ -68,6 +82,11 @@ export function useDirtySheetGuard(isDirty) {
   }, [id, isDirty]);
 }
 
+export function closeAllSheets() {
+  for (const { id } of useSheetStore.getState().sheets) closeSheet(id);
+}
+
+/** Unlike closing, this leaves the stored drafts, so an expired session loses no input. */
 export function removeAllSheets() {
   useSheetStore.setState({ sheets: [] });
 }

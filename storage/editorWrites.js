@@ -1,10 +1,17 @@
 import { pick } from "es-toolkit/object/pick";
 import { isEqual } from "es-toolkit/predicate/isEqual";
 
+import { findRecord } from "./recordTables";
 import { requireRecord, saveRecord, updateRecord } from "./writePath";
 
 export function saveConflictCopy(transaction, collection, record) {
   return saveRecord(transaction, "conflictCopies", { collection, recordId: record.id, record });
+}
+
+/** Stores an editor's `record` again if a pull has deleted it: as in sync, the later edit wins. */
+export async function restoreDeletedRecord(transaction, collection, record) {
+  const stored = await findRecord(transaction, collection, record.id);
+  if (!stored) await saveRecord(transaction, collection, record);
 }
 
 /** Tells whether writing `value` would replace content that the editor has not shown. */

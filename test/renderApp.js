@@ -38,6 +38,12 @@ export async function createTestApp({ now = "2027-01-12T09:00:00.000Z", isSigned
     await advanceTime(0);
   }
 
+  /** Drops everything that is not in the database, as the death of the process does. */
+  async function relaunchApp() {
+    screen.unmount();
+    await renderAt("/");
+  }
+
   /** Signs in to a rendered app without a request. */
   async function signIn() {
     await saveTestSession(services);
@@ -53,6 +59,7 @@ export async function createTestApp({ now = "2027-01-12T09:00:00.000Z", isSigned
     account,
     database: account && addTestShortcuts(account.database),
     renderAt,
+    relaunchApp,
     signIn,
   };
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { confirmDiscard } from "../../context/dialog";
 import { spacing } from "../../design";
 import { MAX_TITLE_LENGTHS } from "../../domain/captures/conversion";
 import { useConversionForm } from "../../hooks/captures/useConversionForm";
@@ -20,12 +21,16 @@ export function ConversionFormSheet({ queue, onConverted }) {
   });
   const showsCapture = capture.kind !== "text" || capture.text?.length > VISIBLE_TITLE_LENGTH;
 
+  async function confirmAndSkip() {
+    if (!form.isDirty || (await confirmDiscard())) skipCapture();
+  }
+
   const progress = stepCount > 1 && (
     <View style={styles.progress}>
       <Text aria-live="polite" color="textMuted" variant="label">
         {stepNumber} of {stepCount}
       </Text>
-      <TextButton label="Skip" onPress={skipCapture} />
+      <TextButton label="Skip" onPress={confirmAndSkip} />
     </View>
   );
   return (

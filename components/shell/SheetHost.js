@@ -1,12 +1,12 @@
 import { ErrorBoundary } from "react-error-boundary";
 import { StyleSheet, View } from "react-native";
 
-import { removeAllSheets, SheetEntryContext, useSheetStore } from "../../context/sheets";
+import { closeAllSheets, SheetEntryContext, useSheetStore } from "../../context/sheets";
 import { showErrorToast } from "../../context/toast";
 import { SHEET_COMPONENTS } from "./sheetComponents";
 
 function handleRenderError(error) {
-  removeAllSheets();
+  closeAllSheets();
   showErrorToast(error);
 }
 

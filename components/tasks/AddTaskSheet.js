@@ -9,7 +9,7 @@ import { NO_BRANCH_OPTION } from "./TaskLocationRows";
 import { TypedDueRow } from "./TypedDueRow";
 
 export function AddTaskSheet({ projectId, branchId: initialBranchId = null }) {
-  const { form, draft, typedDue, branchId, addedTitles, selectBranch } = useAddTaskForm({
+  const { form, draft, typedDue, addedTitles, selectBranch } = useAddTaskForm({
     projectId,
     initialBranchId,
   });
@@ -24,6 +24,7 @@ export function AddTaskSheet({ projectId, branchId: initialBranchId = null }) {
   return (
     <FormSheet
       form={form}
+      isDirty={draft.title !== ""}
       submitIcon={Plus}
       submitLabel="Add"
       title="Add a leaf"
@@ -46,7 +47,7 @@ export function AddTaskSheet({ projectId, branchId: initialBranchId = null }) {
         <ChipRow>
           {orderedOptions.map(({ value, label }) => (
             <Chip
-              isSelected={value === branchId}
+              isSelected={value === draft.branchId}
               key={String(value)}
               label={label}
               onPress={() => selectBranch(value)}

@@ -16,7 +16,7 @@ import { TaskProjectLink } from "./TaskProjectLink";
 import { TaskRepeatRow } from "./TaskRepeatRow";
 
 export function TaskFormSheet({ task, project }) {
-  const form = useTaskForm(task);
+  const form = useTaskForm({ task, project });
   const closeSheet = useCloseSheet();
   const { isDone, toggleDone, openMenu } = useTaskSheetActions({
     loadedTask: task,

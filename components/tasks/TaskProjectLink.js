@@ -2,7 +2,7 @@ import { usePathname } from "expo-router";
 
 import { ITEM_ICONS } from "../../constants/itemIcons";
 import { confirmDiscard } from "../../context/dialog";
-import { removeAllSheets } from "../../context/sheets";
+import { closeAllSheets } from "../../context/sheets";
 import { openItem } from "../../hooks/common/itemActions";
 import { ListGroup, ListRow } from "../ui";
 
@@ -13,7 +13,7 @@ export function TaskProjectLink({ project, isDirty = false }) {
 
   async function openProject() {
     if (isDirty && !(await confirmDiscard())) return;
-    removeAllSheets();
+    closeAllSheets();
     openItem({ type: "project", id: project.id });
   }
 

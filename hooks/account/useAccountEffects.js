@@ -1,6 +1,7 @@
 import { useCalendarMirrorTriggers } from "../calendar/useCalendarMirrorTriggers";
 import { useCaptureDraftPersistence } from "../captures/captureDraft";
 import { useIncomingShares } from "../captures/useIncomingShares";
+import { useFormDraftPersistence } from "../common/formDrafts";
 import { useFocusTimerEffects } from "../focus/useFocusTimerEffects";
 import { useNotificationEffects } from "../notifications/useNotificationEffects";
 import { useSyncTriggers } from "./useSyncTriggers";
@@ -9,6 +10,7 @@ import { useSyncTriggers } from "./useSyncTriggers";
 export function useAccountEffects() {
   useSyncTriggers();
   useCaptureDraftPersistence();
+  useFormDraftPersistence();
   useIncomingShares();
   useNotificationEffects();
   useCalendarMirrorTriggers();

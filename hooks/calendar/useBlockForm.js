@@ -14,6 +14,7 @@ import {
   getDefaultStart,
 } from "../../domain/calendar/blockTimes";
 import { createCalendarBlock, editOccurrence } from "../../storage/calendarBlocks";
+import { restoreDeletedRecord } from "../../storage/editorWrites";
 import { useDatabaseMutation } from "../common/useDatabaseMutation";
 import { useSaveForm } from "../common/useSaveForm";
 import { requestChangeTarget } from "./blockActions";
@@ -40,13 +41,18 @@ function getNewValues({ title = "", taskId, habitId, start: requestedStart }, { 
   };
 }
 
+async function restoreAndEdit(transaction, { block, ...edit }) {
+  await restoreDeletedRecord(transaction, "calendarBlocks", block);
+  return editOccurrence(transaction, edit);
+}
+
 /** Edits `occurrence`, or without it creates a block from `initialFields`. */
 export function useBlockForm({ occurrence, onSaved, ...initialFields }) {
   const clock = useClock();
   const { timeZone } = clock;
   const closeSheet = useCloseSheet();
   const runCreate = useDatabaseMutation(createCalendarBlock, { undoMessage: "Block added" });
-  const runEdit = useDatabaseMutation(editOccurrence, { undoMessage: "Block changed" });
+  const runEdit = useDatabaseMutation(restoreAndEdit, { undoMessage: "Block changed" });
   const [loadedValues] = useState(() =>
     occurrence ? getStoredValues(occurrence, clock) : getNewValues(initialFields, clock),
   );
@@ -54,10 +60,14 @@ export function useBlockForm({ occurrence, onSaved, ...initialFields }) {
   async function saveEdit(values) {
     if (!form.isDirty) return occurrence.block;
     const target = await requestChangeTarget(occurrence, { title: "Change a weekly block" });
-    return (
-      target &&
-      runEdit({ ...target, values, loadedValues: toBlockFields(loadedValues, timeZone), timeZone })
-    );
+    if (!target) return null;
+    return runEdit({
+      ...target,
+      block: occurrence.block,
+      values,
+      loadedValues: toBlockFields(loadedValues, timeZone),
+      timeZone,
+    });
   }
 
   const form = useSaveForm({

@@ -19,7 +19,8 @@ const FORM_SCHEMAS = {
 export function useCaptureForm(capture) {
   return useRecordForm({
     schema: FORM_SCHEMAS[capture.kind],
-    recordId: capture.id,
+    collection: "captures",
+    record: capture,
     defaultValues: { text: capture.text ?? "", url: capture.url ?? "" },
     toFields: (values) => ({ text: values.text || null, url: values.url || capture.url }),
     editRecord: editCapture,

@@ -26,6 +26,7 @@ export function useConversionForm({ capture, onConverted }) {
   const form = useSaveForm({
     schema: conversionSchema,
     defaultValues,
+    draftSheet: { name: "conversion", props: { captureIds: [capture.id] } },
     async onSave(values) {
       await runConvert({ id: capture.id, values, timeZone: clock.timeZone });
       haptics.playSuccess();

@@ -79,6 +79,8 @@ export function useAiKeyForm({ provider, model, keySuffix }) {
   return useSaveForm({
     schema: keySuffix ? aiCredentialsSchema : newKeySchema,
     defaultValues: { apiKey: "", model },
+    // The key belongs in the secret store only.
+    keepsDraft: false,
     async onSave(values) {
       const apiKey = values.apiKey || (await loadAiSettings(stores)).apiKey;
       await saveAiSettings(stores, { provider, apiKey, model: values.model });

@@ -1,17 +1,20 @@
 import { useState } from "react";
 
 import { useCloseSheet } from "../../context/sheets";
+import { restoreDeletedRecord } from "../../storage/editorWrites";
 import { useDatabaseMutation } from "./useDatabaseMutation";
 import { useSaveForm } from "./useSaveForm";
 
 /**
- * The form of a sheet that edits the record `recordId`, or creates one without it, and then closes.
- * `toFields` converts form values to record fields where the two differ.
+ * The form of a sheet that edits `record` of `collection`, or creates one without it, and then
+ * closes. `toFields` converts form values to record fields where the two differ.
  */
 export function useRecordForm({
   schema,
-  recordId,
+  collection,
+  record,
   defaultValues,
+  draftSheet,
   toFields = (values) => values,
   createRecord,
   editRecord,
@@ -19,22 +22,25 @@ export function useRecordForm({
 }) {
   const closeSheet = useCloseSheet();
   const [loadedValues] = useState(defaultValues);
-  const runSave = useDatabaseMutation((transaction, values) => {
-    if (!recordId) return createRecord(transaction, toFields(values));
+  const runSave = useDatabaseMutation(async (transaction, { values, isDirty }) => {
+    if (!record) return createRecord(transaction, toFields(values));
+    if (isDirty) await restoreDeletedRecord(transaction, collection, record);
     return editRecord(transaction, {
-      id: recordId,
+      id: record.id,
       values: toFields(values),
       loadedValues: toFields(loadedValues),
     });
   });
 
-  return useSaveForm({
+  const form = useSaveForm({
     schema,
     defaultValues: loadedValues,
+    draftSheet,
     async onSave(values) {
-      const record = await runSave(values);
+      const savedRecord = await runSave({ values, isDirty: form.isDirty });
       closeSheet();
-      onSaved?.(record);
+      onSaved?.(savedRecord);
     },
   });
+  return form;
 }

@@ -23,7 +23,8 @@ export function useHabitForm({ habit, projectId = null }) {
 
   return useRecordForm({
     schema: buildFormSchema(today, startDate),
-    recordId: habit?.id,
+    collection: "habits",
+    record: habit,
     defaultValues: {
       name: habit?.name ?? "",
       weekdays: habit?.weekdays ?? EVERY_WEEKDAY,

@@ -39,6 +39,8 @@ export function useNoteCategoryForm(onSelect) {
   const form = useSaveForm({
     schema: categoryFormSchema,
     defaultValues: { name: "" },
+    // A reopened sheet would have no `onSelect`.
+    keepsDraft: false,
     onSave: ({ name }) => selectCategory(matchExistingName(names, name)),
   });
   const typedName = foldText(useWatch({ control: form.control, name: "name" }).trim());
@@ -59,7 +61,7 @@ export function useRenameCategoryForm({ category, onRenamed }) {
       const name = matchExistingName(otherNames, values.name);
       await runRename({ category, name });
       closeSheet();
-      onRenamed(name);
+      onRenamed?.(name);
     },
   });
 }

@@ -2,7 +2,6 @@
 import { z } from "zod/v3";
 
 import { useServices } from "../../context/services";
-import { useCloseSheet } from "../../context/sheets";
 import {
   branchSchema,
   harvestReflectionSchema,
@@ -21,7 +20,6 @@ import { createResource, editResource } from "../../storage/resources";
 import { useAutosave } from "../common/useAutosave";
 import { useDatabaseMutation } from "../common/useDatabaseMutation";
 import { useRecordForm } from "../common/useRecordForm";
-import { useSaveForm } from "../common/useSaveForm";
 
 const projectFormSchema = projectSchema.pick({ title: true });
 const branchFormSchema = branchSchema.pick({ name: true });
@@ -33,7 +31,8 @@ const linkFormSchema = resourceSchema.pick({ label: true }).extend({
 export function useProjectForm({ project, onCreated }) {
   return useRecordForm({
     schema: projectFormSchema,
-    recordId: project?.id,
+    collection: "projects",
+    record: project,
     defaultValues: { title: project?.title ?? "" },
     createRecord: createProject,
     editRecord: editProject,
@@ -44,7 +43,8 @@ export function useProjectForm({ project, onCreated }) {
 export function useBranchForm({ projectId, branch }) {
   return useRecordForm({
     schema: branchFormSchema,
-    recordId: branch?.id,
+    collection: "branches",
+    record: branch,
     defaultValues: { name: branch?.name ?? "" },
     createRecord: (transaction, values) => createBranch(transaction, { ...values, projectId }),
     editRecord: editBranch,
@@ -54,7 +54,8 @@ export function useBranchForm({ projectId, branch }) {
 export function useLinkResourceForm({ projectId, resource }) {
   return useRecordForm({
     schema: linkFormSchema,
-    recordId: resource?.id,
+    collection: "resources",
+    record: resource,
     defaultValues: { url: resource?.url ?? "", label: resource?.label ?? "" },
     createRecord: (transaction, values) =>
       createResource(transaction, { ...values, projectId, kind: "link" }),
@@ -63,17 +64,19 @@ export function useLinkResourceForm({ projectId, resource }) {
 }
 
 export function useHarvestForm(project) {
-  const closeSheet = useCloseSheet();
   const { haptics } = useServices();
-  const runHarvest = useDatabaseMutation(harvestProject);
-  return useSaveForm({
+  return useRecordForm({
     schema: harvestFormSchema,
+    collection: "projects",
+    record: project,
     defaultValues: { harvestReflection: project.harvestReflection ?? "" },
-    async onSave(values) {
-      await runHarvest({ id: project.id, ...values });
-      haptics.playSuccess();
-      closeSheet();
+    toFields: (values) => ({ harvestReflection: values.harvestReflection || null }),
+    async editRecord(transaction, edit) {
+      // This keeps a reflection that another device has written meanwhile as a conflict copy.
+      const { id, harvestReflection } = await editProject(transaction, edit);
+      return harvestProject(transaction, { id, harvestReflection });
     },
+    onSaved: () => haptics.playSuccess(),
   });
 }
 

@@ -36,6 +36,10 @@ export function useBranchActions(project) {
       await runDelete(branch.id);
   }
 
+  function openRenameForm({ id, name }, order) {
+    openSheet("branchForm", { branch: { id, projectId: project.id, name, order } });
+  }
+
   function openBranchMenu(branch) {
     const branchIds = project.branches.map(({ id }) => id).filter(Boolean);
     const index = branchIds.indexOf(branch.id);
@@ -43,7 +47,7 @@ export function useBranchActions(project) {
       title: branch.name,
       actions: [
         { label: "Add leaf", icon: Plus, onPress: () => addTask(branch) },
-        { label: "Rename", icon: Pencil, onPress: () => openSheet("branchForm", { branch }) },
+        { label: "Rename", icon: Pencil, onPress: () => openRenameForm(branch, index) },
         index > 0 && {
           label: "Move up",
           icon: ArrowUp,

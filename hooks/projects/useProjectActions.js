@@ -1,3 +1,4 @@
+import { omit } from "es-toolkit/object/omit";
 import Moon from "lucide-react-native/icons/moon";
 import Pencil from "lucide-react-native/icons/pencil";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
@@ -29,6 +30,11 @@ function confirmDeletion(project) {
   });
 }
 
+/** A form's props are stored with its draft on each keystroke, so the project's lists are left out. */
+function openForm(name, project) {
+  openSheet(name, { project: omit(project, ["branches", "notes", "resources"]) });
+}
+
 /** The actions on a whole project, given its detail. */
 export function useProjectActions(project) {
   const runArchive = useDatabaseAction(archiveProject, { undoMessage: "Project is resting" });
@@ -50,7 +56,7 @@ export function useProjectActions(project) {
         isEditable && {
           label: "Rename",
           icon: Pencil,
-          onPress: () => openSheet("projectForm", { project }),
+          onPress: () => openForm("projectForm", project),
         },
         isEditable &&
           !project.archivedAt && {
@@ -74,7 +80,7 @@ export function useProjectActions(project) {
     openMenu: openProjectMenu,
     editAnswer: (question) => openSheet("projectAnswers", { project, initialQuestion: question }),
     editStrategy: () => openSheet("projectStrategy", { project }),
-    openHarvestForm: () => openSheet("harvestForm", { project }),
+    openHarvestForm: () => openForm("harvestForm", project),
     reopenProject: () => runReopen(project.id),
     unarchiveProject: () => runUnarchive(project.id),
   };

@@ -15,7 +15,7 @@ import { useRecordForm } from "../common/useRecordForm";
 import { useSaveForm } from "../common/useSaveForm";
 import { useTypedDueDate } from "./useTypedDueDate";
 
-const titleFormSchema = taskSchema.pick({ title: true });
+const addFormSchema = taskSchema.pick({ title: true, branchId: true });
 const locationFormSchema = taskSchema.pick({ projectId: true, branchId: true });
 const taskFormSchema = taskSchema
   .pick({ title: true, description: true, dueDate: true, repeat: true })
@@ -25,14 +25,13 @@ const taskFormSchema = taskSchema
 export function useAddTaskForm({ projectId, initialBranchId }) {
   const { haptics } = useServices();
   const runCreate = useDatabaseMutation(createTask);
-  const [branchId, setBranchId] = useState(initialBranchId);
   const [addedTitles, setAddedTitles] = useState([]);
   const typedDue = useTypedDueDate();
 
   const form = useSaveForm({
-    schema: titleFormSchema,
-    defaultValues: { title: "" },
-    async onSave({ title }) {
+    schema: addFormSchema,
+    defaultValues: { title: "", branchId: initialBranchId },
+    async onSave({ title, branchId }) {
       const submittedText = form.getValues("title");
       await runCreate(typedDue.applyDate({ projectId, branchId, title }));
       typedDue.setIsEnabled(true);
@@ -46,14 +45,17 @@ export function useAddTaskForm({ projectId, initialBranchId }) {
     },
   });
   const draft = useWatch({ control: form.control });
-  return { form, draft, typedDue, branchId, addedTitles, selectBranch: setBranchId };
+  const selectBranch = (branchId) => form.setValue("branchId", branchId);
+  return { form, draft, typedDue, addedTitles, selectBranch };
 }
 
-export function useTaskForm(task) {
+export function useTaskForm({ task, project }) {
   const { today, timeZone } = useClock();
   return useRecordForm({
     schema: taskFormSchema,
-    recordId: task.id,
+    collection: "tasks",
+    record: task,
+    draftSheet: { name: "taskForm", props: { task, project } },
     defaultValues: {
       title: task.title,
       description: task.description,
@@ -77,6 +79,7 @@ export function useMoveTaskForm(task) {
   return useSaveForm({
     schema: locationFormSchema,
     defaultValues: { projectId: task.projectId, branchId: task.branchId },
+    keepsDraft: false,
     async onSave(location) {
       await runMove({ id: task.id, ...location });
       closeSheet();
