@@ -1,7 +1,6 @@
-import { canReceivePoints, DEFAULT_FOCUS_MINUTES } from "../domain/focus/focusTimer";
-import { getDeviceState } from "./deviceState";
+import { canReceivePoints } from "../domain/focus/focusTimer";
 import { listFocusableTasks } from "./focusSessions";
-import { getFocusTimer, LAST_FOCUS_SETUP_KEY } from "./focusTimer";
+import { getFocusTimer, getLastFocusSetup } from "./focusTimer";
 import { listProjectTitles } from "./projects";
 import { findProjectSummary } from "./projectSummaries";
 import { findRecord } from "./recordTables";
@@ -21,13 +20,13 @@ async function resolveChoice(reader, { projectId, taskId }) {
  */
 export async function readFocusPage(reader, choice) {
   const timer = await getFocusTimer(reader);
-  const lastSetup = await getDeviceState(reader, LAST_FOCUS_SETUP_KEY);
-  const { projectId, taskId } = timer ?? (await resolveChoice(reader, choice ?? lastSetup ?? {}));
+  const lastSetup = await getLastFocusSetup(reader);
+  const { projectId, taskId } = timer ?? (await resolveChoice(reader, choice ?? lastSetup));
   return {
     timer,
     project: await findProjectSummary(reader, projectId),
     task: await findRecord(reader, "tasks", taskId),
     openTasks: timer ? [] : await listFocusableTasks(reader, projectId),
-    lastPlannedMin: lastSetup?.plannedMin ?? DEFAULT_FOCUS_MINUTES,
+    lastPlannedMin: lastSetup.plannedMin,
   };
 }

@@ -4,6 +4,7 @@ import { RuleError } from "../domain/errors";
 import {
   canReceivePoints,
   createTimer,
+  DEFAULT_FOCUS_MINUTES,
   hasTimerExpired,
   pauseTimer,
   resumeTimer,
@@ -16,13 +17,18 @@ import { findRecord } from "./recordTables";
 import { requireRecord, saveRecord } from "./writePath";
 
 export const FOCUS_TIMER_KEY = "focusTimer";
-/** The `{projectId, taskId, plannedMin}` of the last session that was started on this device. */
-export const LAST_FOCUS_SETUP_KEY = "lastFocusSetup";
+const LAST_FOCUS_SETUP_KEY = "lastFocusSetup";
 
 const setupSchema = focusSessionSchema.pick({ projectId: true, taskId: true, plannedMin: true });
 
 export function getFocusTimer(reader) {
   return getDeviceState(reader, FOCUS_TIMER_KEY);
+}
+
+/** Returns the `{projectId, taskId, plannedMin}` of this device's last session, or a default length. */
+export async function getLastFocusSetup(reader) {
+  const setup = await getDeviceState(reader, LAST_FOCUS_SETUP_KEY);
+  return setup ?? { plannedMin: DEFAULT_FOCUS_MINUTES };
 }
 
 function saveTimer(transaction, timer) {
@@ -69,6 +75,15 @@ export async function startFocusTimer(transaction, fields) {
   const startedTimer = createTimer({ ...setup, sessionId: createUuid() }, transaction.now);
   await saveTimer(transaction, startedTimer);
   return startedTimer;
+}
+
+/** Uses the last session's length. Returns null if a session is running or no project gets the points. */
+export async function startFocusTimerIfPossible(transaction, { projectId, taskId }) {
+  const timer = await getFocusTimer(transaction);
+  const project = await findRecord(transaction, "projects", projectId);
+  if (timer?.phase === "focus" || !canReceivePoints(project)) return null;
+  const { plannedMin } = await getLastFocusSetup(transaction);
+  return startFocusTimer(transaction, { projectId, taskId, plannedMin });
 }
 
 /**

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
-import { startFocusTimer } from "../../storage/focusTimer";
+import { getFocusTimer, startFocusTimer, stopFocusTimer } from "../../storage/focusTimer";
 import { deleteProject } from "../../storage/projects";
 import { createProjectWithTasks } from "../../test/factories";
 import { advanceTime, createTestApp, fillField, pressControl } from "../../test/renderApp";
@@ -176,4 +176,52 @@ test("the time of a deleted project goes to the project that the user picks", as
   expect(await app.database.listRecords("focusSessions")).toMatchObject([
     { projectId: otherProject.id, pointsAwarded: 25 },
   ]);
+});
+
+describe("Start focus", () => {
+  async function startFromTaskMenu() {
+    await app.renderAt(`/projects/${project.id}`);
+    await pressControl("Menu for Task 1");
+    await pressControl("Start focus");
+  }
+
+  test("in a task's menu starts a session as long as the last one", async () => {
+    await app.database.runWrite(startFocusTimer, { projectId: project.id, plannedMin: 50 });
+    await app.database.runWrite(stopFocusTimer);
+
+    await startFromTaskMenu();
+
+    expect(await app.database.runRead(getFocusTimer)).toMatchObject({
+      taskId: task.id,
+      plannedMin: 50,
+    });
+  });
+
+  test("leaves a running session as it is", async () => {
+    const timer = await startSession();
+
+    await startFromTaskMenu();
+
+    expect(await app.database.runRead(getFocusTimer)).toEqual(timer);
+  });
+
+  test("on a block that was opened from its task shows the running timer", async () => {
+    await createBlock({ taskId: task.id });
+    await app.renderAt(`/projects/${project.id}`);
+    await pressControl(/^Task 1/);
+    await pressControl(/^Dig/);
+
+    await pressControl("Start focus");
+
+    expect(await screen.findByRole("button", { name: "Pause" })).toBeOnTheScreen();
+  });
+
+  test("on a block without a project opens the setup", async () => {
+    await createBlock();
+    await app.renderAt("/today");
+
+    await pressControl("Start focus");
+
+    expect(await screen.findByRole("button", { name: "Start" })).toBeOnTheScreen();
+  });
 });

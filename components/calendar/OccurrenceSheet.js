@@ -43,9 +43,7 @@ export function OccurrenceSheet({ occurrence }) {
       footer={
         <ButtonRow>
           <Button icon={Pencil} label="Edit" onPress={actions.openEditForm} variant="secondary" />
-          {actions.canNavigate && (
-            <Button icon={Timer} label="Start focus" onPress={actions.startFocus} />
-          )}
+          <Button icon={Timer} label="Start focus" onPress={actions.startFocus} />
         </ButtonRow>
       }
       title={block.title}
@@ -80,7 +78,7 @@ export function OccurrenceSheet({ occurrence }) {
             icon={ITEM_ICONS[linkedItem.type]}
             iconColor={tone}
             label={linkedItem.title}
-            onPress={actions.canNavigate ? actions.openLinkedItem : undefined}
+            onPress={actions.canOpenLinkedItem ? actions.openLinkedItem : undefined}
             trailing={
               <Checkbox
                 isChecked={isDone}

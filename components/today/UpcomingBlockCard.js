@@ -7,12 +7,13 @@ import { layout, radius, spacing } from "../../design";
 import { formatTimeRange } from "../../domain/calendar/blockText";
 import { openOccurrence } from "../../hooks/calendar/blockActions";
 import { useNow } from "../../hooks/common/useNow";
-import { openFocus } from "../../hooks/focus/focusActions";
+import { useStartFocus } from "../../hooks/focus/focusActions";
 import { Button, Text, Touchable } from "../ui";
 
 export function UpcomingBlockCard({ occurrence }) {
   const { block, project, task } = occurrence;
   const styles = useStyles();
+  const startFocus = useStartFocus();
   const hasStarted = occurrence.start <= useNow();
   const timing = `${hasStarted ? "Now" : "Up next"} · ${formatTimeRange(occurrence, useClock())}`;
 
@@ -38,7 +39,7 @@ export function UpcomingBlockCard({ occurrence }) {
       <Button
         icon={Timer}
         label="Start focus"
-        onPress={() => openFocus({ projectId: project?.id, taskId: task?.id })}
+        onPress={() => startFocus({ projectId: project?.id, taskId: task?.id })}
         style={styles.button}
       />
     </View>

@@ -16,7 +16,7 @@ import { deleteOccurrence } from "../../storage/calendarBlocks";
 import { setHabitLog } from "../../storage/habitLogs";
 import { buildRemindAction, openItem } from "../common/itemActions";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
-import { openFocus } from "../focus/focusActions";
+import { useStartFocus } from "../focus/focusActions";
 import { useTaskActions } from "../tasks/useTaskActions";
 import { requestChangeTarget } from "./blockActions";
 
@@ -26,11 +26,12 @@ export function useOccurrenceActions(occurrence) {
   const { today, timeZone } = useClock();
   const closeSheet = useCloseSheet();
   const { id: sheetId } = use(SheetEntryContext);
-  // A sheet beneath this one can hold unsaved text, which leaving the screen would discard.
-  const canNavigate = useSheetStore(({ sheets }) =>
+  // A sheet beneath this one is that of the linked task.
+  const canOpenLinkedItem = useSheetStore(({ sheets }) =>
     sheets.every((sheet) => sheet.id >= sheetId || sheet.isClosing),
   );
   const taskActions = useTaskActions();
+  const startFocus = useStartFocus();
   const runSetLog = useDatabaseAction(setHabitLog);
   const runDelete = useDatabaseAction(deleteOccurrence, { undoMessage: "Block deleted" });
   const date = toLocalDate(occurrence.start, timeZone);
@@ -61,22 +62,17 @@ export function useOccurrenceActions(occurrence) {
     });
   }
 
-  function startFocus() {
-    closeSheet();
-    openFocus({ projectId: project?.id, taskId: task?.id });
-  }
-
   function openLinkedItem() {
     closeSheet();
     openItem(getLinkedItem(occurrence));
   }
 
   return {
-    canNavigate,
+    canOpenLinkedItem,
     canSetDone: task ? !project?.harvestedAt : date <= today && !habit?.archived,
     setDone: (done) =>
       task ? taskActions.setDone(task, done) : runSetLog({ habitId: habit.id, date, done }),
-    startFocus,
+    startFocus: () => startFocus({ projectId: project?.id, taskId: task?.id }),
     openEditForm,
     openBlockMenu,
     openLinkedItem,

@@ -1,7 +1,11 @@
 import { router } from "expo-router";
-import Timer from "lucide-react-native/icons/timer";
+import { useCallback } from "react";
 
+import { useServices } from "../../context/services";
 import { closeUneditedSheets } from "../../context/sheets";
+import { startFocusTimerIfPossible } from "../../storage/focusTimer";
+import { useDatabaseAction } from "../common/useDatabaseMutation";
+import { useNotificationPrompt } from "../notifications/useNotificationPermission";
 
 /** Opens the timer, with `projectId` and `taskId` preselected unless a session is running. */
 export function openFocus({ projectId, taskId } = {}) {
@@ -12,11 +16,23 @@ export function openFocus({ projectId, taskId } = {}) {
   });
 }
 
-/** The "Focus" entry of a task's menu. */
-export function buildFocusAction(task) {
-  return {
-    label: "Focus",
-    icon: Timer,
-    onPress: () => openFocus({ projectId: task.projectId, taskId: task.id }),
-  };
+/**
+ * Returns a stable function that starts a session on `{projectId, taskId}` and opens the timer.
+ * Where none can start, the timer shows its setup or the running session.
+ */
+export function useStartFocus() {
+  const { haptics } = useServices();
+  const requestIfUnasked = useNotificationPrompt();
+  const runStart = useDatabaseAction(startFocusTimerIfPossible);
+
+  return useCallback(
+    async (choice) => {
+      const timer = await runStart(choice);
+      openFocus(choice);
+      if (!timer) return;
+      haptics.playSelection();
+      await requestIfUnasked();
+    },
+    [haptics, requestIfUnasked, runStart],
+  );
 }

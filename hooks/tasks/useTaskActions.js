@@ -2,6 +2,7 @@ import CircleStop from "lucide-react-native/icons/circle-stop";
 import FolderInput from "lucide-react-native/icons/folder-input";
 import Pencil from "lucide-react-native/icons/pencil";
 import Sunrise from "lucide-react-native/icons/sunrise";
+import Timer from "lucide-react-native/icons/timer";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useMemo } from "react";
 
@@ -12,7 +13,7 @@ import { clearTaskRepeat, deleteTask, rescheduleTasks, setTaskDone } from "../..
 import { buildScheduleAction } from "../calendar/blockActions";
 import { buildRemindAction } from "../common/itemActions";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
-import { buildFocusAction } from "../focus/focusActions";
+import { useStartFocus } from "../focus/focusActions";
 
 function openTask(task) {
   openSheet("task", { taskId: task.id });
@@ -25,6 +26,7 @@ export function useTaskActions() {
   const runClearRepeat = useDatabaseAction(clearTaskRepeat, { undoMessage: "It won't repeat" });
   const runSetDone = useDatabaseAction(setTaskDone);
   const runDelete = useDatabaseAction(deleteTask, { undoMessage: "Leaf deleted" });
+  const startFocus = useStartFocus();
 
   return useMemo(() => {
     function postponeTask(task) {
@@ -45,7 +47,11 @@ export function useTaskActions() {
             },
           { label: "Move", icon: FolderInput, onPress: () => openSheet("moveTask", { task }) },
           buildScheduleAction({ title: task.title, taskId: task.id }),
-          !task.done && buildFocusAction(task),
+          !task.done && {
+            label: "Start focus",
+            icon: Timer,
+            onPress: () => startFocus({ projectId: task.projectId, taskId: task.id }),
+          },
           buildRemindAction({ type: "task", id: task.id, title: task.title }),
           { label: "Delete", icon: Trash2, isDestructive: true, onPress: () => runDelete(task.id) },
         ],
@@ -57,5 +63,5 @@ export function useTaskActions() {
       postponeTask,
       setDone: (task, done) => runSetDone({ id: task.id, done, timeZone }),
     };
-  }, [runClearRepeat, runDelete, runReschedule, runSetDone, timeZone, today]);
+  }, [runClearRepeat, runDelete, runReschedule, runSetDone, startFocus, timeZone, today]);
 }

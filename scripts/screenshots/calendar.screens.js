@@ -25,11 +25,12 @@ test("the calendar and a block", { tag: "@main" }, async ({ openDevice }) => {
 
 test("a focus session and its history", { tag: "@main" }, async ({ openDevice }) => {
   const page = await openDemoAccount(openDevice);
+  await pressControl(page, "Focus");
+  await saveScreenshot(page, "focus-setup");
+  await pressControl(page, "Back");
   await pressControl(page, "Calendar", "tab");
   await pressControl(page, /^Draft the methods chapter, /);
   await pressControl(page, "Start focus");
-  await saveScreenshot(page, "focus-setup");
-  await pressControl(page, "Start");
   await getControl(page, "Pause").waitFor();
   await page.clock.fastForward("15:30");
   await saveScreenshot(page, "focus");
