@@ -14,12 +14,18 @@ export const SNOOZE_MINUTES = 10;
  * @property {string} deliveredAt
  */
 
+/** Returns the local date that a habit's notification is about. */
+export function getTargetDate({ target, deliveredAt }, timeZone) {
+  return target.date ?? toLocalDate(deliveredAt, timeZone);
+}
+
 /** Applies Done or Snooze. Done counts for the day of delivery, however much later it is pressed. */
 export function applyNotificationAction(transaction, { action, target, deliveredAt, timeZone }) {
   const until = addMinutes(transaction.now, SNOOZE_MINUTES).toISOString();
-  const { type, id, date = toLocalDate(deliveredAt, timeZone) } = target;
+  const { type, id } = target;
 
   if (type === "habit") {
+    const date = getTargetDate({ target, deliveredAt }, timeZone);
     return action === "done"
       ? setHabitLog(transaction, { habitId: id, date, done: true })
       : snoozeHabit(transaction, { id, date, until });

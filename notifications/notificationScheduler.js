@@ -3,8 +3,9 @@ import { isEqual } from "es-toolkit/predicate/isEqual";
 import { createOperationQueue } from "../storage/operationQueue";
 import { computeDueNotifications, computeExpectedNotifications } from "./expectedNotifications";
 import { NOTIFICATION_SOURCE_TABLES, readNotificationSources } from "./notificationSources";
+import { isNotificationSettled } from "./settledNotifications";
 
-/** Keeps the system's scheduled notifications equal to the ones that the data calls for. */
+/** Keeps the system's scheduled and delivered notifications to the ones that the data calls for. */
 export function createNotificationScheduler({ database, notifier, locale }) {
   const enqueueOperation = createOperationQueue();
   let appliedSchedule = null;
@@ -23,12 +24,27 @@ export function createNotificationScheduler({ database, notifier, locale }) {
     };
   }
 
-  async function updateNotifications() {
-    isUpdateQueued = false;
+  async function applySchedule() {
     const schedule = await readSchedule();
     if (isStopped || isEqual(schedule, appliedSchedule)) return;
     appliedSchedule = schedule;
     await notifier.rescheduleAll(schedule.notifications, schedule.dueNotifications);
+  }
+
+  async function dismissSettledNotifications() {
+    const { timeZone } = locale.getSettings();
+    for (const notification of await notifier.listDelivered()) {
+      if (isStopped) return;
+      if (await database.read((reader) => isNotificationSettled(reader, notification, timeZone))) {
+        await notifier.dismiss(notification.identifier);
+      }
+    }
+  }
+
+  async function updateNotifications() {
+    isUpdateQueued = false;
+    await applySchedule();
+    await dismissSettledNotifications();
   }
 
   function handleUpdateError(error) {

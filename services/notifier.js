@@ -27,15 +27,21 @@ function toPermission({ status, canAskAgain }) {
   return { isGranted: status === "granted", canAsk: canPrompt && canAskAgain };
 }
 
-function toResponse({ actionIdentifier, notification }) {
+/** @returns {import("../notifications/settledNotifications").DeliveredNotification} */
+function toDeliveredNotification({ date, request }) {
   // iOS reports the delivery time in seconds, and Android in milliseconds.
-  const deliveryTime = Platform.OS === "ios" ? notification.date * 1000 : notification.date;
+  const deliveryTime = Platform.OS === "ios" ? date * 1000 : date;
   return {
-    action:
-      actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER ? "open" : actionIdentifier,
-    target: notification.request.content.data,
+    identifier: request.identifier,
+    target: request.content.data,
     deliveredAt: new Date(deliveryTime).toISOString(),
   };
+}
+
+function toResponse({ actionIdentifier, notification }) {
+  const { target, deliveredAt } = toDeliveredNotification(notification);
+  const isTap = actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER;
+  return { action: isTap ? "open" : actionIdentifier, target, deliveredAt };
 }
 
 async function registerChannelAndActions() {
@@ -116,6 +122,13 @@ export function createNotifier() {
         differenceBy(notifications, dueRequests, getIdentifier).map(scheduleNotification),
       );
     },
+
+    /** Android also lists its own summary of a group, which has no target. */
+    async listDelivered() {
+      const notifications = await Notifications.getPresentedNotificationsAsync();
+      return notifications.map(toDeliveredNotification).filter(({ target }) => target?.type);
+    },
+    dismiss: (identifier) => Notifications.dismissNotificationAsync(identifier),
 
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
 

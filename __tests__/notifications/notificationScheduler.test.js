@@ -3,7 +3,8 @@ import { EVERY_WEEKDAY } from "../../domain/habits/habitSchedule";
 import { applyNotificationAction } from "../../notifications/notificationActions";
 import { createNotificationScheduler } from "../../notifications/notificationScheduler";
 import { setHabitLog } from "../../storage/habitLogs";
-import { saveRecords } from "../../storage/writePath";
+import { completeReminder } from "../../storage/reminders";
+import { deleteRecord, saveRecords } from "../../storage/writePath";
 import { createTestDatabase } from "../../test/database";
 
 const MONDAY_MORNING = "2027-01-11T07:00:00.000Z";
@@ -200,3 +201,52 @@ test.each([
     ]);
   },
 );
+
+describe("a delivered notification", () => {
+  function deliverNotification(target) {
+    notifier.delivered.set("1", {
+      identifier: "1",
+      target,
+      deliveredAt: "2027-01-11T06:30:00.000Z",
+    });
+  }
+
+  async function isDelivered() {
+    await scheduler.waitUntilIdle();
+    return notifier.delivered.has("1");
+  }
+
+  test.each([
+    ["is dismissed when its day is done", { date: "2027-01-11", done: true }, false],
+    ["is dismissed when its day is skipped", { date: "2027-01-11", skipped: true }, false],
+    ["stays when another day is done", { date: "2027-01-10", done: true }, true],
+  ])("of a habit %s", async (_, log, expectedIsDelivered) => {
+    const habit = await saveHabit(EVERY_WEEKDAY);
+    deliverNotification({ type: "habit", id: habit.id });
+
+    await database.runWrite(setHabitLog, { habitId: habit.id, ...log });
+
+    expect(await isDelivered()).toBe(expectedIsDelivered);
+  });
+
+  test.each([
+    ["is dismissed when it is done", MONDAY_MORNING, false],
+    ["stays when an earlier occurrence is done", "2027-01-10T07:00:00.000Z", true],
+  ])("of a reminder %s", async (_, completedAt, expectedIsDelivered) => {
+    const [{ id }] = await saveReminders(["2027-01-10T06:30:00.000Z"], { repeat: "daily" });
+    deliverNotification({ type: "reminder", id });
+
+    await database.runWrite(completeReminder, { id, completedAt });
+
+    expect(await isDelivered()).toBe(expectedIsDelivered);
+  });
+
+  test("is dismissed when its item is deleted", async () => {
+    const habit = await saveHabit(EVERY_WEEKDAY);
+    deliverNotification({ type: "habit", id: habit.id });
+
+    await database.runWrite(deleteRecord, "habits", habit.id);
+
+    expect(await isDelivered()).toBe(false);
+  });
+});

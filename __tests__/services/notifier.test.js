@@ -13,6 +13,7 @@ jest.mock("expo-notifications", () => ({
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationCategoryAsync: jest.fn(),
@@ -166,4 +167,16 @@ test.each([
     target: NOTIFICATION.target,
     deliveredAt: "2027-01-11T22:00:00.000Z",
   });
+});
+
+test("lists the delivered notifications that have a target", async () => {
+  const date = Date.parse("2027-01-11T08:30:00.000Z");
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue([
+    { date, request: { identifier: "habit.1", content: { data: NOTIFICATION.target } } },
+    { date, request: { identifier: "summary", content: {} } },
+  ]);
+
+  expect(await notifier.listDelivered()).toEqual([
+    { identifier: "habit.1", target: NOTIFICATION.target, deliveredAt: "2027-01-11T08:30:00.000Z" },
+  ]);
 });

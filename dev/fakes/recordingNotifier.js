@@ -14,6 +14,7 @@ export function createRecordingNotifier({
     answerPrompt,
     calls: [],
     scheduled: new Map(),
+    delivered: new Map(),
     hasExactAlarmSetting: false,
 
     async schedule(notification) {
@@ -26,6 +27,11 @@ export function createRecordingNotifier({
       notifier.calls.push("rescheduleAll");
       notifier.scheduled.clear();
       await Promise.all(notifications.map(notifier.schedule));
+    },
+
+    listDelivered: async () => [...notifier.delivered.values()],
+    async dismiss(identifier) {
+      notifier.delivered.delete(identifier);
     },
 
     getPermission: async () => notifier.permission,
