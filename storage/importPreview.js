@@ -7,7 +7,7 @@ import { createSingleFileArchive, hasZipSignature, openArchive } from "../domain
 import { planBackupImport } from "../domain/import/backup";
 import { assertByteCount, requireText } from "../domain/import/fileContent";
 import { mapBatches, scaleProgress } from "../domain/import/importPlan";
-import { findHabitsEntry, planLoopImport } from "../domain/import/loopHabits";
+import { findHabitsEntry, hasLoopLayout, planLoopImport } from "../domain/import/loopHabits";
 import { isMarkdownPath, parsePath } from "../domain/import/paths";
 import { assignNotePaths } from "../domain/vault/vaultExport";
 import { createFileVersion, readVaultFiles } from "../domain/vault/vaultFiles";
@@ -50,7 +50,7 @@ async function planMarkdownImport(archive, { database, reportProgress }) {
 }
 
 function planArchiveImport(archive, options) {
-  if (archive.entries.some(({ path }) => isMarkdownPath(path))) {
+  if (archive.entries.some(({ path }) => isMarkdownPath(path)) && !hasLoopLayout(archive)) {
     return planMarkdownImport(archive, options);
   }
   if (findHabitsEntry(archive)) return planLoopImport(archive, { ...options, getHabitLogId });

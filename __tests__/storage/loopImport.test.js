@@ -37,9 +37,26 @@ test.each([
   ["empty rows", mapValues(LOOP_CONTENTS, (text) => text.replaceAll("\n", "\n\n,,\n"))],
   ["a line above the header", mapValues(LOOP_CONTENTS, (text) => `sep=,\n${text}`)],
   ["another column order", mapValues(LOOP_CONTENTS, reverseColumns)],
+  ["a Markdown file", { ...LOOP_CONTENTS, "README.md": "My habits" }],
   ["a wrapping directory", mapKeys(LOOP_CONTENTS, (_, path) => `Loop/${path}`)],
 ])("an export with %s gives the same days", async (_, contents) => {
   expect(await importDayStates(contents)).toEqual(EXPECTED_STATES);
+});
+
+test("a Markdown file in the export is reported as left out", async () => {
+  const device = await createImportDevice();
+
+  const summary = await device.importFile(buildZipFile({ ...LOOP_CONTENTS, "README.md": "Hi" }));
+
+  expect(summary.omissions).toContainEqual({ reason: "noteInLoopExport", name: "README.md" });
+});
+
+test("a vault with a Habits.csv of its own is read as notes", async () => {
+  const device = await createImportDevice();
+
+  await device.importFile(buildZipFile({ "Habits.csv": "Run,Read", "Soil.md": "Loam" }));
+
+  expect(await device.listRecords("notes")).toMatchObject([{ title: "Soil" }]);
 });
 
 test("the older layout is read", async () => {

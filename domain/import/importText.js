@@ -57,6 +57,10 @@ const OMISSION_TEXTS = {
     title: "Other files",
     explanation: "Only Markdown notes and their JPEG, PNG, GIF, WebP and HEIC images come in.",
   },
+  noteInLoopExport: {
+    title: "Markdown notes",
+    explanation: "This zip is from Loop. Import its notes on their own.",
+  },
   missingHabitHistory: {
     title: "Missing history",
     explanation: "The zip has no past days for these habits, so they start today.",

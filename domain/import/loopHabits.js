@@ -7,11 +7,18 @@ import { truncateText } from "../text";
 import { assertTextSize } from "./archive";
 import { createImportedVersion } from "./importPlan";
 import { LOOP_VALUES, parseCheckmarksCsv, parseHabitsCsv } from "./loopCsv";
+import { isMarkdownPath } from "./paths";
 
 const CHECKMARKS_PATH_PATTERN = /^(\d+)[^/]*\/checkmarks\.csv$/i;
 
 export function findHabitsEntry(archive) {
   return archive.entries.find(({ path }) => path.toLowerCase() === "habits.csv");
+}
+
+/** A vault can have a Habits.csv of its own, but not Loop's directory for each habit as well. */
+export function hasLoopLayout(archive) {
+  const hasCheckmarks = archive.entries.some(({ path }) => CHECKMARKS_PATH_PATTERN.test(path));
+  return hasCheckmarks && Boolean(findHabitsEntry(archive));
 }
 
 /** A directory's name drops every non-ASCII character, so only its position identifies it. */
@@ -127,7 +134,9 @@ export async function planLoopImport(archive, { today, getHabitLogId, reportProg
   const readFile = (entry) => ({ path: entry.path, bytes: archive.readEntries([entry])[0] });
   const loopHabits = parseHabitsCsv(readFile(findHabitsEntry(archive)));
   const records = { habits: [], habitLogs: [] };
-  const omissions = [];
+  const omissions = archive.entries
+    .filter(({ path }) => isMarkdownPath(path))
+    .map(({ path }) => ({ reason: "noteInLoopExport", name: path }));
 
   for (const loopHabit of loopHabits) {
     const entry = findCheckmarksEntry(archive, loopHabit.position);
