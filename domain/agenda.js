@@ -65,9 +65,10 @@ export function groupTasks(tasks, view, clock) {
   }));
 }
 
-/** Returns a task's `{title, dueDate, dueAt}` from `text`, or null unless it has a date and a title. */
+/** Returns the task fields that `text` states, or null unless it has a date and a title. */
 export function parseDatedTask(text, { now, timeZone }) {
   const match = parseDueDate(text, { now, timeZone });
   if (!match?.remainingText) return null;
-  return { title: match.remainingText, ...toDueFields(match, timeZone) };
+  const fields = { title: match.remainingText, ...toDueFields(match, timeZone) };
+  return match.repeat === "none" ? fields : { ...fields, repeat: match.repeat };
 }

@@ -1,6 +1,8 @@
 import { tzOffset } from "@date-fns/tz";
 import { casual } from "chrono-node/en";
 
+import { toLocalDate } from "./dates";
+
 const MAX_PARSED_LENGTH = 1000;
 // chrono also matches ordinary words ("more sun") and fractions ("1/2 cup").
 const FALSE_MATCH_PATTERN = /^(now|sun|sat|wed|mon|\d+[/.-]\d+)$/i;
@@ -9,6 +11,24 @@ const OFFSET_PATTERN = /^(in|within|next)\b|\bfrom now$/i;
 const PREPOSITION_PATTERN = /\b(due\s+)?(by|on|at|before|until|due)\s+$/i;
 const WEEKDAY_PATTERN = /^(mon|tues|wednes|thurs|fri|satur|sun)day$/i;
 const LAST_IMPLIED_AFTERNOON_HOUR = 6;
+const BARE_TIME_PATTERN = /^[1-9]\d?:\d\d(-\d+)?$/;
+const ROUND_MINUTE_STEP = 5;
+// A task repeats on one weekday, so "every Monday and Thursday" does not match.
+const WEEKDAY_REPEAT_PATTERN =
+  /\b(?:every|each) ((?:mon|tues|wednes|thurs|fri|satur|sun)day)\b(?!['’]|\W+(?:(?:and|or|to|through) )?\w+day\b)/i;
+// Only the end or a date may follow, so "make every day count" does not match.
+const INTERVAL_REPEAT_PATTERN = /\b(?:every|each) (day|week|month)(?=$|[.,:!\n]| (?:at|on) | \d)/i;
+const INTERVAL_REPEATS = { day: "daily", week: "weekly", month: "monthly" };
+
+/** Drops "3:16" in "John 3:16". A bare time must be round, or follow a preposition or a date. */
+function removeUnlikelyTimes(context, matches) {
+  return matches.filter(({ index, start, text }, matchIndex) => {
+    if (!BARE_TIME_PATTERN.test(text) || start.get("minute") % ROUND_MINUTE_STEP === 0) return true;
+    const prefix = context.text.slice(0, index);
+    const followsDate = matchIndex > 0 && prefix.trimEnd().endsWith(matches[matchIndex - 1].text);
+    return followsDate || PREPOSITION_PATTERN.test(prefix);
+  });
+}
 
 /** Reads "at 5" as 17:00. A leading zero, "am" or "morning" keeps it at 05:00. */
 function applyAfternoonHours(context, matches) {
@@ -24,8 +44,8 @@ function applyAfternoonHours(context, matches) {
 }
 
 const dateParser = casual.clone();
-// It runs first, because a later refiner moves a time that has passed to the next day.
-dateParser.refiners.unshift({ refine: applyAfternoonHours });
+// These run first: later refiners merge a time with a date, and move a past time to the next day.
+dateParser.refiners.unshift({ refine: removeUnlikelyTimes }, { refine: applyAfternoonHours });
 
 function padNumber(value, length = 2) {
   return String(value).padStart(length, "0");
@@ -43,7 +63,7 @@ function isDueDateMatch(text, match) {
 function isPartOfSentence(text, { index, text: matchedText, end }) {
   const prefix = text.slice(0, index);
   const suffix = text.slice(index + matchedText.length);
-  if (end || /^['’]s\b/.test(suffix) || /\b(every|each)\s+$/i.test(prefix)) return true;
+  if (end || /^['’]s\b/.test(suffix) || /\b(every( other)?|each)\s+$/i.test(prefix)) return true;
   const isBetweenWords = /\w $/.test(prefix) && /^ \w/.test(suffix);
   return isBetweenWords && WEEKDAY_PATTERN.test(matchedText) && !PREPOSITION_PATTERN.test(prefix);
 }
@@ -54,14 +74,7 @@ function removeMatch(text, { index, text: matchedText }) {
   return (prefix + suffix).replace(/^[\s,:;]+/, "").trimEnd();
 }
 
-/**
- * Finds the first English date phrase in `text`, such as "by Friday" or "tomorrow 9am", relative to
- * the instant `now`. `remainingText` is `text` without the phrase, if it reads well without it,
- * and can be empty.
- *
- * @returns {{dueDate: string, dueTime: string | null, matchedText: string, remainingText: string} | null}
- */
-export function parseDueDate(text, { now, timeZone }) {
+function parseDatePhrase(text, { now, timeZone }) {
   const instant = new Date(now);
   const reference = { instant, timezone: tzOffset(timeZone, instant) };
   const match = dateParser
@@ -78,4 +91,34 @@ export function parseDueDate(text, { now, timeZone }) {
     matchedText: match.text,
     remainingText: isPartOfSentence(text, match) ? text.trim() : removeMatch(text, match),
   };
+}
+
+/** `dateText` is `text` with only what the phrase says about the first date. */
+function parseRepeatPhrase(text) {
+  const weekdayMatch = WEEKDAY_REPEAT_PATTERN.exec(text);
+  if (weekdayMatch) {
+    const [phrase, weekday] = weekdayMatch;
+    return { phrase, repeat: "weekly", dateText: text.replace(phrase, `on ${weekday}`) };
+  }
+  const intervalMatch = INTERVAL_REPEAT_PATTERN.exec(text);
+  if (!intervalMatch) return null;
+  const [phrase, interval] = intervalMatch;
+  const dateText = removeMatch(text, { index: intervalMatch.index, text: phrase });
+  return { phrase, repeat: INTERVAL_REPEATS[interval.toLowerCase()], dateText };
+}
+
+/**
+ * Finds the first English date phrase in `text`, such as "by Friday", "tomorrow 9am" or "every
+ * Monday", relative to the instant `now`. `remainingText` is `text` without the phrase, if it reads
+ * well without it, and can be empty.
+ *
+ * @returns {{dueDate: string, dueTime: string | null, repeat: string, matchedText: string, remainingText: string} | null}
+ */
+export function parseDueDate(text, { now, timeZone }) {
+  const { phrase, repeat = "none", dateText = text } = parseRepeatPhrase(text) ?? {};
+  const due = parseDatePhrase(dateText, { now, timeZone });
+  if (!phrase) return due && { ...due, repeat };
+
+  const dueToday = { dueDate: toLocalDate(now, timeZone), dueTime: null, remainingText: dateText };
+  return { ...(due ?? dueToday), repeat, matchedText: phrase };
 }

@@ -1,6 +1,9 @@
 const OPENABLE_PROTOCOLS = ["http:", "https:", "mailto:", "tel:"];
 const SCHEME_PATTERN = /^(https?:\/\/|mailto:|tel:)\S+$/i;
 const BARE_HOST_PATTERN = /^([^\s./:@?#]+\.)+[a-z]{2,}(:\d+)?([/?#]\S*)?$/i;
+const TOP_LEVEL_DOMAIN_PATTERN = /^[^/:?#]*\.([a-z]+)/i;
+const COMMON_TOP_LEVEL_DOMAIN_PATTERN = /^([a-z]{2}|com|org|net|edu|gov|info|app|dev|blog|xyz)$/i;
+const FILE_EXTENSION_PATTERN = /^(js|ts|md|py|rb|rs|sh|cs|go|kt|db|gz)$/i;
 
 function parseUrl(text) {
   try {
@@ -19,6 +22,13 @@ export function normalizeUrl(text) {
   const trimmedText = text.trim();
   const url = BARE_HOST_PATTERN.test(trimmedText) ? `https://${trimmedText}` : trimmedText;
   return SCHEME_PATTERN.test(url) && isOpenableUrl(url) ? url : null;
+}
+
+/** Tells whether `text` has the form of a bare host, but is more likely a name, as "Node.js" is. */
+export function isUnlikelyHost(text) {
+  if (!BARE_HOST_PATTERN.test(text) || /^www\./i.test(text)) return false;
+  const [, domain] = TOP_LEVEL_DOMAIN_PATTERN.exec(text);
+  return !COMMON_TOP_LEVEL_DOMAIN_PATTERN.test(domain) || FILE_EXTENSION_PATTERN.test(domain);
 }
 
 /** Returns `url` without its scheme, `www.` and trailing slash. */

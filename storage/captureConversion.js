@@ -24,6 +24,7 @@ function createTaskTarget(transaction, capture, values, timeZone) {
     description: getCaptureBody({ text, url: capture.url }),
     projectId: values.projectId,
     branchId: values.branchId,
+    repeat: values.dueDate ? values.repeat : "none",
     ...toDueFields(values, timeZone),
   });
 }

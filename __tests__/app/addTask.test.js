@@ -19,6 +19,16 @@ test("a date typed on the canvas becomes the task's due date", async () => {
   ]);
 });
 
+test("a typed repeat becomes the task's repeat", async () => {
+  await fillField("Leaf", "Water the beds every Monday");
+
+  await pressControl("Add");
+
+  expect(await app.database.listRecords("tasks")).toMatchObject([
+    { title: "Water the beds", dueDate: "2027-01-18", repeat: "weekly" },
+  ]);
+});
+
 test("a date typed on the canvas can be kept as text", async () => {
   await pressControl("Keep as text");
   await pressControl("Add");

@@ -152,3 +152,14 @@ test("sorting from a capture's screen returns to the Inbox", async () => {
 
   expect(screen).toHavePathname("/inbox");
 });
+
+test("a repeat in the text becomes the task's repeat", async () => {
+  await renderInbox(["Water the beds every Monday"]);
+  await pressControl("Sort Water the beds every Monday");
+
+  await confirmConversion();
+
+  expect(await app.database.listRecords("tasks")).toMatchObject([
+    { title: "Water the beds", dueDate: "2027-01-18", repeat: "weekly" },
+  ]);
+});

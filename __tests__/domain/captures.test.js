@@ -24,6 +24,27 @@ test.each([
   expect(parseCaptureText(input)).toEqual(expectedFields);
 });
 
+test.each(["Node.js", "README.md", "main.py", "budget.xlsx", "Node.js/Express", "ok.thanks"])(
+  "a capture of only %j is text",
+  (text) => {
+    expect(parseCaptureText(text)).toEqual({ kind: "text", text });
+  },
+);
+
+test.each([
+  "example.org",
+  "example.co.uk/a.md",
+  "example.de:8080",
+  "www.example.md",
+  "https://example.md",
+])("a capture of only %j is a link", (text) => {
+  expect(parseCaptureText(text).kind).toBe("link");
+});
+
+test("a host that reads like a file name is a link when one is expected", () => {
+  expect(parseCaptureText("example.md", { expectsLink: true }).url).toBe("https://example.md");
+});
+
 test("groups captures by their local date", () => {
   const captures = [
     { id: "late", createdAt: "2027-01-11T23:30:00.000Z" },

@@ -22,15 +22,42 @@ test.each([
   ["Leave at 5am", "2027-01-13", "05:00"],
   ["Leave at 05:30", "2027-01-13", "05:30"],
   ["Leave tomorrow at 5 in the morning", "2027-01-13", "05:00"],
+  ["Dentist 14:30", "2027-01-12", "14:30"],
+  ["Train at 3:16", "2027-01-12", "15:16"],
+  ["Train 3:16pm", "2027-01-12", "15:16"],
+  ["Leave by 3:16", "2027-01-12", "15:16"],
+  ["Train tomorrow 9:12", "2027-01-13", "09:12"],
+  ["Read John 3:16 tomorrow", "2027-01-13", null],
   ["Leave in 17 hours", "2027-01-13", "03:00"],
 ])("reads %j as %s at %s", (text, dueDate, dueTime) => {
   expect(parseDueDate(text, TUESDAY)).toMatchObject({ dueDate, dueTime });
 });
 
 test.each([
+  ["Gym every Monday", "weekly", "2027-01-18", null, "Gym"],
+  ["Every Monday water the beds", "weekly", "2027-01-18", null, "water the beds"],
+  ["Gym each Friday at 7am", "weekly", "2027-01-15", "07:00", "Gym"],
+  ["Gym every Tuesday", "weekly", "2027-01-12", null, "Gym"],
+  ["Stretch every day", "daily", "2027-01-12", null, "Stretch"],
+  ["Stretch every day at 8am", "daily", "2027-01-13", "08:00", "Stretch"],
+  ["Mow every week on Saturday", "weekly", "2027-01-16", null, "Mow"],
+  ["Pay rent every month", "monthly", "2027-01-12", null, "Pay rent"],
+])("reads %j as %s from %s", (text, repeat, dueDate, dueTime, remainingText) => {
+  expect(parseDueDate(text, TUESDAY)).toMatchObject({ repeat, dueDate, dueTime, remainingText });
+});
+
+test.each(["Gym on Monday", "Gym every Monday and Thursday", "Gym every other Monday"])(
+  "reads no repeat in %j",
+  (text) => {
+    expect(parseDueDate(text, TUESDAY).repeat).toBe("none");
+  },
+);
+
+test.each([
   "Prepare Monday's slides",
   "Black Friday ideas",
-  "Gym every Tuesday",
+  "Gym every Tuesday and Friday",
+  "Gym every other Monday",
   "Trip from 3 to 7 March",
 ])("keeps the date phrase in %j", (text) => {
   expect(parseDueDate(text, TUESDAY).remainingText).toBe(text);
@@ -44,6 +71,10 @@ test.each([
   "Soak the beans for 2 hours",
   "Add 1/2 cup of grit",
   "Read the 1970s survey",
+  "John 3:16",
+  "Read John 3:16-18",
+  "Crop it to 4:3",
+  "Make every day count",
   "We may march on",
   "Get a second opinion",
   "Write a morning routine",

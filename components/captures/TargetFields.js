@@ -1,12 +1,13 @@
-import { useController } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 
 import { ProjectPickerRow } from "../projects/ProjectPickerRow";
-import { TaskDueRows, TaskLocationRows } from "../tasks";
+import { TaskDueRows, TaskLocationRows, TaskRepeatRow } from "../tasks";
 import { ListGroup, Text } from "../ui";
 
 /** The Sort Wizard's fields that depend on `targetType`. */
 export function TargetFields({ form, targetType, duePhrase }) {
   const { field: projectField } = useController({ control: form.control, name: "projectId" });
+  const dueDate = useWatch({ control: form.control, name: "dueDate" });
 
   if (targetType === "project") {
     return (
@@ -27,6 +28,7 @@ export function TargetFields({ form, targetType, duePhrase }) {
       <ListGroup>
         <TaskLocationRows form={form} />
         <TaskDueRows form={form} />
+        {dueDate && <TaskRepeatRow form={form} />}
       </ListGroup>
       {duePhrase && (
         <Text align="center" color="textMuted" variant="caption">

@@ -2,13 +2,15 @@ import Calendar from "lucide-react-native/icons/calendar";
 
 import { ListRow, TextButton } from "../ui";
 
-/** Shows the due date that `draft` would get. `typedDue` comes from `useTypedDueDate`. */
+/** Shows the due date and any typed repeat that `draft` would get. `typedDue` comes from `useTypedDueDate`. */
 export function TypedDueRow({ draft, typedDue }) {
   const hasDate = typedDue.containsDate(draft.title);
   return (
     <ListRow
       color={hasDate && typedDue.isEnabled ? "growth" : "text"}
-      description={hasDate ? null : "Type a day or a time to change it"}
+      description={
+        hasDate ? typedDue.formatRepeat(draft.title) : "Type a day or a time to change it"
+      }
       icon={Calendar}
       label={typedDue.formatDue(typedDue.applyDate(draft))}
       trailing={

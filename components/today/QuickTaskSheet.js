@@ -21,7 +21,7 @@ export function QuickTaskSheet({ defaultDueDate }) {
       />
       <ListGroup>
         <TypedDueRow draft={draft} typedDue={typedDue} />
-        <TaskRepeatRow form={form} />
+        {!typedDue.formatRepeat(draft.title) && <TaskRepeatRow form={form} />}
         <TaskLocationRows form={form} />
       </ListGroup>
     </FormSheet>

@@ -1,5 +1,5 @@
 import { RuleError } from "../errors";
-import { normalizeUrl } from "../urls";
+import { isUnlikelyHost, normalizeUrl } from "../urls";
 
 export const BLANK_TEXT_MESSAGE = "Type something first.";
 export const INVALID_LINK_MESSAGE = "That doesn't look like a link.";
@@ -9,12 +9,13 @@ const WEB_SCHEME_PATTERN = /^https?:\/\//i;
 
 /**
  * Returns the capture fields for typed or shared text. A URL becomes a link, and so does one line
- * of text followed by a URL, which is how most apps share a page with its title.
+ * of text followed by a URL, which is how most apps share a page with its title. A name such as
+ * "README.md" is a URL only with `expectsLink`.
  */
-export function parseCaptureText(input) {
+export function parseCaptureText(input, { expectsLink = false } = {}) {
   const text = input.trim();
   const lastWord = text.split(/\s+/).at(-1);
-  const url = normalizeUrl(lastWord);
+  const url = expectsLink || !isUnlikelyHost(lastWord) ? normalizeUrl(lastWord) : null;
   const caption = text.slice(0, text.length - lastWord.length).trim();
 
   if (url && !caption) return { kind: "link", url };

@@ -19,7 +19,7 @@ export const MAX_TITLE_LENGTHS = {
 export const conversionSchema = z.discriminatedUnion("targetType", [
   noteSchema.pick({ title: true, projectId: true }).extend({ targetType: z.literal("note") }),
   taskSchema
-    .pick({ title: true, projectId: true, branchId: true, dueDate: true })
+    .pick({ title: true, projectId: true, branchId: true, dueDate: true, repeat: true })
     .extend({ targetType: z.literal("task"), dueTime: allowNull(localTime) }),
   projectSchema.pick({ title: true }).extend({ targetType: z.literal("project") }),
 ]);
@@ -60,6 +60,7 @@ export function suggestConversion(capture, clock) {
     branchId: null,
     dueDate: due?.dueDate ?? null,
     dueTime: due?.dueTime ?? null,
+    repeat: due?.repeat ?? "none",
   };
 }
 

@@ -25,7 +25,7 @@ export function useCaptureComposer({ onCaptured }) {
 
   async function saveDraft() {
     const submittedText = useCaptureDraftStore.getState().text;
-    const fields = parseCaptureText(submittedText);
+    const fields = parseCaptureText(submittedText, { expectsLink: isLink });
     if (isLink && fields.kind !== "link") {
       setError(INVALID_LINK_MESSAGE);
       return;
