@@ -1,5 +1,7 @@
 export const layout = {
   touchTarget: 44,
+  /** Seven touch targets. A row of days takes the page's padding before it gets narrower. */
+  minWeekRowWidth: 7 * 44,
   /** How far a finger can move before a tap becomes a drag. */
   touchSlop: 10,
   buttonHeight: 52,

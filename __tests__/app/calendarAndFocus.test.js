@@ -84,6 +84,17 @@ test("a linked block checks off its task", async () => {
   expect(await app.database.findRecord("tasks", task.id)).toMatchObject({ done: true });
 });
 
+test("overlapping blocks in a week share a target that offers each", async () => {
+  for (const title of ["Dig", "Rake", "Sow"]) await createBlock({ title });
+  await app.renderAt("/calendar");
+  await pressControl("Week", "tab");
+  await pressControl(/Dig, Tuesday/);
+
+  await pressControl("Rake, 10:00 – 11:00");
+
+  expect(await screen.findByRole("heading", { name: "Rake" })).toBeOnTheScreen();
+});
+
 test("a screen reader's action moves a block", async () => {
   await createBlock();
   await app.renderAt("/calendar");

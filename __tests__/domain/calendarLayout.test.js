@@ -6,10 +6,11 @@ import {
   getDefaultStart,
   snapDragMinutes,
 } from "../../domain/calendar/blockTimes";
-import { countPlannedMinutes, layOutDays } from "../../domain/calendar/dayLayout";
+import { countPlannedMinutes, layOutDays, layOutTargets } from "../../domain/calendar/dayLayout";
 
 const DAY = { startDate: "2027-01-12", dayCount: 1, timeZone: "UTC" };
 const EPSILON = 1e-9;
+const MIN_TARGET_SIZE = { minMinutes: 44, minWidth: 0.4 };
 
 function buildItem(startTime, endTime) {
   return {
@@ -98,6 +99,44 @@ test("overlapping blocks share the width, and an adjacent one keeps all of it", 
     { left: 0, width: 1 },
   ]);
 });
+
+const dayTargets = weekLayout.map((days) => layOutTargets(days[1].segments, MIN_TARGET_SIZE));
+
+test("touch targets never cover each other", () => {
+  const property = fc.property(dayTargets, (targets) => {
+    const coveredTargets = targets.filter((target) =>
+      targets.some((other) => other !== target && hasOverlap(target, other)),
+    );
+    expect(coveredTargets).toEqual([]);
+  });
+  fc.assert(property, { seed: 1, numRuns: 100 });
+});
+
+test("no touch target is under the minimum size", () => {
+  const property = fc.property(dayTargets, (targets) => {
+    expect(targets.filter(({ top, bottom, width }) => bottom - top < 44 || width < 0.4)).toEqual(
+      [],
+    );
+  });
+  fc.assert(property, { seed: 1, numRuns: 100 });
+});
+
+test.each([
+  [0.5, [1, 1]],
+  [0.9, [2]],
+])(
+  "with a minWidth of %d, two overlapping blocks have targets of %j blocks",
+  (minWidth, expected) => {
+    const [{ segments }] = layOutDays(
+      [buildItem("10:00", "12:00"), buildItem("11:00", "12:30")],
+      DAY,
+    );
+
+    const targets = layOutTargets(segments, { minMinutes: 44, minWidth });
+
+    expect(targets.map((target) => target.segments.length)).toEqual(expected);
+  },
+);
 
 test("planned time counts an overlap once", () => {
   const days = layOutDays([buildItem("10:00", "12:00"), buildItem("11:00", "12:30")], DAY);

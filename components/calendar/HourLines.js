@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { useClock } from "../../context/clock";
 import { createThemedStyles } from "../../context/theme";
+import { spacing } from "../../design";
 import { formatHour } from "../../domain/calendar/blockText";
 import { GridText } from "./GridText";
 
@@ -20,7 +21,7 @@ export function HourLines({ grid }) {
     >
       <GridText
         color="textMuted"
-        style={{ width: grid.gutterWidth }}
+        style={grid.gutterWidth > 0 ? { width: grid.gutterWidth } : styles.insetLabel}
         variant={grid.dayCount > 1 ? "tab" : "caption"}
       >
         {formatHour(hour % 24, uses24HourClock)}
@@ -40,5 +41,6 @@ const useStyles = createThemedStyles((colors) => ({
     position: "absolute",
     right: 0,
   },
+  insetLabel: { paddingHorizontal: spacing.xs },
   line: { backgroundColor: colors.border, flex: 1, height: 1 },
 }));

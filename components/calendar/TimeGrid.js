@@ -1,33 +1,34 @@
 import { minutesInDay } from "date-fns/constants";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 
 import { createThemedStyles } from "../../context/theme";
 import { layout, spacing } from "../../design";
+import { layOutTargets } from "../../domain/calendar/dayLayout";
 import { useGridMetrics } from "../../hooks/calendar/useGridMetrics";
-import { BlockTile } from "./BlockTile";
-import { DeviceEventTile } from "./DeviceEventTile";
 import { EmptyGridHint } from "./EmptyGridHint";
 import { HourLines } from "./HourLines";
 import { NowLine } from "./NowLine";
 import { SlotLayer } from "./SlotLayer";
 import { SwipePager } from "./SwipePager";
+import { TileTarget } from "./TileTarget";
 
 /** How much of the grid is shown before and after the minute that it scrolls to. */
-const SCROLL_MARGIN_MINUTES = { before: 105, after: 30 };
+const SCROLL_MARGIN_MINUTES = { before: 90, after: 30 };
 
 /** The hours of `days`. Each new `scrollTarget`, `{minute}`, is scrolled into view. */
 export function TimeGrid({ days, isEmpty, scrollTarget, onChangePage, onPressSlot, onDrop }) {
   const styles = useStyles();
   const grid = useGridMetrics(days.length);
   const scrollViewRef = useRef(null);
-  const scrollOffsetRef = useRef(0);
+  const firstMinuteRef = useRef(0);
+  const anchorMinuteRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const isMeasured = viewportHeight > 0;
 
   const revealMinute = useEffectEvent((minute) => {
-    const firstMinute = scrollOffsetRef.current / grid.minuteHeight;
+    const firstMinute = firstMinuteRef.current;
     const lastMinute =
       firstMinute + viewportHeight / grid.minuteHeight - SCROLL_MARGIN_MINUTES.after;
     if (firstMinute > 0 && minute >= firstMinute && minute <= lastMinute) return;
@@ -38,6 +39,17 @@ export function TimeGrid({ days, isEmpty, scrollTarget, onChangePage, onPressSlo
     if (isMeasured) revealMinute(scrollTarget.minute);
   }, [isMeasured, scrollTarget]);
 
+  // An hour is taller in the day view than in the week view, so a switch keeps the first minute.
+  useLayoutEffect(() => {
+    anchorMinuteRef.current = firstMinuteRef.current;
+  }, [grid.minuteHeight]);
+
+  function restoreFirstMinute() {
+    const y = anchorMinuteRef.current * grid.minuteHeight;
+    anchorMinuteRef.current = 0;
+    if (y > 0) scrollViewRef.current.scrollTo({ y, animated: false });
+  }
+
   return (
     <View
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
@@ -47,8 +59,9 @@ export function TimeGrid({ days, isEmpty, scrollTarget, onChangePage, onPressSlo
         aria-label="Hours"
         role="group"
         contentContainerStyle={[styles.content, { paddingHorizontal: grid.padding }]}
+        onContentSizeChange={restoreFirstMinute}
         onScroll={({ nativeEvent }) => {
-          scrollOffsetRef.current = nativeEvent.contentOffset.y;
+          firstMinuteRef.current = nativeEvent.contentOffset.y / grid.minuteHeight;
         }}
         ref={scrollViewRef}
         scrollEventThrottle={100}
@@ -60,19 +73,16 @@ export function TimeGrid({ days, isEmpty, scrollTarget, onChangePage, onPressSlo
           <SwipePager onChangePage={onChangePage}>
             <SlotLayer days={days} grid={grid} onPressSlot={onPressSlot} />
             {days.flatMap(({ date, segments }, dayIndex) =>
-              segments.map((segment) => {
-                const Tile = segment.item.block ? BlockTile : DeviceEventTile;
-                return (
-                  <Tile
-                    date={date}
-                    dayIndex={dayIndex}
-                    grid={grid}
-                    key={`${date}:${segment.item.key}`}
-                    onDrop={onDrop}
-                    segment={segment}
-                  />
-                );
-              }),
+              layOutTargets(segments, grid.minTargetSize).map((target) => (
+                <TileTarget
+                  date={date}
+                  dayIndex={dayIndex}
+                  grid={grid}
+                  key={`${date}:${target.segments[0].item.key}`}
+                  onDrop={onDrop}
+                  target={target}
+                />
+              )),
             )}
             <NowLine days={days} grid={grid} />
           </SwipePager>

@@ -1,20 +1,24 @@
-import { layout } from "../../design";
-
 const TILE_GAP = 2;
 
-/** Returns the position and size, in points, of `segment` in the column `dayIndex` of `grid`. */
-export function getTileFrame(segment, dayIndex, { dayWidth, minuteHeight }) {
+/** Returns the position and size, in points, of `area` in the column `dayIndex` of `grid`. */
+export function getAreaFrame({ top, bottom, left, width }, dayIndex, { dayWidth, minuteHeight }) {
   return {
     position: "absolute",
-    left: (dayIndex + segment.left) * dayWidth + TILE_GAP,
-    top: segment.top * minuteHeight + TILE_GAP / 2,
-    width: Math.max(1, segment.width * dayWidth - TILE_GAP),
-    height: Math.max(1, (segment.bottom - segment.top) * minuteHeight - TILE_GAP),
+    left: (dayIndex + left) * dayWidth,
+    top: top * minuteHeight,
+    width: width * dayWidth,
+    height: (bottom - top) * minuteHeight,
   };
 }
 
-/** Extends the touch target of a short tile. */
-export function getTileHitSlop({ height }) {
-  const slop = Math.max(0, (layout.touchTarget - height) / 2);
-  return { top: slop, bottom: slop };
+/** Like `getAreaFrame`, less the gap between tiles. */
+export function getTileFrame(area, dayIndex, grid) {
+  const { left, top, width, height } = getAreaFrame(area, dayIndex, grid);
+  return {
+    position: "absolute",
+    left: left + TILE_GAP,
+    top: top + TILE_GAP / 2,
+    width: Math.max(1, width - TILE_GAP),
+    height: Math.max(1, height - TILE_GAP),
+  };
 }

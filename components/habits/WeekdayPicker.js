@@ -5,14 +5,22 @@ import { useClock } from "../../context/clock";
 import { createThemedStyles } from "../../context/theme";
 import { layout, radius } from "../../design";
 import { formatWeekday, listWeekdays } from "../../domain/habits/habitSchedule";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { Selectable, Text } from "../ui";
+
+const DAY_GAP = 6;
 
 export function WeekdayPicker({ value, onChange }) {
   const styles = useStyles();
   const { firstWeekday } = useClock();
+  const { contentWidth } = usePageLayout();
 
   return (
-    <View aria-label="Days of the week" role="group" style={styles.row}>
+    <View
+      aria-label="Days of the week"
+      role="group"
+      style={[styles.row, { width: contentWidth + DAY_GAP }]}
+    >
       {listWeekdays(firstWeekday).map((weekday) => {
         const isSelected = value.includes(weekday);
         return (
@@ -22,15 +30,17 @@ export function WeekdayPicker({ value, onChange }) {
             label={formatWeekday(weekday, "EEEE")}
             onPress={() => onChange(xor(value, [weekday]).sort())}
             role="checkbox"
-            style={[styles.day, isSelected && styles.selectedDay]}
+            style={styles.target}
           >
-            <Text
-              color={isSelected ? "onPrimary" : "textSecondary"}
-              maxFontSizeMultiplier={1.5}
-              variant="label"
-            >
-              {formatWeekday(weekday, "EEEEEE")}
-            </Text>
+            <View style={[styles.day, isSelected && styles.selectedDay]}>
+              <Text
+                color={isSelected ? "onPrimary" : "textSecondary"}
+                maxFontSizeMultiplier={1.5}
+                variant="label"
+              >
+                {formatWeekday(weekday, "EEEEEE")}
+              </Text>
+            </View>
           </Selectable>
         );
       })}
@@ -39,7 +49,8 @@ export function WeekdayPicker({ value, onChange }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: "row", gap: 5 },
+  row: { alignSelf: "center", flexDirection: "row", minWidth: layout.minWeekRowWidth },
+  target: { flex: 1, paddingHorizontal: DAY_GAP / 2 },
   day: {
     alignItems: "center",
     backgroundColor: colors.raised,

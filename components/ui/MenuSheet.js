@@ -14,12 +14,13 @@ export function MenuSheet({ title, actions }) {
   return (
     <Sheet title={title}>
       <ListGroup>
-        {actions.map((action) => (
+        {actions.map((action, index) => (
           <ListRow
             color={action.isDestructive ? "danger" : "text"}
+            description={action.description}
             hasChevron={false}
             icon={action.icon}
-            key={action.label}
+            key={index}
             label={action.label}
             onPress={() => runAction(action)}
           />

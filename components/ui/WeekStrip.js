@@ -23,7 +23,6 @@ export function WeekStrip({ startDate, selectedDate, onSelect }) {
         return (
           <Selectable
             aria-checked={isSelected}
-
             key={date}
             label={formatLongDate(date)}
             onPress={() => onSelect(date)}
@@ -52,7 +51,12 @@ export function WeekStrip({ startDate, selectedDate, onSelect }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { flexDirection: "row", gap: 2 },
+  strip: {
+    alignSelf: "center",
+    flexDirection: "row",
+    minWidth: layout.minWeekRowWidth,
+    width: "100%",
+  },
   day: {
     alignItems: "center",
     borderColor: "transparent",

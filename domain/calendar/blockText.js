@@ -21,6 +21,27 @@ export function describeOccurrenceTime(occurrence, clock) {
   ]);
 }
 
+/** `item` is an occurrence or a device event. */
+export function getItemTitle(item) {
+  return item.block?.title ?? item.title;
+}
+
+export function listItemDetails(item, clock) {
+  return [formatTimeRange(item, clock), item.block?.repeatWeekly ? "weekly" : item.project?.title];
+}
+
+/** Returns the spoken label of a tile. With a `date`, it names the weekday. */
+export function describeGridItem(item, date, clock) {
+  const parts = [
+    getItemTitle(item),
+    date && formatLocalDate(date, "EEEE"),
+    ...listItemDetails(item, clock),
+    item.isDone && "done",
+    !item.block && "from your phone's calendar",
+  ];
+  return parts.filter(Boolean).join(", ");
+}
+
 export function formatHour(hour, uses24HourClock) {
   if (uses24HourClock) return `${hour}:00`;
   return `${hour % 12 || 12} ${hour < 12 ? "AM" : "PM"}`;

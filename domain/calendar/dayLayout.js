@@ -1,13 +1,14 @@
 // Positions are wall-clock minutes since midnight, so they match the grid's hour labels on every day.
 import { minutesInDay } from "date-fns/constants";
 import { orderBy } from "es-toolkit/array/orderBy";
+import { sortBy } from "es-toolkit/array/sortBy";
 
 import { listLocalDates } from "../dates";
 import { toMinuteOfDay } from "./blockTimes";
 import { getRangeBounds } from "./recurrence";
 
-/** A shorter item is drawn this long, so that its title fits. */
-const MIN_DRAWN_MINUTES = 20;
+/** A shorter item is drawn this long, which is a full touch target in the day view. */
+const MIN_DRAWN_MINUTES = 30;
 
 /**
  * @typedef {object} Segment The part of an item that falls on one day.
@@ -78,6 +79,36 @@ export function layOutDays(items, { startDate, dayCount, timeZone }) {
     const sortedSegments = orderBy(segments, ["top", "bottom"], ["asc", "desc"]);
     return { date, segments: groupOverlapping(sortedSegments).flatMap(layOutGroup) };
   });
+}
+
+/**
+ * Returns the touch targets of one day's `segments`, as `{top, bottom, left, width, segments}`. No
+ * two overlap, and each is at least `minMinutes` high and `minWidth`, a ratio of the day, wide.
+ * Segments that are too close for a target each share one.
+ */
+export function layOutTargets(segments, { minMinutes, minWidth }) {
+  const targets = segments.map((segment) => {
+    const top = Math.min(segment.top, minutesInDay - minMinutes);
+    const bottom = Math.max(segment.bottom, top + minMinutes);
+    return { top, bottom, left: segment.left, width: segment.width, segments: [segment] };
+  });
+  const isLargeEnough = ({ top, bottom, width }) => bottom - top >= minMinutes && width >= minWidth;
+
+  return groupOverlapping(targets).flatMap((group) => {
+    const groupSegments = group.flatMap((target) => target.segments);
+    if (groupSegments.every(isLargeEnough)) return group;
+    const bottom = Math.max(...group.map((target) => target.bottom));
+    return { top: group[0].top, bottom, left: 0, width: 1, segments: groupSegments };
+  });
+}
+
+/** Returns the segment at or nearest to `minute` and `widthRatio`, a ratio of the day's width. */
+export function findNearestSegment(segments, minute, widthRatio) {
+  const [nearestSegment] = sortBy(segments, [
+    ({ top, bottom }) => Math.max(0, top - minute, minute - bottom),
+    ({ left, width }) => Math.max(0, left - widthRatio, widthRatio - left - width),
+  ]);
+  return nearestSegment;
 }
 
 /** Counts the minutes of `days` that a block covers. Overlaps count once, and device events never. */

@@ -5,17 +5,20 @@ import { Gesture } from "react-native-gesture-handler";
 
 import { useServices } from "../../context/services";
 import { snapDragMinutes } from "../../domain/calendar/blockTimes";
+import { findNearestSegment } from "../../domain/calendar/dayLayout";
 
 const LONG_PRESS_MS = 300;
 const MAX_END_HANDLE_HEIGHT = 24;
 
 /**
- * A long press drags the block of `segment`, or its end if the press is on its bottom edge.
- * `drag` is `{origin, mode, minuteOffset, dayOffset}` from the press until `onDrop(drag)` settles.
+ * A long press on `target` drags the nearest block, or its end if the press is on its bottom edge.
+ * `drag` is `{origin, mode, minuteOffset, dayOffset}` from the press until
+ * `onDrop(occurrence, drag)` settles.
  */
-export function useBlockDrag({ segment, dayIndex, grid, onDrop }) {
+export function useBlockDrag({ target, dayIndex, grid, onDrop }) {
   const { haptics } = useServices();
   const [drag, setDrag] = useState(null);
+  const blockSegments = target.segments.filter((segment) => segment.item.block);
 
   function showDrag(nextDrag) {
     if (isEqual(nextDrag, drag)) return;
@@ -23,10 +26,13 @@ export function useBlockDrag({ segment, dayIndex, grid, onDrop }) {
     setDrag(nextDrag);
   }
 
-  function startDrag({ y }) {
-    const height = (segment.bottom - segment.top) * grid.minuteHeight;
-    const isOnEnd = segment.includesEnd && y > height - Math.min(MAX_END_HANDLE_HEIGHT, height / 3);
-    showDrag({ origin: segment, mode: isOnEnd ? "resize" : "move", minuteOffset: 0, dayOffset: 0 });
+  function startDrag({ x, y }) {
+    const minute = target.top + y / grid.minuteHeight;
+    const origin = findNearestSegment(blockSegments, minute, target.left + x / grid.dayWidth);
+    const { top, bottom, includesEnd } = origin;
+    const handleMinutes = Math.min(MAX_END_HANDLE_HEIGHT / grid.minuteHeight, (bottom - top) / 3);
+    const isOnEnd = includesEnd && minute > bottom - handleMinutes;
+    showDrag({ origin, mode: isOnEnd ? "resize" : "move", minuteOffset: 0, dayOffset: 0 });
   }
 
   function measureDrag({ translationX, translationY }) {
@@ -42,11 +48,12 @@ export function useBlockDrag({ segment, dayIndex, grid, onDrop }) {
 
   async function finishDrag(event, isCompleted) {
     const lastDrag = drag && isCompleted ? measureDrag(event) : null;
-    if (lastDrag?.minuteOffset || lastDrag?.dayOffset) await onDrop(lastDrag);
+    if (lastDrag?.minuteOffset || lastDrag?.dayOffset) await onDrop(lastDrag.origin.item, lastDrag);
     setDrag(null);
   }
 
   const gesture = Gesture.Pan()
+    .enabled(blockSegments.length > 0)
     .activateAfterLongPress(LONG_PRESS_MS)
     .runOnJS(true)
     .onStart(startDrag)

@@ -1,0 +1,81 @@
+import { GestureDetector } from "react-native-gesture-handler";
+
+import { useClock } from "../../context/clock";
+import { describeGridItem } from "../../domain/calendar/blockText";
+import { applyDrag, DRAG_STEP_MINUTES } from "../../domain/calendar/blockTimes";
+import { openGridItems } from "../../hooks/calendar/blockActions";
+import { useBlockDrag } from "../../hooks/calendar/useBlockDrag";
+import { Touchable } from "../ui";
+import { DraggedTile, Tile } from "./Tile";
+import { getAreaFrame, getTileFrame } from "./tileFrame";
+
+const DRAG_ACTIONS = {
+  earlier: { label: "Move 15 minutes earlier", mode: "move", minuteOffset: -DRAG_STEP_MINUTES },
+  later: { label: "Move 15 minutes later", mode: "move", minuteOffset: DRAG_STEP_MINUTES },
+  shorter: { label: "End 15 minutes earlier", mode: "resize", minuteOffset: -DRAG_STEP_MINUTES },
+  longer: { label: "End 15 minutes later", mode: "resize", minuteOffset: DRAG_STEP_MINUTES },
+};
+const ACCESSIBILITY_ACTIONS = Object.entries(DRAG_ACTIONS).map(([name, { label }]) => ({
+  name,
+  label,
+}));
+
+function getInnerFrame({ top, bottom, left, width }, target, grid) {
+  return getTileFrame(
+    { top: top - target.top, bottom: bottom - target.top, left: left - target.left, width },
+    0,
+    grid,
+  );
+}
+
+/** A dragged block takes the whole width of the column under it. */
+function getDraggedFrame({ origin, mode, minuteOffset, dayOffset }, dayIndex, grid) {
+  const top = mode === "move" ? origin.top + minuteOffset : origin.top;
+  return getTileFrame(
+    { left: 0, width: 1, top, bottom: origin.bottom + minuteOffset },
+    dayIndex + dayOffset,
+    grid,
+  );
+}
+
+/** The control for one `target` of `layOutTargets`. `onDrop(occurrence, drag)` saves a drag. */
+export function TileTarget({ target, date, dayIndex, grid, onDrop }) {
+  const clock = useClock();
+  const { drag, gesture } = useBlockDrag({ target, dayIndex, grid, onDrop });
+  const items = target.segments.map((segment) => segment.item);
+  const isWeek = grid.dayCount > 1;
+  const isSingleBlock = items.length === 1 && Boolean(items[0].block);
+
+  return (
+    <>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Touchable
+          accessibilityActions={isSingleBlock ? ACCESSIBILITY_ACTIONS : undefined}
+          label={items.map((item) => describeGridItem(item, isWeek && date, clock)).join("; ")}
+          onAccessibilityAction={({ nativeEvent }) =>
+            onDrop(items[0], { ...DRAG_ACTIONS[nativeEvent.actionName], dayOffset: 0 })
+          }
+          onPress={drag ? undefined : () => openGridItems(items, date, clock)}
+          style={getAreaFrame(target, dayIndex, grid)}
+        >
+          {target.segments.map((segment) => (
+            <Tile
+              frame={getInnerFrame(segment, target, grid)}
+              isDimmed={segment.item.key === drag?.origin.item.key}
+              isResizable={segment.includesEnd && !isWeek}
+              item={segment.item}
+              key={segment.item.key}
+            />
+          ))}
+        </Touchable>
+      </GestureDetector>
+      {drag && (
+        <DraggedTile
+          frame={getDraggedFrame(drag, dayIndex, grid)}
+          isWeek={isWeek}
+          occurrence={{ ...drag.origin.item, ...applyDrag(drag.origin.item, drag, clock.timeZone) }}
+        />
+      )}
+    </>
+  );
+}
