@@ -37,6 +37,7 @@ test("typing continues in a block that the toolbar moved and converted", async (
   await startNote(page, "Beds");
   await page.keyboard.type("beans\npeas");
 
+  await pressControl(page, "More tools");
   await pressControl(page, "Move up");
   await pressControl(page, "Checklist", "switch");
   await page.keyboard.type(" first");

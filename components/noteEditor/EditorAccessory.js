@@ -9,7 +9,7 @@ import { LinkPicker } from "./LinkPicker";
 
 /** Sits above the keyboard while a block is edited: the link picker after `[[`, or the toolbar. */
 export function EditorAccessory({ editor, actions }) {
-  const { pagePadding } = usePageLayout();
+  const { pagePadding, contentWidth } = usePageLayout();
   const isEditing = useStore(editor.store, (state) => state.activeBlockId !== null);
   const linkQuery = useStore(editor.store, selectLinkQuery);
   if (!isEditing) return null;
@@ -20,7 +20,11 @@ export function EditorAccessory({ editor, actions }) {
       style={[styles.accessory, { paddingHorizontal: pagePadding - spacing.md }]}
     >
       {linkQuery === null ? (
-        <EditorToolbar editor={editor} onAddImage={actions.addImage} />
+        <EditorToolbar
+          editor={editor}
+          onAddImage={actions.addImage}
+          width={contentWidth + 2 * spacing.md}
+        />
       ) : (
         <LinkPicker editor={editor} onCreateNote={actions.linkToNewNote} searchText={linkQuery} />
       )}

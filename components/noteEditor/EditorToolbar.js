@@ -1,34 +1,16 @@
-import ArrowDown from "lucide-react-native/icons/arrow-down";
-import ArrowUp from "lucide-react-native/icons/arrow-up";
-import Bold from "lucide-react-native/icons/bold";
-import Brackets from "lucide-react-native/icons/brackets";
-import Code from "lucide-react-native/icons/code";
-import Heading from "lucide-react-native/icons/heading";
-import ImageIcon from "lucide-react-native/icons/image";
-import Italic from "lucide-react-native/icons/italic";
-import ListChecks from "lucide-react-native/icons/list-checks";
-import Quote from "lucide-react-native/icons/quote";
-import Trash2 from "lucide-react-native/icons/trash-2";
-import { ScrollView, View } from "react-native";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { useState } from "react";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { createThemedStyles } from "../../context/theme";
-import { radius } from "../../design";
+import { layout, radius } from "../../design";
 import { IconButton } from "../ui";
+import { listToolbarButtons } from "./toolbarButtons";
 
-const BUTTON_PROPS = { color: "text", variant: "plain" };
-const TYPE_BUTTONS = [
-  { type: "heading", label: "Heading", icon: Heading },
-  { type: "checklist", label: "Checklist", icon: ListChecks },
-  { type: "quote", label: "Quote", icon: Quote },
-];
-const MARKER_BUTTONS = [
-  { marker: "**", label: "Bold", icon: Bold },
-  // Markdown ignores an underscore inside a word, and so anywhere in a Chinese sentence.
-  { marker: "*", label: "Italic", icon: Italic },
-  { marker: "`", label: "Code", icon: Code },
-];
+const BORDER_WIDTH = 1;
 
 function selectActiveBlockState({ blocks, activeBlockId }) {
   const index = blocks.findIndex((block) => block.id === activeBlockId);
@@ -39,66 +21,46 @@ function selectActiveBlockState({ blocks, activeBlockId }) {
   };
 }
 
-export function EditorToolbar({ editor, onAddImage }) {
+/** The buttons that do not fit `width` are in a second row, which "More tools" opens. */
+export function EditorToolbar({ editor, width, onAddImage }) {
   const styles = useStyles();
-  const { activeType, isFirst, isLast } = useStore(
-    editor.store,
-    useShallow(selectActiveBlockState),
-  );
+  const [isExpanded, setIsExpanded] = useState(false);
+  const blockState = useStore(editor.store, useShallow(selectActiveBlockState));
+  const buttons = listToolbarButtons(editor, blockState, onAddImage);
+  const innerWidth = width - 2 * BORDER_WIDTH;
+  const columnCount = Math.min(buttons.length, Math.floor(innerWidth / layout.touchTarget));
+  const hasOverflow = columnCount < buttons.length;
+  const visibleCount = hasOverflow ? columnCount - 1 : columnCount;
+
+  function renderButton(buttonProps) {
+    const isChecked = buttonProps["aria-checked"];
+    return (
+      <IconButton
+        {...buttonProps}
+        color={isChecked ? "onPrimary" : "text"}
+        key={buttonProps.label}
+        style={{ width: innerWidth / columnCount }}
+        variant={isChecked ? "primary" : "plain"}
+      />
+    );
+  }
 
   return (
     <View style={styles.toolbar}>
-      <ScrollView horizontal keyboardShouldPersistTaps="always" persistentScrollbar>
-        <IconButton
-          {...BUTTON_PROPS}
-          icon={Brackets}
-          label="Link to a note"
-          onPress={editor.startLink}
-        />
-        {TYPE_BUTTONS.map(({ type, label, icon }) => (
-          <IconButton
-            {...(type === activeType ? { variant: "primary" } : BUTTON_PROPS)}
-            aria-checked={type === activeType}
-            icon={icon}
-            isDisabled={activeType === "image"}
-            key={type}
-            label={label}
-            onPress={() => editor.toggleType(type)}
-            role="switch"
-          />
-        ))}
-        <IconButton {...BUTTON_PROPS} icon={ImageIcon} label="Add an image" onPress={onAddImage} />
-        {MARKER_BUTTONS.map(({ marker, label, icon }) => (
-          <IconButton
-            {...BUTTON_PROPS}
-            icon={icon}
-            key={marker}
-            label={label}
-            onPress={() => editor.toggleMarker(marker)}
-          />
-        ))}
-      </ScrollView>
-      <View style={styles.blockButtons}>
-        <IconButton
-          {...BUTTON_PROPS}
-          icon={ArrowUp}
-          isDisabled={isFirst}
-          label="Move up"
-          onPress={() => editor.moveBlock(-1)}
-        />
-        <IconButton
-          {...BUTTON_PROPS}
-          icon={ArrowDown}
-          isDisabled={isLast}
-          label="Move down"
-          onPress={() => editor.moveBlock(1)}
-        />
-        <IconButton
-          {...BUTTON_PROPS}
-          icon={Trash2}
-          label="Delete block"
-          onPress={editor.deleteBlock}
-        />
+      {hasOverflow && isExpanded && (
+        <View style={[styles.row, styles.overflowRow]}>
+          {buttons.slice(visibleCount).map(renderButton)}
+        </View>
+      )}
+      <View style={styles.row}>
+        {buttons.slice(0, visibleCount).map(renderButton)}
+        {hasOverflow &&
+          renderButton({
+            label: "More tools",
+            icon: isExpanded ? ChevronDown : Ellipsis,
+            "aria-expanded": isExpanded,
+            onPress: () => setIsExpanded(!isExpanded),
+          })}
       </View>
     </View>
   );
@@ -109,14 +71,9 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.raised,
     borderColor: colors.border,
     borderRadius: radius.lg,
-    borderWidth: 1,
-    flexDirection: "row",
+    borderWidth: BORDER_WIDTH,
     overflow: "hidden",
   },
-  blockButtons: {
-    backgroundColor: colors.card,
-    borderColor: colors.border,
-    borderLeftWidth: 1,
-    flexDirection: "row",
-  },
+  row: { flexDirection: "row", justifyContent: "flex-end" },
+  overflowRow: { borderBottomColor: colors.border, borderBottomWidth: BORDER_WIDTH },
 }));

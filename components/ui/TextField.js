@@ -5,6 +5,7 @@ import { createThemedStyles } from "../../context/theme";
 import { radius, spacing, typography } from "../../design";
 import { formatExcessLength } from "../../domain/fieldSchemas";
 import { countCodePoints } from "../../domain/text";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { Text } from "./Text";
 import { TextInput } from "./TextInput";
 
@@ -12,13 +13,25 @@ const COUNTER_THRESHOLD = 0.8;
 const LABEL_TOP = 10;
 
 /** A labelled input with its error. `lengthLimit` shows a counter; it never cuts the text. */
-export function TextField({ label, value, error, lengthLimit, onBlur, style, ...inputProps }) {
+export function TextField({
+  label,
+  value,
+  error,
+  placeholder,
+  lengthLimit,
+  onBlur,
+  style,
+  ...inputProps
+}) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const { hasLargeText } = usePageLayout();
   const [isFocused, setIsFocused] = useState(false);
   const length = lengthLimit ? countCodePoints(value.trim()) : 0;
   const hasCounter = Boolean(lengthLimit) && length >= lengthLimit * COUNTER_THRESHOLD;
   const message = length > lengthLimit ? formatExcessLength(length - lengthLimit) : error;
+  // A single line would cut a placeholder in large text, so it wraps below the box instead.
+  const isPlaceholderBelow = hasLargeText && !inputProps.multiline;
   // The input fills the box under the label, so that a tap anywhere in the box focuses it.
   const paddingTop = LABEL_TOP + typography.caption.lineHeight * fontScale;
 
@@ -35,6 +48,7 @@ export function TextField({ label, value, error, lengthLimit, onBlur, style, ...
           label={label}
           onBlur={handleBlur}
           onFocus={() => setIsFocused(true)}
+          placeholder={isPlaceholderBelow ? undefined : placeholder}
           style={[
             styles.input,
             { paddingTop },
@@ -49,6 +63,11 @@ export function TextField({ label, value, error, lengthLimit, onBlur, style, ...
           </Text>
         </View>
       </View>
+      {isPlaceholderBelow && placeholder && !value && !message ? (
+        <Text color="textMuted" style={styles.hint} variant="caption">
+          {placeholder}
+        </Text>
+      ) : null}
       {(Boolean(message) || hasCounter) && (
         <View style={styles.footer}>
           <Text aria-live="polite" color="danger" style={styles.message} variant="label">
@@ -86,6 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   input: { minHeight: 60, paddingBottom: 10, paddingHorizontal: spacing.lg },
   multilineInput: { maxHeight: 240, minHeight: 108 },
+  hint: { paddingHorizontal: spacing.xs },
   footer: { flexDirection: "row", gap: spacing.md, paddingHorizontal: spacing.xs },
   message: { flex: 1 },
 }));
