@@ -1,9 +1,9 @@
 import {
+  GateIllustration,
   NavigationHeader,
   Screen,
   ScreenScrollView,
   StateMessage,
-  StumpIllustration,
 } from "../components/ui";
 import { navigateBack } from "../hooks/common/navigation";
 
@@ -13,7 +13,7 @@ export default function NotFoundScreen() {
       <ScreenScrollView>
         <StateMessage
           action={{ label: "Go back", onPress: navigateBack }}
-          illustration={<StumpIllustration />}
+          illustration={<GateIllustration />}
           title="That link leads nowhere."
         />
       </ScreenScrollView>

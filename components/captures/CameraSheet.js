@@ -1,4 +1,3 @@
-import CameraOff from "lucide-react-native/icons/camera-off";
 import Images from "lucide-react-native/icons/images";
 import { useRef } from "react";
 import { View } from "react-native";
@@ -8,9 +7,9 @@ import { createThemedStyles } from "../../context/theme";
 import { radius, spacing } from "../../design";
 import { useCameraController } from "../../hooks/captures/useCameraController";
 import { FullScreenSheet } from "../media/FullScreenSheet";
-import { Button, ScreenScrollView } from "../ui";
+import { Button, ScreenScrollView, StateMessage } from "../ui";
 import { CameraControls } from "./CameraControls";
-import { DeviceNotice } from "./DeviceNotice";
+import { CameraIllustration } from "./CameraIllustration";
 
 const FAILED_NOTICE = {
   title: "The camera didn't start",
@@ -41,7 +40,10 @@ export function CameraSheet({ onCaptured }) {
     return (
       <FullScreenSheet footer={galleryButton} title="Camera">
         <ScreenScrollView>
-          <DeviceNotice {...notice} icon={CameraOff} />
+          <StateMessage
+            {...notice}
+            illustration={<CameraIllustration isDenied={controller.isDenied} />}
+          />
         </ScreenScrollView>
       </FullScreenSheet>
     );

@@ -5,9 +5,10 @@ import { useClock } from "../../context/clock";
 import { spacing } from "../../design";
 import { buildCaptureRows } from "../../domain/captures/captureRows";
 import { formatRelativeDate } from "../../domain/dateFormat";
-import { BasketIllustration, EmptyState, ScreenList, ScreenScrollView, Text } from "../ui";
+import { EmptyState, ScreenList, ScreenScrollView, Text } from "../ui";
 import { InboxIllustration } from "./InboxIllustration";
 import { OpenCaptureRow } from "./OpenCaptureRow";
+import { PotsIllustration } from "./PotsIllustration";
 import { SortedCaptureRow } from "./SortedCaptureRow";
 
 const EMPTY_MESSAGES = {
@@ -17,7 +18,7 @@ const EMPTY_MESSAGES = {
     message: "Catch a thought, a link, a photo or a voice note below, and decide what it is later.",
   },
   sorted: {
-    illustration: <BasketIllustration />,
+    illustration: <PotsIllustration />,
     title: "Nothing sorted yet",
     message: "Captures that became a note, a task or a project are kept here.",
   },

@@ -1,26 +1,18 @@
 import { Circle, Path } from "react-native-svg";
 
 import { useColors } from "../../context/theme";
-import { buildLeafPath } from "../../domain/tree/shapes";
-import { Illustration } from "../ui";
+import { Illustration, Leaf } from "../ui";
 
 /** An empty wooden tray, with a leaf drifting toward it. */
 export function InboxIllustration() {
   const { tree } = useColors();
   return (
     <Illustration>
-      <Path
-        d="M143 206h74l19 30H124Z"
-        fill={tree.soil}
-        stroke={tree.root}
-        strokeLinejoin="round"
-        strokeWidth={5}
-      />
+      <Path d="M143 206h74l19 30H124Z" fill={tree.soil} stroke={tree.root} strokeWidth={5} />
       <Path
         d="M124 236h33l7 11h32l7-11h33v23q0 8-8 8h-96q-8 0-8-8Z"
         fill={tree.bark}
         stroke={tree.bark}
-        strokeLinejoin="round"
         strokeWidth={5}
       />
       <Path
@@ -28,13 +20,12 @@ export function InboxIllustration() {
         fill="none"
         stroke={tree.openLeafStroke}
         strokeDasharray="1 6"
-        strokeLinecap="round"
         strokeWidth={2}
       />
-      <Path d={buildLeafPath({ x: 207, y: 168 }, 2.65, 40)} fill={tree.foliage[3]} />
-      <Path d={buildLeafPath({ x: 150, y: 172 }, -2.2, 19)} fill={tree.foliage[4]} />
-      <Path d={buildLeafPath({ x: 256, y: 272 }, -1.1, 20)} fill={tree.foliage[3]} />
-      <Path d={buildLeafPath({ x: 256, y: 272 }, -2, 14)} fill={tree.foliage[4]} />
+      <Leaf angle={2.65} length={40} x={207} y={168} />
+      <Leaf angle={-2.2} isPale length={19} x={150} y={172} />
+      <Leaf angle={-1.1} length={20} x={256} y={272} />
+      <Leaf angle={-2} isPale length={14} x={256} y={272} />
       <Circle cx={112} cy={204} fill={tree.harvestedFoliage[3]} r={2.5} />
     </Illustration>
   );

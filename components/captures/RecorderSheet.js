@@ -1,19 +1,16 @@
-import Mic from "lucide-react-native/icons/mic";
-import MicOff from "lucide-react-native/icons/mic-off";
 import { useState } from "react";
 
 import { useServices } from "../../context/services";
 import { usePermissionRequest } from "../../hooks/captures/usePermissionRequest";
-import { Button, Sheet } from "../ui";
-import { DeviceNotice } from "./DeviceNotice";
+import { Button, Sheet, StateMessage } from "../ui";
+import { MicrophoneIllustration } from "./MicrophoneIllustration";
 import { RecordingSheet } from "./RecordingSheet";
 
 const DENIED_NOTICE = {
-  icon: MicOff,
   title: "The microphone is off for Heartwood",
   message: "Allow it in settings to record voice notes. It only listens while you record.",
 };
-const GRANTED_NOTICE = { icon: Mic, title: "The microphone is ready" };
+const GRANTED_NOTICE = { title: "The microphone is ready" };
 
 /** Asks for the microphone and records at once. After a visit to settings it waits for a tap. */
 export function RecorderSheet({ onCaptured }) {
@@ -32,7 +29,10 @@ export function RecorderSheet({ onCaptured }) {
   );
   return (
     <Sheet footer={button} title="Voice note">
-      <DeviceNotice {...(isGranted ? GRANTED_NOTICE : DENIED_NOTICE)} />
+      <StateMessage
+        {...(isGranted ? GRANTED_NOTICE : DENIED_NOTICE)}
+        illustration={<MicrophoneIllustration status={isGranted ? "ready" : "denied"} />}
+      />
     </Sheet>
   );
 }

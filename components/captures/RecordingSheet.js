@@ -1,14 +1,13 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Mic from "lucide-react-native/icons/mic";
-import MicOff from "lucide-react-native/icons/mic-off";
 import { StyleSheet, View } from "react-native";
 
 import { MAX_RECORDING_SECONDS } from "../../constants/limits";
 import { spacing } from "../../design";
 import { formatSeconds } from "../../domain/captures/captureText";
 import { useRecorderController } from "../../hooks/captures/useRecorderController";
-import { Badge, Banner, Button, ButtonRow, Sheet, Text } from "../ui";
-import { DeviceNotice } from "./DeviceNotice";
+import { Badge, Banner, Button, ButtonRow, Sheet, StateMessage, Text } from "../ui";
+import { MicrophoneIllustration } from "./MicrophoneIllustration";
 import { Waveform } from "./Waveform";
 
 export function RecordingSheet({ onCaptured }) {
@@ -18,8 +17,8 @@ export function RecordingSheet({ onCaptured }) {
   if (status === "startFailed") {
     return (
       <Sheet title="Voice note">
-        <DeviceNotice
-          icon={MicOff}
+        <StateMessage
+          illustration={<MicrophoneIllustration status="failed" />}
           message="A call or another app may be using it. Try again in a moment."
           title="The microphone didn't start"
         />

@@ -17,7 +17,7 @@ export function HourglassIllustration() {
         d="M150 182h40q-6 13-20 25q-14-12-20-25ZM154 261q16-20 32 0Z"
         fill={tree.harvestedFoliage[3]}
       />
-      <Path d="M134 163h72M134 266h72" stroke={tree.bark} strokeLinecap="round" strokeWidth={8} />
+      <Path d="M134 163h72M134 266h72" stroke={tree.bark} strokeWidth={8} />
       <Sprout scale={0.7} x={232} y={271} />
     </Illustration>
   );

@@ -1,8 +1,7 @@
 import { G, Path } from "react-native-svg";
 
 import { useColors } from "../../context/theme";
-import { buildLeafPath } from "../../domain/tree/shapes";
-import { Illustration } from "../ui";
+import { Illustration, Leaf } from "../ui";
 
 const DROP_PATH = "M0 -7C3 -2 5 0 5 3a5 5 0 0 1 -10 0C-5 0 -3 -2 0 -7Z";
 const DROP_POSITIONS = ["178 186", "160 194", "172 206"];
@@ -15,8 +14,6 @@ export function HabitIllustration() {
       <G
         fill={habitSoft}
         stroke={habit}
-        strokeLinecap="round"
-        strokeLinejoin="round"
         strokeWidth={2.5}
         transform="translate(238 166) rotate(-28)"
       >
@@ -32,15 +29,9 @@ export function HabitIllustration() {
           transform={`translate(${position}) scale(0.8)`}
         />
       ))}
-      <Path
-        d="M160 269c3 -10 0 -20 1 -29"
-        fill="none"
-        stroke={tree.stem}
-        strokeLinecap="round"
-        strokeWidth={4}
-      />
-      <Path d={buildLeafPath({ x: 161, y: 242 }, -2.6, 30)} fill={tree.foliage[3]} />
-      <Path d={buildLeafPath({ x: 161, y: 242 }, -0.55, 34)} fill={tree.foliage[4]} />
+      <Path d="M160 269c3 -10 0 -20 1 -29" fill="none" stroke={tree.stem} strokeWidth={4} />
+      <Leaf angle={-2.6} length={30} x={161} y={242} />
+      <Leaf angle={-0.55} isPale length={34} x={161} y={242} />
     </Illustration>
   );
 }

@@ -1,8 +1,7 @@
 import { G, Path, Rect } from "react-native-svg";
 
 import { useColors } from "../../context/theme";
-import { buildLeafPath } from "../../domain/tree/shapes";
-import { Illustration } from "../ui";
+import { Illustration, Leaf } from "../ui";
 
 const PAGE_TRANSFORMS = ["translate(108 212) rotate(-10)", "translate(210 204) rotate(10)"];
 
@@ -14,18 +13,12 @@ export function ImportIllustration() {
       {PAGE_TRANSFORMS.map((transform) => (
         <G key={transform} stroke={textMuted} strokeWidth={1.5} transform={transform}>
           <Rect fill={card} height={58} rx={6} width={44} />
-          <Path d="M10 16h24M10 27h24M10 38h14" strokeLinecap="round" />
+          <Path d="M10 16h24M10 27h24M10 38h14" />
         </G>
       ))}
-      <Path
-        d="M180 269q-7-45 0-88"
-        fill="none"
-        stroke={tree.stem}
-        strokeLinecap="round"
-        strokeWidth={5}
-      />
-      <Path d={buildLeafPath({ x: 180, y: 183 }, -0.9, 44)} fill={tree.foliage[3]} />
-      <Path d={buildLeafPath({ x: 178, y: 198 }, -2.3, 38)} fill={tree.foliage[4]} />
+      <Path d="M180 269q-7-45 0-88" fill="none" stroke={tree.stem} strokeWidth={5} />
+      <Leaf angle={-0.9} length={44} x={180} y={183} />
+      <Leaf angle={-2.3} isPale length={38} x={178} y={198} />
     </Illustration>
   );
 }

@@ -2,7 +2,7 @@ import { Modal, StyleSheet, View } from "react-native";
 
 import { spacing } from "../../design";
 import { Button, ProgressBar, Screen, ScreenScrollView, StateMessage, Text } from "../ui";
-import { ImportIllustration } from "./ImportIllustration";
+import { WheelbarrowIllustration } from "./WheelbarrowIllustration";
 
 /** Covers the app, because an import holds the database until it ends. */
 export function ImportProgress({ title, ratio, onCancel }) {
@@ -17,7 +17,7 @@ export function ImportProgress({ title, ratio, onCancel }) {
         <ScreenScrollView contentContainerStyle={styles.content}>
           <View style={styles.status}>
             <StateMessage
-              illustration={<ImportIllustration />}
+              illustration={<WheelbarrowIllustration />}
               message="Keep Heartwood open. If you cancel, nothing changes."
               title={title}
             />

@@ -5,9 +5,10 @@ import Animated, {
   clamp,
   useAnimatedStyle,
   useSharedValue,
-  withTiming,
+  withSpring,
 } from "react-native-reanimated";
 
+import { motion } from "../../design";
 import { IconButton } from "../ui";
 import { FullScreenSheet } from "./FullScreenSheet";
 import { MediaImage } from "./MediaImage";
@@ -31,9 +32,9 @@ export function ImageViewer({ mediaPath }) {
 
   function toggleZoom() {
     "worklet";
-    scale.set(withTiming(scale.get() > 1 ? 1 : TOGGLED_SCALE));
-    offsetX.set(withTiming(0));
-    offsetY.set(withTiming(0));
+    scale.set(withSpring(scale.get() > 1 ? 1 : TOGGLED_SCALE, motion.spring));
+    offsetX.set(withSpring(0, motion.spring));
+    offsetY.set(withSpring(0, motion.spring));
   }
 
   const gesture = Gesture.Simultaneous(

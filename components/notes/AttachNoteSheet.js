@@ -1,7 +1,7 @@
 import Plus from "lucide-react-native/icons/plus";
 
 import { useAttachNoteController } from "../../hooks/notes/noteForms";
-import { ListGroup, ListRow, SearchField, Sheet, Text } from "../ui";
+import { ListGroup, ListRow, PickerEmptyState, SearchField, Sheet } from "../ui";
 import { NoteSuggestionRow } from "./NoteSuggestionRow";
 
 export function AttachNoteSheet({ projectId, excludedIds }) {
@@ -14,9 +14,7 @@ export function AttachNoteSheet({ projectId, excludedIds }) {
     <Sheet title="Add a note">
       <SearchField label="Search titles" onChangeText={setSearchText} value={searchText} />
       {notes?.length === 0 && searchText !== "" && (
-        <Text align="center" color="textMuted">
-          No notes match “{searchText}”.
-        </Text>
+        <PickerEmptyState message={`No notes match “${searchText}”.`} />
       )}
       <ListGroup>
         <ListRow

@@ -1,16 +1,16 @@
 import Plus from "lucide-react-native/icons/plus";
 
 import { truncateText } from "../../domain/text";
-import { SearchIllustration } from "../search";
 import { EmptyState } from "../ui";
 import { NotesIllustration } from "./NotesIllustration";
+import { PencilIllustration } from "./PencilIllustration";
 
 export function NoteListEmptyState({ searchText, onCreate, onCreateSearched }) {
   if (searchText !== "") {
     return (
       <EmptyState
         action={{ label: "Create it", icon: Plus, onPress: onCreateSearched }}
-        illustration={<SearchIllustration />}
+        illustration={<PencilIllustration />}
         title={`No notes match “${truncateText(searchText, 40)}”.`}
       />
     );

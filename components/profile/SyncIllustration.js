@@ -1,8 +1,7 @@
 import { G, Path } from "react-native-svg";
 
 import { useColors } from "../../context/theme";
-import { buildLeafPath } from "../../domain/tree/shapes";
-import { Illustration } from "../ui";
+import { Illustration, Leaf } from "../ui";
 
 const STEM_POSITIONS = [142, 218];
 
@@ -13,15 +12,9 @@ export function SyncIllustration() {
     <Illustration>
       {STEM_POSITIONS.map((x) => (
         <G key={x}>
-          <Path
-            d={`M${x} 269q-5-30 0-58`}
-            fill="none"
-            stroke={tree.stem}
-            strokeLinecap="round"
-            strokeWidth={4}
-          />
-          <Path d={buildLeafPath({ x, y: 213 }, -0.9, 34)} fill={tree.foliage[3]} />
-          <Path d={buildLeafPath({ x: x - 2, y: 226 }, -2.4, 28)} fill={tree.foliage[4]} />
+          <Path d={`M${x} 269q-5-30 0-58`} fill="none" stroke={tree.stem} strokeWidth={4} />
+          <Leaf angle={-0.9} length={34} x={x} y={213} />
+          <Leaf angle={-2.4} isPale length={28} x={x - 2} y={226} />
         </G>
       ))}
       <Path
@@ -29,7 +22,6 @@ export function SyncIllustration() {
         fill="none"
         stroke={tree.root}
         strokeDasharray="2 6"
-        strokeLinecap="round"
         strokeWidth={2.5}
       />
     </Illustration>

@@ -1,5 +1,6 @@
 export { AccountSection } from "./AccountSection";
 export { AppearanceSection } from "./AppearanceSection";
+export { DandelionIllustration } from "./DandelionIllustration";
 export { DataSection } from "./DataSection";
 export { DeviceCalendarSection } from "./DeviceCalendarSection";
 export { PermissionsSection } from "./PermissionsSection";

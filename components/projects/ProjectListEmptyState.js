@@ -3,53 +3,59 @@ import Plus from "lucide-react-native/icons/plus";
 import { SAPLING_SCORE, TREE_SCORE } from "../../domain/growth";
 import { ProjectTree } from "../tree";
 import { EmptyState } from "../ui";
+import { BasketIllustration } from "./BasketIllustration";
+import { SeedPacketIllustration } from "./SeedPacketIllustration";
+import { SpadeIllustration } from "./SpadeIllustration";
+
+function renderTree(stage, growthScore) {
+  const project = { id: "empty-state", growthScore, stage, answeredQuestions: [], branches: [] };
+  return <ProjectTree height={260} project={project} width={288} />;
+}
 
 const FIRST_PROJECT_STATE = {
-  growthScore: 0,
+  illustration: renderTree("seed", 0),
   title: "Plant your first seed",
   message: "Every project starts as an idea. Finish its tasks and watch it grow into a tree.",
+  canCreate: true,
 };
 const FILTER_STATES = {
   all: {
-    growthScore: 0,
+    illustration: <SpadeIllustration />,
     title: "Everything is harvested",
     message: "The ground is ready for your next idea.",
+    canCreate: true,
   },
-  seed: { growthScore: 0, title: "No seeds right now", message: "New projects start here." },
+  seed: {
+    illustration: <SeedPacketIllustration />,
+    title: "No seeds right now",
+    message: "New projects start here.",
+    canCreate: true,
+  },
   sapling: {
-    growthScore: SAPLING_SCORE,
+    illustration: renderTree("sapling", SAPLING_SCORE),
     title: "No saplings yet",
     message: `Saplings appear at ${SAPLING_SCORE} points.`,
   },
   tree: {
-    growthScore: TREE_SCORE,
+    illustration: renderTree("tree", TREE_SCORE),
     title: "No trees yet",
     message: `Trees appear at ${TREE_SCORE} points.`,
   },
   harvested: {
-    growthScore: TREE_SCORE,
+    illustration: <BasketIllustration />,
     title: "Your harvest basket is empty",
     message: "Finish every leaf of a project, then harvest it.",
   },
 };
 
 export function ProjectListEmptyState({ stageFilter, hasProjects, onCreate }) {
-  const { growthScore, title, message } = hasProjects
+  const { canCreate, ...messageProps } = hasProjects
     ? FILTER_STATES[stageFilter]
     : FIRST_PROJECT_STATE;
-  const project = {
-    id: "empty-state",
-    growthScore,
-    stage: hasProjects ? stageFilter : "seed",
-    answeredQuestions: [],
-    branches: [],
-  };
   return (
     <EmptyState
-      action={growthScore === 0 ? { label: "Plant a seed", icon: Plus, onPress: onCreate } : null}
-      illustration={<ProjectTree height={260} project={project} width={288} />}
-      message={message}
-      title={title}
+      {...messageProps}
+      action={canCreate && { label: "Plant a seed", icon: Plus, onPress: onCreate }}
     />
   );
 }

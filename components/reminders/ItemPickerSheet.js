@@ -4,7 +4,16 @@ import { ITEM_ICONS } from "../../constants/itemIcons";
 import { ITEM_TYPES } from "../../constants/itemTypes";
 import { useCloseSheet } from "../../context/sheets";
 import { useItemOptions } from "../../hooks/reminders/useItemOptions";
-import { Button, Chip, ChipRow, ListGroup, ListRow, SearchField, Sheet, Text } from "../ui";
+import {
+  Button,
+  Chip,
+  ChipRow,
+  ListGroup,
+  ListRow,
+  PickerEmptyState,
+  SearchField,
+  Sheet,
+} from "../ui";
 
 const LINKABLE_TYPES = ["project", "task", "note", "habit", "capture", "calendarBlock"];
 
@@ -42,9 +51,9 @@ export function ItemPickerSheet({ types = LINKABLE_TYPES, selectedItem, onSelect
         ))}
       </ChipRow>
       {items?.length === 0 && (
-        <Text align="center" color="textMuted">
-          {searchText ? `No ${typeName} match “${searchText}”.` : `No ${typeName} yet.`}
-        </Text>
+        <PickerEmptyState
+          message={searchText ? `No ${typeName} match “${searchText}”.` : `No ${typeName} yet.`}
+        />
       )}
       {items?.length > 0 && (
         <ListGroup>

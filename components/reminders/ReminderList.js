@@ -1,18 +1,25 @@
 import { StyleSheet } from "react-native";
 
 import { spacing } from "../../design";
-import { BasketIllustration, Card, EmptyState, ScreenList, ScreenScrollView } from "../ui";
+import { Card, EmptyState, ScreenList, ScreenScrollView } from "../ui";
+import { BirdhouseIllustration } from "./BirdhouseIllustration";
 import { ReminderIllustration } from "./ReminderIllustration";
 import { ReminderRow } from "./ReminderRow";
+import { SnailIllustration } from "./SnailIllustration";
 
 const EMPTY_STATES = {
   upcoming: {
+    illustration: <ReminderIllustration />,
     title: "Nothing to remember",
     message: "Add a reminder here, or choose Remind me in any item's menu.",
   },
-  past: { title: "Nothing slipped by", message: "Reminders that rang and aren't done wait here." },
+  past: {
+    illustration: <SnailIllustration />,
+    title: "Nothing slipped by",
+    message: "Reminders that rang and aren't done wait here.",
+  },
   done: {
-    illustration: <BasketIllustration />,
+    illustration: <BirdhouseIllustration />,
     title: "None done yet",
     message: "Reminders you check off are kept here.",
   },
@@ -30,7 +37,7 @@ export function ReminderList({ reminders, status, onEndReached }) {
   if (reminders.length === 0) {
     return (
       <ScreenScrollView>
-        <EmptyState illustration={<ReminderIllustration />} {...EMPTY_STATES[status]} />
+        <EmptyState {...EMPTY_STATES[status]} />
       </ScreenScrollView>
     );
   }

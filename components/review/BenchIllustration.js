@@ -1,21 +1,15 @@
 import { Path } from "react-native-svg";
 
 import { useColors } from "../../context/theme";
-import { buildLeafPath } from "../../domain/tree/shapes";
-import { Illustration, Sprout } from "../ui";
+import { Illustration, Leaf, Sprout } from "../ui";
 
 export function BenchIllustration() {
   const { tree } = useColors();
   return (
     <Illustration>
-      <Path d="M136 268v-70M204 268v-70" stroke={tree.root} strokeLinecap="round" strokeWidth={6} />
-      <Path
-        d="M126 205h88M126 221h88M120 243h100"
-        stroke={tree.bark}
-        strokeLinecap="round"
-        strokeWidth={10}
-      />
-      <Path d={buildLeafPath({ x: 180, y: 176 }, -0.6, 28)} fill={tree.harvestedFoliage[3]} />
+      <Path d="M136 268v-70M204 268v-70" stroke={tree.root} strokeWidth={6} />
+      <Path d="M126 205h88M126 221h88M120 243h100" stroke={tree.bark} strokeWidth={10} />
+      <Leaf angle={-0.6} fill={tree.harvestedFoliage[3]} length={28} x={180} y={176} />
       <Sprout scale={0.7} x={246} y={272} />
     </Illustration>
   );

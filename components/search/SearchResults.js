@@ -5,7 +5,7 @@ import { spacing } from "../../design";
 import { truncateText } from "../../domain/text";
 import { useScrollReset } from "../../hooks/common/useScrollReset";
 import { CardRow, EmptyState, ScreenList, ScreenScrollView, SectionHeader } from "../ui";
-import { SearchIllustration } from "./SearchIllustration";
+import { NetIllustration } from "./NetIllustration";
 import { SearchResultRow } from "./SearchResultRow";
 
 function buildRows(groups) {
@@ -49,7 +49,7 @@ export function SearchResults({ results, onOpenResult, onSelectType, onEndReache
       <ScreenScrollView>
         <EmptyState
           action={type && { label: "Search all types", onPress: () => onSelectType(null) }}
-          illustration={<SearchIllustration />}
+          illustration={<NetIllustration />}
           message="Try fewer words, or the start of a word."
           title={`Nothing matches “${truncateText(searchText, 40)}”.`}
         />

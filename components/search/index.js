@@ -1,4 +1,3 @@
 export { SearchHeader } from "./SearchHeader";
-export { SearchIllustration } from "./SearchIllustration";
 export { SearchResults } from "./SearchResults";
 export { SearchStart } from "./SearchStart";

@@ -7,7 +7,6 @@ import { useTaskActions } from "../../hooks/tasks/useTaskActions";
 import { ReminderRow } from "../reminders";
 import { TaskRow } from "../tasks";
 import {
-  BasketIllustration,
   CardRow,
   DoubleTapGuard,
   EmptyState,
@@ -17,6 +16,7 @@ import {
   TextButton,
 } from "../ui";
 import { AgendaHabitRow } from "./AgendaHabitRow";
+import { RakeIllustration } from "./RakeIllustration";
 import { SignpostIllustration } from "./SignpostIllustration";
 import { SunriseIllustration } from "./SunriseIllustration";
 import { WindIllustration } from "./WindIllustration";
@@ -38,7 +38,7 @@ const EMPTY_STATES = {
     message: "Leaves without a date wait here, with or without a project.",
   },
   done: {
-    illustration: <BasketIllustration />,
+    illustration: <RakeIllustration />,
     title: "None done yet",
     message: "Every leaf you check is kept here.",
   },

@@ -9,7 +9,7 @@ export function GardenRowIllustration() {
   return (
     <Illustration>
       <Path d="M104 188q76 18 152 0" fill="none" stroke={tree.root} strokeWidth={2} />
-      <Path d="M104 272v-92M256 272v-92" stroke={tree.bark} strokeLinecap="round" strokeWidth={6} />
+      <Path d="M104 272v-92M256 272v-92" stroke={tree.bark} strokeWidth={6} />
       <Sprout scale={0.7} x={136} />
       <Sprout scale={0.9} x={180} />
       <Sprout scale={0.7} x={226} />

@@ -1,8 +1,7 @@
 import { Circle, Path } from "react-native-svg";
 
 import { useColors } from "../../context/theme";
-import { buildLeafPath } from "../../domain/tree/shapes";
-import { Illustration } from "../ui";
+import { Illustration, Leaf } from "../ui";
 
 /** A sprout that leans toward the sun. */
 export function SunriseIllustration() {
@@ -14,18 +13,11 @@ export function SunriseIllustration() {
       <Path
         d="M218 149v-8M218 203v8M191 176h-8M245 176h8M199 157l-6 -6M237 157l6 -6M199 195l-6 6M237 195l6 6"
         stroke={sunColor}
-        strokeLinecap="round"
         strokeWidth={3}
       />
-      <Path
-        d="M164 269q-4 -24 4 -42"
-        fill="none"
-        stroke={tree.stem}
-        strokeLinecap="round"
-        strokeWidth={4}
-      />
-      <Path d={buildLeafPath({ x: 163, y: 245 }, -2.5, 38)} fill={tree.foliage[3]} />
-      <Path d={buildLeafPath({ x: 167, y: 229 }, -0.5, 32)} fill={tree.foliage[4]} />
+      <Path d="M164 269q-4 -24 4 -42" fill="none" stroke={tree.stem} strokeWidth={4} />
+      <Leaf angle={-2.5} length={38} x={163} y={245} />
+      <Leaf angle={-0.5} isPale length={32} x={167} y={229} />
     </Illustration>
   );
 }

@@ -1,8 +1,7 @@
 import { Path } from "react-native-svg";
 
 import { useColors } from "../../context/theme";
-import { buildLeafPath } from "../../domain/tree/shapes";
-import { Illustration } from "../ui";
+import { Illustration, Leaf } from "../ui";
 
 /** Loose leaves in a gust. */
 export function WindIllustration() {
@@ -13,14 +12,16 @@ export function WindIllustration() {
         d="M112 200h58a14 14 0 1 0-13-19M126 216h66M116 232h44a11 11 0 1 1-10 15"
         fill="none"
         stroke={tree.openLeafStroke}
-        strokeLinecap="round"
         strokeWidth={3}
       />
-      <Path d={buildLeafPath({ x: 200, y: 190 }, -0.9, 40)} fill={tree.foliage[3]} />
-      <Path d={buildLeafPath({ x: 192, y: 240 }, 0.4, 34)} fill={tree.foliage[4]} />
-      <Path
-        d={buildLeafPath({ x: 212, y: 216 }, -0.25, 38)}
+      <Leaf angle={-0.9} length={40} x={200} y={190} />
+      <Leaf angle={0.4} isPale length={34} x={192} y={240} />
+      <Leaf
+        angle={-0.25}
         fill={tree.openLeafFill}
+        length={38}
+        x={212}
+        y={216}
         stroke={tree.openLeafStroke}
         strokeWidth={2.5}
       />

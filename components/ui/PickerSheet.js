@@ -1,10 +1,12 @@
 import Check from "lucide-react-native/icons/check";
 import { useState } from "react";
 
+import { useServices } from "../../context/services";
 import { useCloseSheet } from "../../context/sheets";
 import { Icon } from "./Icon";
 import { ListGroup } from "./ListGroup";
 import { ListRow } from "./ListRow";
+import { PickerEmptyState } from "./PickerEmptyState";
 import { SearchField } from "./SearchField";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
@@ -13,12 +15,14 @@ const MIN_SEARCHABLE_OPTION_COUNT = 9;
 const MAX_VISIBLE_OPTION_COUNT = 50;
 
 export function PickerSheet({ title, options, selectedValue, onSelect }) {
+  const { haptics } = useServices();
   const closeSheet = useCloseSheet();
   const [searchText, setSearchText] = useState("");
   const searchTerm = searchText.trim().toLowerCase();
   const matches = options.filter((option) => option.label.toLowerCase().includes(searchTerm));
 
   function selectOption(option) {
+    haptics.playSelection();
     closeSheet();
     onSelect(option.value);
   }
@@ -29,9 +33,7 @@ export function PickerSheet({ title, options, selectedValue, onSelect }) {
         <SearchField label="Search" onChangeText={setSearchText} value={searchText} />
       )}
       {matches.length === 0 ? (
-        <Text align="center" color="textMuted">
-          Nothing matches “{searchText}”.
-        </Text>
+        <PickerEmptyState message={`Nothing matches “${searchText}”.`} />
       ) : (
         <ListGroup>
           {matches.slice(0, MAX_VISIBLE_OPTION_COUNT).map((option) => (

@@ -1,8 +1,8 @@
 import { Ellipse, Path } from "react-native-svg";
 
 import { useColors } from "../../context/theme";
-import { buildLeafPath } from "../../domain/tree/shapes";
 import { Illustration } from "./Illustration";
+import { Leaf } from "./Leaf";
 
 /** The picture for something that is missing. */
 export function StumpIllustration() {
@@ -29,15 +29,9 @@ export function StumpIllustration() {
         strokeWidth={1.2}
       />
       <Ellipse cx={180} cy={226} fill={tree.bark} rx={6} ry={2} />
-      <Path
-        d="M210 250c13-4 18-17 17-36"
-        fill="none"
-        stroke={tree.stem}
-        strokeLinecap="round"
-        strokeWidth={3}
-      />
-      <Path d={buildLeafPath({ x: 227, y: 216 }, -1.1, 27)} fill={tree.foliage[3]} />
-      <Path d={buildLeafPath({ x: 227, y: 218 }, -2.2, 20)} fill={tree.foliage[4]} />
+      <Path d="M210 250c13-4 18-17 17-36" fill="none" stroke={tree.stem} strokeWidth={3} />
+      <Leaf angle={-1.1} length={27} x={227} y={216} />
+      <Leaf angle={-2.2} isPale length={20} x={227} y={218} />
     </Illustration>
   );
 }

@@ -1,17 +1,17 @@
 import { router } from "expo-router";
 
 import {
+  CottageIllustration,
   IMPORT_FORMATS,
   ImportCounts,
-  ImportIllustration,
   ImportIntroduction,
   ImportPreview,
   ImportProgress,
+  TippedPotIllustration,
 } from "../../../components/import";
 import {
   Button,
   NavigationHeader,
-  RainIllustration,
   Screen,
   ScreenScrollView,
   StateMessage,
@@ -40,12 +40,12 @@ export default function ImportScreen() {
 
   return (
     <Screen footer={footer} header={<NavigationHeader title="Import" />}>
-      <ScreenScrollView key={step}>
+      <ScreenScrollView aria-label="Import details" key={step} role="group" tabIndex={0}>
         {step === "start" && <ImportIntroduction />}
         {step === "preview" && <ImportPreview fileName={view.fileName} summary={summary} />}
         {step === "failed" && (
           <StateMessage
-            illustration={<RainIllustration />}
+            illustration={<TippedPotIllustration />}
             message={view.message}
             title="Nothing was imported"
           />
@@ -53,7 +53,7 @@ export default function ImportScreen() {
         {step === "done" && (
           <>
             <StateMessage
-              illustration={<ImportIllustration />}
+              illustration={<CottageIllustration />}
               message="It's saved on this phone, and syncs when you're online."
               title="You've moved in"
             />

@@ -1,4 +1,4 @@
-import { RejectedItemList, SyncIllustration } from "../../../components/profile";
+import { DandelionIllustration, RejectedItemList } from "../../../components/profile";
 import {
   Button,
   NavigationHeader,
@@ -26,7 +26,7 @@ export default function RejectedItemsScreen() {
   ) : (
     <StateMessage
       action={{ label: "Go back", onPress: navigateBack }}
-      illustration={<SyncIllustration />}
+      illustration={<DandelionIllustration />}
       message="Anything that can't sync is listed here, with the reason."
       title="Nothing is stuck"
     />
