@@ -1,8 +1,9 @@
-import { listAccessibilityViolations, listAxeViolations } from "./support/accessibility";
+import { listAccessibilityViolations } from "./support/accessibility";
 import { openDemoAccount } from "./support/demoAccount";
+import { failRequests, interceptStatements } from "./support/failureSteps";
 import { expect, test } from "./support/fixtures";
-import { openProject } from "./support/projectSteps";
-import { fillField, getControl, pressControl } from "./support/steps";
+import { createProject, openProject } from "./support/projectSteps";
+import { fillField, getControl, getText, pressControl } from "./support/steps";
 
 /** Waits for the control `name`, then for no violation: an opening sheet has some until it rests. */
 async function expectAccessible(page, name, role) {
@@ -28,6 +29,7 @@ test("the Forest, the canvas and their sheets are accessible", async ({ openDevi
   await expectAccessible(page, "Add leaf");
   await expectAccessibleSheet(page, "Add leaf");
   await expectAccessibleSheet(page, /^Draft the methods chapter, due/);
+  await expectAccessibleSheet(page, "Add branch");
   await pressControl(page, "Project menu");
   await expectAccessible(page, "Delete");
   await pressControl(page, "Delete");
@@ -55,8 +57,8 @@ test("the inbox, notes and search are accessible", async ({ openDevice }) => {
   await expectAccessible(page, /^Compost, /);
 });
 
-test("habits, the calendar and focus are accessible", async ({ openDevice }) => {
-  const page = await openDemoAccount(openDevice);
+test("habits, the calendar and focus are accessible at 320 pt", async ({ openDevice }) => {
+  const page = await openDemoAccount(openDevice, { viewport: { width: 320, height: 640 } });
   await pressControl(page, "Habits", "tab");
   await expectAccessible(page, /^Write 300 words, /);
   await expectAccessibleSheet(page, "New habit");
@@ -67,12 +69,13 @@ test("habits, the calendar and focus are accessible", async ({ openDevice }) => 
   await expectAccessible(page, /^Lab call/);
   await expectAccessibleSheet(page, /^New .*block/);
   await pressControl(page, "Week", "tab");
-  await getControl(page, /^Lab call, Tuesday/).waitFor();
-  // Overlapping blocks share a week's narrow column. Their full-size targets are in the day view.
-  expect(await listAxeViolations(page)).toEqual([]);
+  await expectAccessible(page, /Lab call, Tuesday/);
+  await expectAccessibleSheet(page, /Lab call, Tuesday/);
   await pressControl(page, "Forest", "tab");
   await pressControl(page, "Focus");
   await expectAccessible(page, "Start");
+  await pressControl(page, "Start");
+  await expectAccessible(page, "Pause");
   await pressControl(page, "Focus history");
   await expectAccessible(page, "By project", "heading");
 });
@@ -85,6 +88,7 @@ test("Today, the review, Profile and reminders are accessible", async ({ openDev
   await expectAccessible(page, "Time", "heading");
   await page.goto("/profile");
   await expectAccessible(page, /^Edited on two devices/);
+  await expectAccessibleSheet(page, /^Provider/);
   await pressControl(page, /^Edited on two devices/);
   await expectAccessible(page, "Dismiss");
   await pressControl(page, "Back");
@@ -93,6 +97,23 @@ test("Today, the review, Profile and reminders are accessible", async ({ openDev
   await page.goto("/reminders");
   await expectAccessible(page, /^Menu for/);
   await expectAccessibleSheet(page, "New reminder");
+});
+
+test("a rejected record, a failed load and a failed save are accessible", async ({ page }) => {
+  await failRequests(page, "**/sync/push", 413);
+  await createProject(page, "Family history");
+  await pressControl(page, /^Profile/);
+  await pressControl(page, /^Couldn't sync/);
+  await expectAccessible(page, "Try again");
+  await pressControl(page, "Back");
+  await pressControl(page, "Back");
+  await interceptStatements(page, /FROM notes|INTO projects/, "disk I/O error");
+  await pressControl(page, "Notes", "tab");
+  await expectAccessible(page, "Try again");
+  await pressControl(page, "Forest", "tab");
+  await createProject(page, "Herb bed");
+  await getText(page, /^Couldn't save/).waitFor();
+  await expectAccessible(page, "Plant");
 });
 
 test("the tree and the charts have spoken summaries", async ({ openDevice }) => {

@@ -20,7 +20,7 @@ const CONTROL_SELECTOR = [
   ...CONTROL_ROLES.map((role) => `[role="${role}"]`),
 ].join();
 
-export async function listAxeViolations(page) {
+async function listAxeViolations(page) {
   // The app has no frames, and the legacy mode saves opening a second page for each analysis.
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ["violations"] })

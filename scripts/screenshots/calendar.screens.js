@@ -14,6 +14,9 @@ test("the calendar and a block", { tag: "@main" }, async ({ openDevice }) => {
   await saveScreenshot(page, "calendar-day");
   await pressControl(page, "Week", "tab");
   await saveScreenshot(page, "calendar-week");
+  await pressControl(page, /Lab call, Tuesday/);
+  await saveScreenshot(page, "calendar-overlap");
+  await pressControl(page, "Close");
   await pressControl(page, /^Write 300 words, Tuesday/);
   await saveScreenshot(page, "calendar-block");
   await pressControl(page, "Edit");
@@ -34,6 +37,9 @@ test("a focus session and its history", { tag: "@main" }, async ({ openDevice })
   await getControl(page, "Pause").waitFor();
   await page.clock.fastForward("15:30");
   await saveScreenshot(page, "focus");
+  await pressControl(page, "Stop");
+  await saveScreenshot(page, "focus-stop-dialog");
+  await page.keyboard.press("Escape");
   await pressControl(page, "Back");
   await saveScreenshot(page, "focus-bar");
   await pressControl(page, /^Focus timer/);
@@ -50,6 +56,8 @@ test("no blocks and no sessions", async ({ openDevice }) => {
   await pressControl(page, "Calendar", "tab");
   await getText(page, "A clear day. Tap a time to plan.").waitFor();
   await saveScreenshot(page, "calendar-empty");
+  await pressControl(page, "Week", "tab");
+  await saveScreenshot(page, "calendar-week-empty");
   await pressControl(page, "Forest", "tab");
   await pressControl(page, "Focus");
   await saveScreenshot(page, "focus-empty");

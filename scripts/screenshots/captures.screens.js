@@ -1,10 +1,10 @@
 import { dragCapture } from "../../e2e/support/captureSteps";
 import { expect, test } from "../../e2e/support/fixtures";
-import { fillField, pressControl } from "../../e2e/support/steps";
+import { fillField, getText, pressControl } from "../../e2e/support/steps";
 import { openDemoAccount, saveScreenshot } from "./support";
 
-async function openDemoInbox(openDevice, options) {
-  const page = await openDemoAccount(openDevice, options);
+async function openDemoInbox(openDevice) {
+  const page = await openDemoAccount(openDevice);
   await pressControl(page, "Inbox", "tab");
   return page;
 }
@@ -62,6 +62,8 @@ test("the ways to capture", async ({ page }) => {
   await pressControl(page, "Capture text");
   await fillField(page, "Thought", "");
   await saveScreenshot(page, "inbox-empty");
+  await pressControl(page, "Sorted", "radio");
+  await saveScreenshot(page, "inbox-sorted-empty");
   await pressControl(page, "Capture a photo");
   await saveScreenshot(page, "capture-camera");
   await pressControl(page, "Back");
@@ -70,8 +72,24 @@ test("the ways to capture", async ({ page }) => {
   await saveScreenshot(page, "capture-recorder");
 });
 
-test("denied permissions on a small phone", async ({ openDevice }) => {
-  const page = await openDemoInbox(openDevice, { viewport: { width: 320, height: 640 } });
+test("a camera and a microphone that fail to start", async ({ page }) => {
+  await page.evaluate(() => {
+    navigator.permissions.query = async () => ({ state: "granted" });
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException("Device in use", "NotReadableError"));
+  });
+  await pressControl(page, "Inbox", "tab");
+  await pressControl(page, "Capture a photo");
+  await getText(page, "The camera didn't start").waitFor();
+  await saveScreenshot(page, "capture-camera-failed");
+  await pressControl(page, "Back");
+  await pressControl(page, "Record a voice note");
+  await getText(page, "The microphone didn't start").waitFor();
+  await saveScreenshot(page, "capture-microphone-failed");
+});
+
+test("denied permissions", async ({ page }) => {
+  await pressControl(page, "Inbox", "tab");
   await page.evaluate(() => {
     navigator.permissions.query = async () => ({ state: "denied" });
     navigator.mediaDevices.getUserMedia = () =>
@@ -82,4 +100,10 @@ test("denied permissions on a small phone", async ({ openDevice }) => {
   await pressControl(page, "Back");
   await pressControl(page, "Record a voice note");
   await saveScreenshot(page, "capture-microphone-denied");
+  await page.evaluate(() => {
+    navigator.permissions.query = async () => ({ state: "granted" });
+    document.dispatchEvent(new Event("visibilitychange"));
+  });
+  await getText(page, "The microphone is ready").waitFor();
+  await saveScreenshot(page, "capture-microphone-ready");
 });

@@ -1,23 +1,9 @@
+import { failRequests, interceptStatements } from "../../e2e/support/failureSteps";
 import { test } from "../../e2e/support/fixtures";
 import { startNote } from "../../e2e/support/noteSteps";
 import { createProject } from "../../e2e/support/projectSteps";
 import { fillField, getText, pressControl } from "../../e2e/support/steps";
 import { saveScreenshot } from "./support";
-
-/** Answers each statement that matches `pattern` with `error`, or never if there is no `error`. */
-function interceptStatements(page, pattern, error) {
-  const [sqliteWorker] = page.workers();
-  return sqliteWorker.evaluate(
-    (rule) => {
-      const handleMessage = self.onmessage;
-      self.onmessage = (event) => {
-        if (!rule.pattern.test(event.data.sql)) handleMessage(event);
-        else if (rule.error) event.ports[0].postMessage({ error: rule.error });
-      };
-    },
-    { pattern, error },
-  );
-}
 
 test("a screen that is loading", async ({ page }) => {
   await interceptStatements(page, /FROM notes/);
@@ -69,4 +55,22 @@ test("stale links", async ({ page }) => {
   await page.goto("/unknown");
   await page.getByRole("heading").waitFor();
   await saveScreenshot(page, "not-found-route");
+});
+
+test("a sign-in that fails", async ({ openDevice }) => {
+  const page = await openDevice({ isSignedIn: false });
+  await failRequests(page, "**/auth/google", 503);
+  await pressControl(page, "Continue with Google");
+  await getText(page, /^Signing in didn't work/).waitFor();
+  await saveScreenshot(page, "sign-in-failed");
+});
+
+test("a reminder without the notification permission", async ({ page }) => {
+  await page.evaluate(() => localStorage.setItem("notificationPermission", "denied"));
+  await page.goto("/reminders");
+  await pressControl(page, "New reminder");
+  await page.getByRole("textbox").fill("Water the seedlings");
+  await pressControl(page, "Add reminder");
+  await getText(page, /^Saved\. Notifications are off/).waitFor();
+  await saveScreenshot(page, "reminders-permission-denied");
 });

@@ -18,6 +18,23 @@ test("the habit list and a habit's detail", { tag: "@main" }, async ({ openDevic
   await saveScreenshot(page, "habit-form");
 });
 
+test("an archived habit", async ({ openDevice }) => {
+  const page = await openDemoAccount(openDevice);
+  await pressControl(page, "Habits", "tab");
+  await pressControl(page, /^Write 300 words, /);
+  await pressControl(page, /^Monday, 11 January, /);
+  await saveScreenshot(page, "habit-day-menu");
+  await pressControl(page, "Rest day");
+  await pressControl(page, "Habit menu");
+  await saveScreenshot(page, "habit-menu");
+  await pressControl(page, "Archive");
+  await saveScreenshot(page, "habit-archived");
+  await pressControl(page, "Back");
+  await pressControl(page, /^Archived/);
+  await getText(page, "Write 300 words").scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "habits-archived");
+});
+
 test("reminders and a project's linked items", async ({ openDevice }) => {
   const page = await openDemoAccount(openDevice);
   await openProject(page, "Balcony garden");
@@ -30,6 +47,8 @@ test("reminders and a project's linked items", async ({ openDevice }) => {
   await page.goto("/reminders");
   await pressControl(page, "Turn on");
   await saveScreenshot(page, "reminders");
+  await pressControl(page, "Done", "tab");
+  await saveScreenshot(page, "reminders-done");
   await pressControl(page, "Past", "tab");
   await saveScreenshot(page, "reminders-past");
   await pressControl(page, /^Renew the parking permit/);
@@ -42,6 +61,8 @@ test("no habits and no reminders", async ({ page }) => {
   await page.goto("/reminders");
   await getText(page, "Nothing to remember").waitFor();
   await saveScreenshot(page, "reminders-empty");
+  await pressControl(page, "Past", "tab");
+  await saveScreenshot(page, "reminders-past-empty");
   await pressControl(page, "Done", "tab");
   await saveScreenshot(page, "reminders-done-empty");
 });

@@ -14,6 +14,7 @@ test("the note list and the editor", { tag: "@main" }, async ({ openDevice }) =>
   await saveScreenshot(page, "note");
   await getText(page, "Print the timeline cards").click();
   await saveScreenshot(page, "note-editing");
+
   await page.keyboard.type(" for [[s");
   await saveScreenshot(page, "note-link-picker");
   await pressControl(page, "Sampling plan, Research");
@@ -44,6 +45,8 @@ test("a first note", async ({ page }) => {
   await startNote(page, "Sketches");
   await saveScreenshot(page, "note-new");
   await page.keyboard.type("A first try for the [[Cover]]\n");
+  await pressControl(page, "More tools");
+  await saveScreenshot(page, "note-more-tools");
   const fileChooser = page.waitForEvent("filechooser");
   await pressControl(page, "Add an image");
   await (await fileChooser).setFiles(path.join(__dirname, "../../assets/icon.png"));
@@ -61,6 +64,16 @@ test("search", { tag: "@main" }, async ({ openDevice }) => {
   await saveScreenshot(page, "search");
   await fillField(page, "Search everything", "zeppelin");
   await saveScreenshot(page, "search-no-match");
+});
+
+test("recent searches", async ({ openDevice }) => {
+  const page = await openDemoAccount(openDevice);
+  await pressControl(page, "Search");
+  await fillField(page, "Search everything", "seed");
+  await pressControl(page, /^Compost, /);
+  await pressControl(page, "Back");
+  await pressControl(page, "Clear search");
+  await saveScreenshot(page, "search-recent");
 });
 
 test("notes among a project's resources", async ({ openDevice }) => {

@@ -1,9 +1,8 @@
+import { failRequests } from "../../e2e/support/failureSteps";
 import { expect, test } from "../../e2e/support/fixtures";
 import { createProject, openProject } from "../../e2e/support/projectSteps";
 import { fillField, getText, pressControl } from "../../e2e/support/steps";
 import { openDemoAccount, saveScreenshot } from "./support";
-
-const CORS_HEADERS = { "Access-Control-Allow-Origin": "*" };
 
 test("the profile and its conflicts", { tag: "@main" }, async ({ openDevice }) => {
   const page = await openDemoAccount(openDevice);
@@ -25,9 +24,7 @@ test("a conflict in the task sheet", async ({ openDevice }) => {
 });
 
 test("a rejected record and an offline sign-out", async ({ page }) => {
-  await page.route("**/sync/push", (route) =>
-    route.fulfill({ status: 413, headers: CORS_HEADERS }),
-  );
+  await failRequests(page, "**/sync/push", 413);
   await createProject(page, "Family history");
   await pressControl(page, "Profile");
   await pressControl(page, /^Couldn't sync/);
@@ -49,9 +46,7 @@ test("the end of the profile, and no rejected record", async ({ page }) => {
 });
 
 test("account deletion", async ({ page }) => {
-  await page.route("**/account", (route) => route.fulfill({ status: 503, headers: CORS_HEADERS }), {
-    times: 1,
-  });
+  await failRequests(page, "**/account", 503, { times: 1 });
   await pressControl(page, "Profile");
   await pressControl(page, "Delete account");
   await saveScreenshot(page, "profile-delete");

@@ -5,7 +5,7 @@ import {
   createProject,
   openProject,
 } from "../../e2e/support/projectSteps";
-import { fillField, pressControl, signIn } from "../../e2e/support/steps";
+import { fillField, getControl, pressControl, signIn } from "../../e2e/support/steps";
 import { openDemoAccount, saveScreenshot } from "./support";
 
 test("sign-in and the first pull", { tag: "@main" }, async ({ openDevice }) => {
@@ -28,6 +28,8 @@ test("the project list and the canvas", { tag: "@main" }, async ({ openDevice })
   await pressControl(page, "Harvest", "radio");
   await openProject(page, "Kitchen remodel");
   await saveScreenshot(page, "canvas-harvested");
+  await page.getByRole("checkbox").first().locator("+ [role=button]").click();
+  await saveScreenshot(page, "task-read-only");
 });
 
 test("a resting project", async ({ openDevice }) => {
@@ -63,6 +65,7 @@ test("the canvas's sections and sheets", { tag: "@main" }, async ({ openDevice }
   await pressControl(page, "Delete");
   await saveScreenshot(page, "canvas-delete-dialog");
   await pressControl(page, "Delete");
+  await getControl(page, "Undo").waitFor();
   await saveScreenshot(page, "projects-undo");
 });
 
@@ -75,8 +78,10 @@ test("a first project, from empty to harvest", async ({ page }) => {
   await pressControl(page, "Close");
   await page.context().setOffline(false);
   await createProject(page, "Garden");
-  await pressControl(page, "Sapling", "radio");
-  await saveScreenshot(page, "projects-filtered-empty");
+  for (const stageLabel of ["Sapling", "Tree", "Harvest"]) {
+    await pressControl(page, stageLabel, "radio");
+    await saveScreenshot(page, `projects-${stageLabel.toLowerCase()}-empty`);
+  }
   await pressControl(page, "All", "radio");
   await openProject(page, "Garden");
   await saveScreenshot(page, "canvas-empty");
@@ -88,6 +93,10 @@ test("a first project, from empty to harvest", async ({ page }) => {
   await saveScreenshot(page, "canvas-harvest-form");
   await pressControl(page, "Harvest and seal");
   await saveScreenshot(page, "canvas-harvest-celebration");
+  await pressControl(page, "Back");
+  await saveScreenshot(page, "projects-all-harvested");
+  await pressControl(page, "Seed", "radio");
+  await saveScreenshot(page, "projects-seed-empty");
   await page.goto("/projects/unknown");
   await page.getByText("Go back").waitFor();
   await saveScreenshot(page, "canvas-not-found");

@@ -1,6 +1,6 @@
 import { test } from "../../e2e/support/fixtures";
 import { openProject } from "../../e2e/support/projectSteps";
-import { pressControl } from "../../e2e/support/steps";
+import { getControl, pressControl } from "../../e2e/support/steps";
 import { openDemoAccount, saveScreenshot } from "./support";
 
 async function saveSheetScreenshot(page, name) {
@@ -25,6 +25,28 @@ test("a project's small sheets", async ({ openDevice }) => {
   await pressControl(page, "Trunk", "tab");
   await pressControl(page, /strategy/i);
   await saveSheetScreenshot(page, "canvas-strategy-editor");
+});
+
+test("the menus of resources, blocks, sessions and reminders", async ({ openDevice }) => {
+  const page = await openDemoAccount(openDevice);
+  const menuButtons = getControl(page, /^Menu for /);
+  await openProject(page, "Balcony garden");
+  await pressControl(page, "Roots", "tab");
+  await getControl(page, "Add a link").waitFor();
+  await menuButtons.first().click();
+  await saveSheetScreenshot(page, "resource-link-menu");
+  await menuButtons.last().click();
+  await saveSheetScreenshot(page, "resource-note-menu");
+  await page.goto("/focus/history");
+  await menuButtons.first().click();
+  await saveSheetScreenshot(page, "focus-session-menu");
+  await page.goto("/reminders");
+  await menuButtons.first().click();
+  await saveSheetScreenshot(page, "reminder-menu");
+  await page.goto("/calendar");
+  await pressControl(page, /^Lab call/);
+  await pressControl(page, "Block menu");
+  await saveScreenshot(page, "calendar-block-menu");
 });
 
 test("the small sheets of the other tabs", async ({ openDevice }) => {

@@ -1,10 +1,14 @@
 import path from "node:path";
 
+import { chunk } from "es-toolkit/array/chunk";
+
 import { createApiClient, createSession } from "../../api/apiClient";
+import { listAccessibilityViolations } from "../../e2e/support/accessibility";
 import { createEmail, expect, test } from "../../e2e/support/fixtures";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const ANIMATION_DURATION_MS = 600;
+const PUSH_BATCH_SIZE = 1000;
 
 export { openDemoAccount } from "../../e2e/support/demoAccount";
 
@@ -13,11 +17,13 @@ export async function openAccountWithRecords(openDevice, records, options) {
   const email = createEmail();
   const apiUrl = process.env.TEST_API_URL;
   const { sessionToken } = await createSession(apiUrl, `dev:${email}`);
-  const { rejectedRecords } = await createApiClient({ apiUrl, sessionToken }).pushChanges({
-    deviceId: "screenshots",
-    records,
-  });
-  expect(rejectedRecords).toEqual([]);
+  const apiClient = createApiClient({ apiUrl, sessionToken });
+  for (const [collection, collectionRecords] of Object.entries(records)) {
+    for (const batch of chunk(collectionRecords, PUSH_BATCH_SIZE)) {
+      const changes = { deviceId: "screenshots", records: { [collection]: batch } };
+      expect((await apiClient.pushChanges(changes)).rejectedRecords).toEqual([]);
+    }
+  }
   return openDevice({ email, ...options });
 }
 
@@ -28,9 +34,15 @@ export async function captureImageTag(page, options) {
   return `<img alt="" src="data:image/png;base64,${image.toString("base64")}">`;
 }
 
-export async function saveScreenshot(page, name) {
+export async function writeScreenshot(page, name) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`),
   });
+}
+
+/** Writes a screenshot of the app. An accessibility violation fails the test after its last step. */
+export async function saveScreenshot(page, name) {
+  await writeScreenshot(page, name);
+  expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
 }

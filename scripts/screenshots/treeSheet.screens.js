@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { createDemoBuilder } from "../../dev/demo/demoBuilder";
 import { test } from "../../e2e/support/fixtures";
-import { captureImageTag, openAccountWithRecords, saveScreenshot } from "./support";
+import { captureImageTag, openAccountWithRecords, writeScreenshot } from "./support";
 
 const ANSWERS = { who: "a", what: "b", when: "c", where: "d" };
 
@@ -75,5 +75,5 @@ test("the tree for every kind of input", async ({ openDevice }) => {
   await sheetPage.setContent(
     `<body style="margin:0;display:flex;flex-wrap:wrap">${figures.join("")}</body>`,
   );
-  await saveScreenshot(sheetPage, "tree-sheet");
+  await writeScreenshot(sheetPage, "tree-sheet");
 });
