@@ -9,7 +9,7 @@ from fastapi import FastAPI
 from heartwood.account.router import router as account_router
 from heartwood.auth.google import TokenVerifier
 from heartwood.auth.router import session_router, sign_in_router
-from heartwood.database import create_database_engine
+from heartwood.database import create_api_engine
 from heartwood.error_logging import ErrorLoggingMiddleware
 from heartwood.errors import ErrorResponse, register_error_handlers
 from heartwood.health.router import router as health_router
@@ -28,7 +28,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     listener_task.cancel()
     with suppress(asyncio.CancelledError):
         await listener_task
-    app.state.engine.dispose()
+    await app.state.engine.dispose()
 
 
 def create_app(settings: Settings, token_verifier: TokenVerifier) -> FastAPI:
@@ -46,7 +46,7 @@ def create_app(settings: Settings, token_verifier: TokenVerifier) -> FastAPI:
     )
     app.state.settings = settings
     app.state.token_verifier = token_verifier
-    app.state.engine = create_database_engine(settings.database_url)
+    app.state.engine = create_api_engine(settings.database_url)
     app.state.change_listener = ChangeListener(settings.database_url)
     app.state.rate_limiter = RateLimiter()
 

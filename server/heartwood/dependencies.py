@@ -7,7 +7,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import Engine
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 from heartwood.rate_limit import RateLimiter
 from heartwood.settings import Settings
@@ -18,8 +18,8 @@ async def get_settings(connection: HTTPConnection) -> Settings:
     return settings
 
 
-async def get_engine(connection: HTTPConnection) -> Engine:
-    engine: Engine = connection.app.state.engine
+async def get_engine(connection: HTTPConnection) -> AsyncEngine:
+    engine: AsyncEngine = connection.app.state.engine
     return engine
 
 
@@ -29,4 +29,4 @@ def get_rate_limiter(connection: HTTPConnection) -> RateLimiter:
 
 
 SettingsDep = Annotated[Settings, Depends(get_settings)]
-EngineDep = Annotated[Engine, Depends(get_engine)]
+EngineDep = Annotated[AsyncEngine, Depends(get_engine)]

@@ -6,7 +6,7 @@ from typing import TypeVar
 from pydantic import ValidationError
 from sqlalchemy.exc import ArgumentError, OperationalError
 
-from heartwood.database import check_connection, create_database_engine
+from heartwood.database import create_database_engine
 from heartwood.settings import DatabaseSettings
 
 GC_ALLOCATION_THRESHOLD = 50_000
@@ -34,7 +34,7 @@ def require_database(database_url: str) -> None:
     except (ArgumentError, ValueError):
         raise SystemExit("DATABASE_URL must have the form postgresql://USER@HOST/NAME") from None
     try:
-        check_connection(engine)
+        engine.connect().close()
     except OperationalError as error:
         reason = str(error.orig).splitlines()[0]
         raise SystemExit(f"Cannot reach PostgreSQL; check DATABASE_URL ({reason})") from None

@@ -2,6 +2,15 @@
 
 from uuid import uuid4
 
+from fastapi.testclient import TestClient
+
+
+def create_client(running_client):
+    """Return a client with headers of its own, on the event loop that runs the application."""
+    client = TestClient(running_client.app)
+    client.portal = running_client.portal
+    return client
+
 
 def sign_in(client, email=None):
     id_token = f"dev:{email or f'{uuid4().hex}@example.com'}"

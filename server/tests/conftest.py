@@ -7,7 +7,8 @@ from dev.databases import drop_database, prepare_database, replace_database_name
 from dev.settings import DevSettings
 from dev.token_verifier import DevTokenVerifier
 from heartwood.app import create_app
-from tests.api import sign_in
+from heartwood.database import create_database_engine
+from tests.api import create_client, sign_in
 
 
 @pytest.fixture(scope="session")
@@ -38,14 +39,16 @@ def anonymous_client(app):
 @pytest.fixture
 def client(anonymous_client):
     """A client that is signed in as a new user."""
-    return sign_in(TestClient(anonymous_client.app))
+    return sign_in(create_client(anonymous_client))
 
 
 @pytest.fixture
 def other_client(anonymous_client):
-    return sign_in(TestClient(anonymous_client.app))
+    return sign_in(create_client(anonymous_client))
 
 
 @pytest.fixture
-def engine(anonymous_client):
-    return anonymous_client.app.state.engine
+def engine(database_url):
+    engine = create_database_engine(database_url)
+    yield engine
+    engine.dispose()

@@ -3,10 +3,9 @@ from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
-from fastapi.testclient import TestClient
 
 from heartwood.auth.session_tokens import decode_session_token, encode_session_token
-from tests.api import get_session_token, sign_in
+from tests.api import create_client, get_session_token, sign_in
 
 PUBLIC_PATHS = {"/health", "/auth/google"}
 PROTECTED_ROUTES = [
@@ -96,7 +95,7 @@ def test_sign_out_revokes_the_token_from_before_a_refresh(client):
 
 def test_sign_out_keeps_another_device_signed_in(anonymous_client):
     email = f"{uuid4().hex}@example.com"
-    other_device = sign_in(TestClient(anonymous_client.app), email)
+    other_device = sign_in(create_client(anonymous_client), email)
 
     sign_in(anonymous_client, email).delete("/auth/session")
 

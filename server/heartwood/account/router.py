@@ -11,11 +11,11 @@ router = APIRouter(prefix="/account", tags=["account"], route_class=Authenticate
 
 
 @router.delete("", status_code=HTTPStatus.NO_CONTENT)
-def delete_account(
+async def delete_account(
     session: SessionDep, settings: SettingsDep, engine: EngineDep, background_tasks: BackgroundTasks
 ) -> None:
     """Permanently delete the user's records, media and account."""
-    with engine.begin() as connection:
-        delete_user(connection, settings, session.user_id)
+    async with engine.begin() as connection:
+        await delete_user(connection, settings, session.user_id)
     if settings.smtp_host:
         background_tasks.add_task(enqueue_receipt_job, settings)

@@ -1,7 +1,6 @@
 from typing import Annotated
 
 from fastapi import Depends, Request
-from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
@@ -36,8 +35,7 @@ class AuthenticatedRoute(LimitedRoute):
         if bearer is None:
             raise UnauthorizedError("The Authorization header must hold a bearer token")
         claims = await identify_caller(request, bearer.credentials)
-        engine = await get_engine(request)
-        request.state.session = await run_in_threadpool(load_session, engine, claims)
+        request.state.session = await load_session(await get_engine(request), claims)
 
 
 async def get_token_verifier(request: Request) -> TokenVerifier:

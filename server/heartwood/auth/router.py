@@ -1,6 +1,7 @@
 from http import HTTPStatus
 
 from fastapi import APIRouter
+from fastapi.concurrency import run_in_threadpool
 
 from heartwood.auth.dependencies import (
     AuthenticatedRoute,
@@ -18,29 +19,29 @@ session_router = APIRouter(prefix="/auth", tags=["auth"], route_class=Authentica
 
 
 @sign_in_router.post("/google")
-def sign_in_with_google(
+async def sign_in_with_google(
     body: SignInRequest, token_verifier: TokenVerifierDep, settings: SettingsDep, engine: EngineDep
 ) -> SignInResponse:
     """Exchange a Google ID token for a session token."""
-    identity = token_verifier.verify_token(body.id_token)
-    with engine.begin() as connection:
-        user = upsert_user(connection, identity)
-        claims = create_session(connection, settings, user.id)
+    identity = await run_in_threadpool(token_verifier.verify_token, body.id_token)
+    async with engine.begin() as connection:
+        user = await upsert_user(connection, identity)
+        claims = await create_session(connection, settings, user.id)
     return SignInResponse(session_token=encode_session_token(settings, claims), user=user)
 
 
 @session_router.post("/refresh")
-def refresh_session(
+async def refresh_session(
     session: SessionDep, settings: SettingsDep, engine: EngineDep
 ) -> RefreshResponse:
     """Return a token of the same session with a new expiry."""
-    with engine.begin() as connection:
-        claims = extend_session(connection, settings, session)
+    async with engine.begin() as connection:
+        claims = await extend_session(connection, settings, session)
     return RefreshResponse(session_token=encode_session_token(settings, claims))
 
 
 @session_router.delete("/session", status_code=HTTPStatus.NO_CONTENT)
-def delete_session(session: SessionDep, engine: EngineDep) -> None:
+async def delete_session(session: SessionDep, engine: EngineDep) -> None:
     """Revoke every token of this session and close its live connection."""
-    with engine.begin() as connection:
-        revoke_session(connection, session)
+    async with engine.begin() as connection:
+        await revoke_session(connection, session)

@@ -2,15 +2,16 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import Connection, Engine, bindparam, delete, func, select, update
+from sqlalchemy import Connection, bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from heartwood.auth.google import Identity
 from heartwood.auth.models import DeletedUser, User, UserSession
 from heartwood.auth.schemas import UserProfile
 from heartwood.auth.session_tokens import SessionClaims
 from heartwood.errors import AccountDeletedError, UnauthorizedError
-from heartwood.live.notifications import USER_NOTIFICATION
+from heartwood.live.notifications import publish_session_change
 from heartwood.settings import Settings
 
 SESSION_QUERY = (
@@ -32,39 +33,40 @@ class ActiveSession:
     last_change_at: datetime
 
 
-def upsert_user(connection: Connection, identity: Identity) -> UserProfile:
+async def upsert_user(connection: AsyncConnection, identity: Identity) -> UserProfile:
     """Create the user for `identity`, or update the name and address of the existing one."""
     details = {"email": identity.email, "display_name": identity.display_name}
-    user_id = connection.execute(
+    result = await connection.execute(
         insert(User)
         .values(google_subject=identity.subject, **details)
         .on_conflict_do_update(index_elements=[User.google_subject], set_=details)
         .returning(User.id)
-    ).scalar_one()
-    return UserProfile(id=user_id, **details)
+    )
+    return UserProfile(id=result.scalar_one(), **details)
 
 
-def check_not_deleted(connection: Connection, user_id: UUID) -> None:
-    if connection.scalar(select(DeletedUser.id).filter_by(id=user_id)):
+async def check_not_deleted(connection: AsyncConnection, user_id: UUID) -> None:
+    if await connection.scalar(select(DeletedUser.id).filter_by(id=user_id)):
         raise AccountDeletedError("The account was deleted")
 
 
-def lock_user(connection: Connection, user_id: UUID) -> datetime:
+async def lock_user(connection: AsyncConnection, user_id: UUID) -> datetime:
     """Serialize this user's writes until the transaction ends, and return `last_change_at`."""
-    last_change_at: datetime | None = connection.scalar(USER_LOCK_QUERY, {"user_id": user_id})
+    last_change_at: datetime | None = await connection.scalar(USER_LOCK_QUERY, {"user_id": user_id})
     if last_change_at is None:
-        check_not_deleted(connection, user_id)
+        await check_not_deleted(connection, user_id)
         raise UnauthorizedError("The session token belongs to an unknown user")
     return last_change_at
 
 
-def load_session(engine: Engine, claims: SessionClaims) -> ActiveSession:
+async def load_session(engine: AsyncEngine, claims: SessionClaims) -> ActiveSession:
     """Raise `UnauthorizedError` unless `claims` describe a current session of an existing user."""
-    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+    async with engine.connect() as connection:
+        await connection.execution_options(isolation_level="AUTOCOMMIT")
         parameters = {"user_id": claims.user_id, "session_id": claims.session_id}
-        last_change_at = connection.scalar(SESSION_QUERY, parameters)
+        last_change_at = await connection.scalar(SESSION_QUERY, parameters)
         if last_change_at is None:
-            check_not_deleted(connection, claims.user_id)
+            await check_not_deleted(connection, claims.user_id)
             raise UnauthorizedError("The session has ended")
     if claims.expires_at <= datetime.now(UTC):
         raise UnauthorizedError("The session token has expired")
@@ -76,9 +78,11 @@ def build_claims(settings: Settings, user_id: UUID, session_id: UUID) -> Session
     return SessionClaims(user_id, session_id, expires_at)
 
 
-def create_session(connection: Connection, settings: Settings, user_id: UUID) -> SessionClaims:
+async def create_session(
+    connection: AsyncConnection, settings: Settings, user_id: UUID
+) -> SessionClaims:
     claims = build_claims(settings, user_id, uuid4())
-    connection.execute(
+    await connection.execute(
         insert(UserSession).values(
             user_id=user_id, id=claims.session_id, expires_at=claims.expires_at
         )
@@ -86,12 +90,12 @@ def create_session(connection: Connection, settings: Settings, user_id: UUID) ->
     return claims
 
 
-def extend_session(
-    connection: Connection, settings: Settings, session: ActiveSession
+async def extend_session(
+    connection: AsyncConnection, settings: Settings, session: ActiveSession
 ) -> SessionClaims:
     """The session keeps its id, so a sign-out also revokes the tokens from before a refresh."""
     claims = build_claims(settings, session.user_id, session.session_id)
-    connection.execute(
+    await connection.execute(
         update(UserSession)
         .filter_by(user_id=session.user_id, id=session.session_id)
         .values(expires_at=claims.expires_at)
@@ -99,11 +103,11 @@ def extend_session(
     return claims
 
 
-def revoke_session(connection: Connection, session: ActiveSession) -> None:
-    connection.execute(
+async def revoke_session(connection: AsyncConnection, session: ActiveSession) -> None:
+    await connection.execute(
         delete(UserSession).filter_by(user_id=session.user_id, id=session.session_id)
     )
-    connection.execute(select(USER_NOTIFICATION), {"user_id": session.user_id})
+    await publish_session_change(connection, session.user_id)
 
 
 def delete_expired_sessions(connection: Connection) -> None:

@@ -1,4 +1,7 @@
-"""Tells every worker, through PostgreSQL, that a user's records or sessions have changed."""
+"""Tells every worker, through PostgreSQL, that a user's records or sessions have changed.
+
+A payload is the user's id, followed by a space and the new cursor if records have changed.
+"""
 
 import asyncio
 import logging
@@ -7,19 +10,29 @@ from contextlib import contextmanager
 from uuid import UUID
 
 import psycopg
-from sqlalchemy import Text, Uuid, bindparam, cast, func
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from heartwood.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
 
 CHANNEL = "user_changes"
 RECONNECT_DELAY_SECONDS = 1
 KEEPALIVE_IDLE_SECONDS = 30
+# An SQL expression that sends the parameter `payload` when the transaction commits.
+NOTIFICATION = func.pg_notify(CHANNEL, bindparam("payload"))
+
+# None in place of a cursor means that the session and the cursor must be loaded again.
+CursorQueue = asyncio.Queue[str | None]
 
 logger = logging.getLogger(__name__)
 
 
-# An SQL expression that announces the user of the parameter `user_id` when the transaction commits.
-USER_NOTIFICATION = func.pg_notify(CHANNEL, cast(bindparam("user_id", type_=Uuid()), Text))
+def build_cursor_payload(user_id: UUID, cursor: str) -> str:
+    return f"{user_id} {cursor}"
+
+
+async def publish_session_change(connection: AsyncConnection, user_id: UUID) -> None:
+    await connection.execute(select(NOTIFICATION), {"payload": str(user_id)})
 
 
 class ChangeListener:
@@ -28,20 +41,20 @@ class ChangeListener:
     def __init__(self, database_url: str) -> None:
         libpq_url = parse_database_url(database_url).set(drivername="postgresql")
         self._database_url = libpq_url.render_as_string(hide_password=False)
-        self._events_by_user: dict[str, set[asyncio.Event]] = {}
+        self._queues_by_user: dict[str, set[CursorQueue]] = {}
 
     @contextmanager
-    def subscribe_to_user(self, user_id: UUID) -> Iterator[asyncio.Event]:
-        """Yield an event that is set after each change of this user."""
-        event = asyncio.Event()
-        events = self._events_by_user.setdefault(str(user_id), set())
-        events.add(event)
+    def subscribe_to_user(self, user_id: UUID) -> Iterator[CursorQueue]:
+        """Yield a queue that receives an item after each change of this user."""
+        queue = CursorQueue()
+        queues = self._queues_by_user.setdefault(str(user_id), set())
+        queues.add(queue)
         try:
-            yield event
+            yield queue
         finally:
-            events.remove(event)
-            if not events:
-                del self._events_by_user[str(user_id)]
+            queues.remove(queue)
+            if not queues:
+                del self._queues_by_user[str(user_id)]
 
     async def listen_until_cancelled(self) -> None:
         while True:
@@ -60,11 +73,12 @@ class ChangeListener:
         ) as connection:
             await connection.execute(f"LISTEN {CHANNEL}")
             # Notifications from before `LISTEN` are lost, so every subscriber checks for itself.
-            for user_id in self._events_by_user:
-                self._set_events(user_id)
+            for user_id in self._queues_by_user:
+                self._enqueue_cursor(user_id, None)
             async for notification in connection.notifies():
-                self._set_events(notification.payload)
+                user_id, _, cursor = notification.payload.partition(" ")
+                self._enqueue_cursor(user_id, cursor or None)
 
-    def _set_events(self, user_id: str) -> None:
-        for event in self._events_by_user.get(user_id, ()):
-            event.set()
+    def _enqueue_cursor(self, user_id: str, cursor: str | None) -> None:
+        for queue in self._queues_by_user.get(user_id, ()):
+            queue.put_nowait(cursor)

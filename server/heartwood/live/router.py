@@ -4,7 +4,6 @@ import asyncio
 from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
-from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
@@ -43,15 +42,16 @@ async def receive_session_token(websocket: WebSocket) -> str:
 async def send_cursors(websocket: WebSocket, claims: SessionClaims) -> None:
     engine = await get_engine(websocket)
     listener: ChangeListener = websocket.app.state.change_listener
-    with listener.subscribe_to_user(claims.user_id) as change_event:
+    with listener.subscribe_to_user(claims.user_id) as cursor_queue:
+        cursor = None
         while True:
-            change_event.clear()
-            session = await run_in_threadpool(load_session, engine, claims)
-            while True:
-                await websocket.send_json({"lastSyncAt": format_cursor(session.last_change_at)})
-                with suppress(TimeoutError):
-                    await asyncio.wait_for(change_event.wait(), HEARTBEAT_INTERVAL_SECONDS)
-                    break
+            if cursor is None:
+                session = await load_session(engine, claims)
+                cursor = format_cursor(session.last_change_at)
+            await websocket.send_json({"lastSyncAt": cursor})
+            with suppress(TimeoutError):
+                async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
+                    cursor = await cursor_queue.get()
 
 
 async def raise_on_disconnect(websocket: WebSocket) -> None:

@@ -6,9 +6,8 @@ from uuid import UUID
 
 from sqlalchemy import Connection, Engine, delete, not_, select, update
 
-from heartwood.auth.service import lock_user
+from heartwood.auth.service import USER_LOCK_QUERY
 from heartwood.database import build_any_id
-from heartwood.errors import AccountDeletedError
 from heartwood.media.files import get_media_path, get_temporary_directory
 from heartwood.media.models import MediaFile
 from heartwood.media.references import load_referenced_ids
@@ -20,7 +19,7 @@ TEMPORARY_FILE_LIFETIME = timedelta(hours=1)
 def clean_up_user_media(
     connection: Connection, settings: Settings, user_id: UUID, now: datetime
 ) -> None:
-    lock_user(connection, user_id)
+    connection.execute(USER_LOCK_QUERY, {"user_id": user_id})
     is_owned = MediaFile.user_id == user_id
     is_referenced = MediaFile.id == build_any_id(load_referenced_ids(connection, user_id))
     is_marked = MediaFile.unreferenced_since.is_not(None)
@@ -51,6 +50,6 @@ def clean_up_media(engine: Engine, settings: Settings, now: datetime) -> None:
     with engine.connect() as connection:
         user_ids = connection.scalars(select(MediaFile.user_id).distinct()).all()
     for user_id in user_ids:
-        with suppress(AccountDeletedError), engine.begin() as connection:
+        with engine.begin() as connection:
             clean_up_user_media(connection, settings, user_id, now)
     delete_stale_temporary_files(settings, now)

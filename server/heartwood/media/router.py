@@ -1,8 +1,8 @@
 from typing import Annotated
 from uuid import UUID
 
+import aiofiles.os
 from fastapi import APIRouter, Form, UploadFile
-from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 from pydantic import Field
 
@@ -63,18 +63,18 @@ async def upload_media(
     """Store an image or a recording under `id`. Repeating an upload changes nothing."""
     upload = validate_upload(settings, session.user_id, id, file)
     async with write_temporary_file(settings, file) as temporary_path:
-        await run_in_threadpool(store_upload, engine, settings, upload, temporary_path)
+        await store_upload(engine, settings, upload, temporary_path)
     return UploadResponse(media_remote_url=f"/media/{id}")
 
 
 @router.get("/{id}", response_class=FileResponse)
-def download_media(
+async def download_media(
     id: UUID, session: SessionDep, settings: SettingsDep, engine: EngineDep
 ) -> FileResponse:
     """Return a file of the signed-in user."""
-    with engine.connect() as connection:
-        content_type = find_content_type(connection, session.user_id, id)
+    async with engine.connect() as connection:
+        content_type = await find_content_type(connection, session.user_id, id)
     path = get_media_path(settings, session.user_id, id)
-    if content_type is None or not path.exists():
+    if content_type is None or not await aiofiles.os.path.exists(path):
         raise NotFoundError(f"No media has the id {id}")
     return FileResponse(path, media_type=content_type, headers=DOWNLOAD_HEADERS)

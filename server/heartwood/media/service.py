@@ -2,7 +2,10 @@ from dataclasses import asdict, dataclass
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import Connection, Engine, func, insert, select
+import aiofiles.os
+from fastapi.concurrency import run_in_threadpool
+from sqlalchemy import func, insert, select
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from heartwood.auth.service import lock_user
 from heartwood.errors import QuotaExceededError
@@ -19,12 +22,16 @@ class MediaUpload:
     byte_count: int
 
 
-def find_content_type(connection: Connection, user_id: UUID, media_id: UUID) -> str | None:
-    return connection.scalar(select(MediaFile.content_type).filter_by(user_id=user_id, id=media_id))
+async def find_content_type(
+    connection: AsyncConnection, user_id: UUID, media_id: UUID
+) -> str | None:
+    return await connection.scalar(
+        select(MediaFile.content_type).filter_by(user_id=user_id, id=media_id)
+    )
 
 
-def check_quota(connection: Connection, settings: Settings, upload: MediaUpload) -> None:
-    stored_bytes = connection.scalar(
+async def check_quota(connection: AsyncConnection, settings: Settings, upload: MediaUpload) -> None:
+    stored_bytes = await connection.scalar(
         select(func.sum(MediaFile.byte_count)).filter_by(user_id=upload.user_id)
     )
     total_bytes = (stored_bytes or 0) + upload.byte_count
@@ -35,17 +42,17 @@ def check_quota(connection: Connection, settings: Settings, upload: MediaUpload)
         )
 
 
-def store_upload(
-    engine: Engine, settings: Settings, upload: MediaUpload, temporary_path: Path
+async def store_upload(
+    engine: AsyncEngine, settings: Settings, upload: MediaUpload, temporary_path: Path
 ) -> None:
     """Store the file at `temporary_path`. An upload with a stored id changes nothing."""
     media_path = get_media_path(settings, upload.user_id, upload.id)
-    with engine.begin() as connection:
+    async with engine.begin() as connection:
         # The lock orders this upload with other uploads, the cleanup and the account's deletion.
-        lock_user(connection, upload.user_id)
-        is_new = find_content_type(connection, upload.user_id, upload.id) is None
+        await lock_user(connection, upload.user_id)
+        is_new = await find_content_type(connection, upload.user_id, upload.id) is None
         if is_new:
-            check_quota(connection, settings, upload)
-            connection.execute(insert(MediaFile).values(asdict(upload)))
-        if is_new or not media_path.exists():
-            move_file(temporary_path, media_path)
+            await check_quota(connection, settings, upload)
+            await connection.execute(insert(MediaFile).values(asdict(upload)))
+        if is_new or not await aiofiles.os.path.exists(media_path):
+            await run_in_threadpool(move_file, temporary_path, media_path)

@@ -17,14 +17,20 @@ def get_wire_name(column_name: str) -> str:
     return re.sub(r"_([a-z])", lambda match: match[1].upper(), column_name)
 
 
+def build_sql_string(constant: str) -> ColumnElement[str]:
+    """Write `constant`, which holds no single quote, into the SQL, so no execution binds it."""
+    return literal_column(f"'{constant}'")
+
+
 def build_json_arguments(table: Table, column_names: list[str]) -> list[Any]:
     """Return the alternating keys and values that `json_build_object` takes."""
     arguments: list[Any] = []
     for name in column_names:
         value: ColumnElement[Any] = table.c[name]
         if isinstance(value.type, DateTime):
-            value = func.to_char(func.timezone("UTC", value), INSTANT_FORMAT)
-        arguments += [get_wire_name(name), value]
+            utc_value = func.timezone(build_sql_string("UTC"), value)
+            value = func.to_char(utc_value, build_sql_string(INSTANT_FORMAT))
+        arguments += [build_sql_string(get_wire_name(name)), value]
     return arguments
 
 

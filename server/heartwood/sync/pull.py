@@ -7,24 +7,21 @@ from uuid import UUID
 
 import orjson
 from sqlalchemy import (
-    Connection,
-    Engine,
     Executable,
     Integer,
     Text,
     bindparam,
     cast,
     func,
-    literal,
     select,
     union_all,
 )
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
-from heartwood.auth.models import User
 from heartwood.records.collections import COLLECTIONS
 from heartwood.records.field_types import format_instant
 from heartwood.records.models import Tombstone
-from heartwood.records.wire_json import build_record_json, build_tombstone_json
+from heartwood.records.wire_json import build_record_json, build_sql_string, build_tombstone_json
 from heartwood.settings import Settings
 
 TOMBSTONES = "tombstones"
@@ -32,13 +29,6 @@ SOURCE_TABLES = {
     **{name: collection.table for name, collection in COLLECTIONS.items()},
     TOMBSTONES: Tombstone.__table__,
 }
-
-
-# Until statistics reflect a large first push, PostgreSQL prefers a bitmap scan, which reads and
-# sorts all of the user's rows for every page. The setting lasts for the transaction.
-PAGE_SETUP_QUERY = select(
-    User.last_change_at, func.set_config("enable_bitmapscan", "off", True)
-).where(User.id == bindparam("user_id"))
 
 
 @dataclass
@@ -57,7 +47,7 @@ def build_change_list_query() -> Executable:
     """Select the source, cursor and size of the next `row_limit` changes of all tables."""
     row_limit = bindparam("row_limit", type_=Integer)
     selects = [
-        select(literal(name), table.c.server_updated_at, table.c.byte_count)
+        select(build_sql_string(name), table.c.server_updated_at, table.c.byte_count)
         .where(table.c.user_id == bindparam("user_id"))
         .where(table.c.server_updated_at > bindparam("since"))
         .order_by(table.c.server_updated_at)
@@ -79,24 +69,20 @@ def build_json_array_query(source_name: str) -> Executable:
     )
 
 
-def find_page_bounds(
-    connection: Connection, settings: Settings, user_id: UUID, since: datetime
+async def find_page_bounds(
+    connection: AsyncConnection, settings: Settings, user_id: UUID, since: datetime
 ) -> PageBounds:
+    parameters = {"user_id": user_id, "since": since, "row_limit": settings.pull_page_records + 1}
+    changes = await connection.execute(build_change_list_query(), parameters)
     bounds = PageBounds(until=since)
-    last_change_at = connection.scalar(PAGE_SETUP_QUERY, {"user_id": user_id})
-    if last_change_at is None or last_change_at <= since:
-        return bounds
-
-    parameters = {"user_id": user_id, "since": since, "row_limit": settings.pull_page_records}
-    changes = connection.execute(build_change_list_query(), parameters).all()
     page_bytes = 0
-    for source_name, server_updated_at, byte_count in changes:
+    for row_count, (source_name, server_updated_at, byte_count) in enumerate(changes.all()):
+        if row_count == settings.pull_page_records or page_bytes >= settings.pull_page_bytes:
+            bounds.has_more = True
+            break
         bounds.until = server_updated_at
         bounds.source_names.add(source_name)
         page_bytes += byte_count
-        if page_bytes >= settings.pull_page_bytes:
-            break
-    bounds.has_more = bool(changes) and bounds.until < last_change_at
     return bounds
 
 
@@ -112,15 +98,18 @@ def encode_page(bounds: PageBounds, arrays: dict[str, orjson.Fragment]) -> bytes
     )
 
 
-def read_page_json(engine: Engine, settings: Settings, user_id: UUID, since: datetime) -> bytes:
+async def read_page_json(
+    engine: AsyncEngine, settings: Settings, user_id: UUID, since: datetime
+) -> bytes:
     # One snapshot serves all queries, so a concurrent push cannot move a row out of the page.
-    with engine.connect().execution_options(isolation_level="REPEATABLE READ") as connection:
-        bounds = find_page_bounds(connection, settings, user_id, since)
+    async with engine.connect() as connection:
+        await connection.execution_options(isolation_level="REPEATABLE READ")
+        bounds = await find_page_bounds(connection, settings, user_id, since)
         parameters = {"user_id": user_id, "since": since, "until": bounds.until}
         arrays = {
-            name: orjson.Fragment(connection.scalar(build_json_array_query(name), parameters))
+            name: orjson.Fragment(await connection.scalar(build_json_array_query(name), parameters))
             for name in sorted(bounds.source_names)
         }
         # A rollback would make psycopg discard the connection's prepared statements.
-        connection.commit()
+        await connection.commit()
     return encode_page(bounds, arrays)

@@ -1,18 +1,21 @@
 """Applies a validated push (docs/sync.md, S1 to S4)."""
 
 from dataclasses import dataclass, field
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Connection, bindparam, update
+from sqlalchemy import bindparam, update
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from heartwood.auth.models import User
 from heartwood.auth.service import lock_user
-from heartwood.live.notifications import USER_NOTIFICATION
+from heartwood.live.notifications import NOTIFICATION, build_cursor_payload
 from heartwood.media.references import mark_referenced_media
 from heartwood.records.collections import CONFLICT_COPIES, Collection
 from heartwood.records.repository import RecordRepository, Version
 from heartwood.records.schemas import Record, Tombstone
 from heartwood.sync.conflicts import build_conflict_copy, is_concurrent, is_retry, is_winner
+from heartwood.sync.pull import format_cursor
 from heartwood.sync.schemas import PushResponse, RecordSet
 from heartwood.sync.validation import ValidatedPush
 
@@ -20,7 +23,7 @@ PUBLISH_CHANGE = (
     update(User)
     .where(User.id == bindparam("user_id"))
     .values(last_change_at=bindparam("change_at"))
-    .returning(USER_NOTIFICATION)
+    .returning(NOTIFICATION)
 )
 
 
@@ -56,35 +59,47 @@ def resolve_versions(
     return resolution
 
 
-def store_new_conflict_copies(repository: RecordRepository, copies: dict[UUID, Version]) -> None:
-    existing = repository.load_versions(CONFLICT_COPIES, copies)
+async def store_new_conflict_copies(
+    repository: RecordRepository, copies: dict[UUID, Version]
+) -> None:
+    existing = await repository.load_versions(CONFLICT_COPIES, copies)
     if new_copies := [copy for copy in copies.values() if copy.id not in existing]:
-        repository.store_versions(CONFLICT_COPIES, new_copies, replaced=[])
+        await repository.store_versions(CONFLICT_COPIES, new_copies, replaced=[])
 
 
-def push_collection(
+async def push_collection(
     repository: RecordRepository, collection: Collection, versions: list[Version]
 ) -> list[Version]:
     """Store the `versions` that win, and return the stored winners of those that lose."""
-    stored_versions = repository.load_versions(collection, [version.id for version in versions])
+    stored_versions = await repository.load_versions(
+        collection, [version.id for version in versions]
+    )
     resolution = resolve_versions(collection, versions, stored_versions)
     if winners := resolution.pushed_winners:
         replaced = [stored for stored in stored_versions.values() if stored.id in winners]
-        repository.store_versions(collection, list(winners.values()), replaced)
+        await repository.store_versions(collection, list(winners.values()), replaced)
     if resolution.conflict_copies:
-        store_new_conflict_copies(repository, resolution.conflict_copies)
+        await store_new_conflict_copies(repository, resolution.conflict_copies)
     return list(resolution.stored_winners.values())
 
 
-def apply_push(connection: Connection, user_id: UUID, push: ValidatedPush) -> PushResponse:
+async def publish_change(connection: AsyncConnection, user_id: UUID, change_at: datetime) -> None:
+    payload = build_cursor_payload(user_id, format_cursor(change_at))
+    parameters = {"user_id": user_id, "change_at": change_at, "payload": payload}
+    await connection.execute(PUBLISH_CHANGE, parameters)
+
+
+async def apply_push(
+    connection: AsyncConnection, user_id: UUID, push: ValidatedPush
+) -> PushResponse:
     # The lock makes one user's pushes commit in the order of their `server_updated_at` values.
-    last_change_at = lock_user(connection, user_id)
+    last_change_at = await lock_user(connection, user_id)
     repository = RecordRepository(connection, user_id, last_change_at)
 
     records: dict[str, list[Record]] = {}
     tombstones: list[Tombstone] = []
     for collection, versions in push.versions.items():
-        winners = push_collection(repository, collection, versions)
+        winners = await push_collection(repository, collection, versions)
         records[collection.name] = [winner.record for winner in winners if winner.record]
         tombstones += [
             Tombstone(collection=collection.name, id=winner.id, updated_at=winner.updated_at)
@@ -93,12 +108,10 @@ def apply_push(connection: Connection, user_id: UUID, push: ValidatedPush) -> Pu
         ]
 
     if repository.last_change_at != last_change_at:
-        connection.execute(
-            PUBLISH_CHANGE, {"user_id": user_id, "change_at": repository.last_change_at}
-        )
+        await publish_change(connection, user_id, repository.last_change_at)
     return PushResponse(
         rejected_records=push.rejected_records,
         records=RecordSet.model_validate(records),
         tombstones=tombstones,
-        missing_media_ids=mark_referenced_media(connection, user_id, push.list_records()),
+        missing_media_ids=await mark_referenced_media(connection, user_id, push.list_records()),
     )

@@ -2,7 +2,6 @@ from datetime import UTC, datetime
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
-from fastapi.concurrency import run_in_threadpool
 from pydantic import AwareDatetime, Field
 
 from heartwood.auth.dependencies import AuthenticatedRoute, SessionDep
@@ -28,13 +27,13 @@ router = APIRouter(prefix="/sync", tags=["sync"], route_class=SyncRoute)
 
 
 @router.post("/push")
-def push_changes(
+async def push_changes(
     body: PushRequest, session: SessionDep, settings: SettingsDep, engine: EngineDep
 ) -> PushResponse:
     """Store a device's pending changes in one transaction."""
-    push = validate_push(body, settings)
-    with engine.begin() as connection:
-        return apply_push(connection, session.user_id, push)
+    push = await validate_push(body, settings)
+    async with engine.begin() as connection:
+        return await apply_push(connection, session.user_id, push)
 
 
 @router.get("/pull", response_model=PullResponse)
@@ -49,5 +48,5 @@ async def pull_changes(
     if session.last_change_at <= since:
         page = encode_page(PageBounds(until=since), {})
     else:
-        page = await run_in_threadpool(read_page_json, engine, settings, session.user_id, since)
+        page = await read_page_json(engine, settings, session.user_id, since)
     return Response(page, media_type="application/json")

@@ -1,5 +1,6 @@
 """Validates the changes of a push one by one, so that an invalid one blocks no other."""
 
+import asyncio
 from collections import defaultdict
 from dataclasses import dataclass, field
 from typing import TypeVar
@@ -16,6 +17,7 @@ from heartwood.settings import Settings
 from heartwood.sync.schemas import PushRequest, RejectedRecord
 
 MAX_ECHOED_LENGTH = 128
+RECORDS_PER_YIELD = 50
 METADATA_KEYS = {"id", "createdAt", "updatedAt", "baseUpdatedAt"}
 # A conflict copy adds this much, at most, to the content of the record that it holds.
 CONFLICT_COPY_OVERHEAD_BYTES = 1024
@@ -108,7 +110,8 @@ class ValidatedPush:
         )
 
 
-def validate_push(request: PushRequest, settings: Settings) -> ValidatedPush:
+async def validate_push(request: PushRequest, settings: Settings) -> ValidatedPush:
+    """Yield to the event loop at intervals, so that a large push does not block other requests."""
     record_lists = [
         (get_wire_name(field_name), value if isinstance(value, list) else [value])
         for field_name, value in request.records
@@ -122,8 +125,10 @@ def validate_push(request: PushRequest, settings: Settings) -> ValidatedPush:
 
     push = ValidatedPush(request.device_id, settings.max_record_bytes)
     for collection_name, raw_records in record_lists:
-        for raw_record in raw_records:
+        for record_count, raw_record in enumerate(raw_records, start=1):
             push.add_record(collection_name, raw_record)
+            if record_count % RECORDS_PER_YIELD == 0:
+                await asyncio.sleep(0)
     for raw_tombstone in request.tombstones:
         push.add_tombstone(raw_tombstone)
     return push
