@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 
+import { createDemoAiProvider } from "./demo/demoCoach";
 import { createDevSignIn } from "./signIn/createDevSignIn";
 
 const API_PORT = 8000;
@@ -19,5 +20,9 @@ function createPlatformServices() {
 
 export function createDevServices() {
   const services = createPlatformServices();
-  return { ...services, googleSignIn: createDevSignIn(services.apiUrl) };
+  return {
+    ...services,
+    aiProvider: createDemoAiProvider(services.aiProvider),
+    googleSignIn: createDevSignIn(services.apiUrl),
+  };
 }

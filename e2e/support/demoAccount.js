@@ -7,5 +7,7 @@ export const DEMO_TIME = "2027-01-12T09:41:00Z";
 export async function openDemoAccount(openDevice, options) {
   const page = await openDevice({ email: createEmail("demo"), now: DEMO_TIME, ...options });
   await expect(getControl(page, /^Balcony garden, Tree/)).toBeVisible();
+  // The coach card moves the trees down when it arrives.
+  await expect(getControl(page, "Why this?")).toBeVisible();
   return page;
 }

@@ -1,4 +1,3 @@
-import { saveAiKey } from "../../e2e/support/coachSteps";
 import { test } from "../../e2e/support/fixtures";
 import { fillField, getText, pressControl } from "../../e2e/support/steps";
 import { openDemoAccount, saveScreenshot } from "./support";
@@ -40,7 +39,7 @@ test("a day with nothing left to plan", async ({ openDevice }) => {
 
 test("the coach", async ({ openDevice }) => {
   const page = await openDemoAccount(openDevice);
-  await saveAiKey(page, "test-key-4f2a");
+  await pressControl(page, /^Profile/);
   await pressControl(page, "Test key");
   await saveScreenshot(page, "coach-profile");
   await pressControl(page, /^Model/);
