@@ -1,16 +1,13 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 
 import { spacing } from "../../design";
-import { usePageLayout } from "../../hooks/common/usePageLayout";
-import { Text } from "../ui";
+import { ScreenList, Text } from "../ui";
 import { ConflictGroup } from "./ConflictGroup";
 
 export function ConflictList({ conflicts, actions, onEndReached }) {
-  const { pagePadding } = usePageLayout();
   return (
-    <FlashList
-      contentContainerStyle={{ paddingBottom: spacing.xxl, paddingHorizontal: pagePadding }}
+    <ScreenList
+      bottomPadding={spacing.xxl}
       data={conflicts}
       keyExtractor={(conflict) => conflict.recordId}
       ListHeaderComponent={

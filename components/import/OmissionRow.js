@@ -1,16 +1,16 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../design";
 import { formatNumber } from "../../domain/text";
+import { usePageLimit } from "../../hooks/common/usePageLimit";
 import { Text, TextButton } from "../ui";
 
 const INITIAL_NAME_COUNT = 3;
 const NAME_PAGE_SIZE = 50;
 
 export function OmissionRow({ title, explanation, count, names }) {
-  const [visibleCount, setVisibleCount] = useState(INITIAL_NAME_COUNT);
-  const nextCount = Math.min(names.length - visibleCount, NAME_PAGE_SIZE);
+  const { limit, raiseLimit } = usePageLimit(NAME_PAGE_SIZE, INITIAL_NAME_COUNT);
+  const nextCount = Math.min(names.length - limit, NAME_PAGE_SIZE);
 
   return (
     <View style={styles.row}>
@@ -24,14 +24,11 @@ export function OmissionRow({ title, explanation, count, names }) {
         {explanation}
       </Text>
       <Text color="textMuted" variant="caption">
-        {names.slice(0, visibleCount).join("\n")}
+        {names.slice(0, limit).join("\n")}
       </Text>
       {nextCount > 0 && (
         <View style={styles.action}>
-          <TextButton
-            label={`Show ${nextCount} more`}
-            onPress={() => setVisibleCount(visibleCount + nextCount)}
-          />
+          <TextButton label={`Show ${nextCount} more`} onPress={raiseLimit} />
         </View>
       )}
     </View>

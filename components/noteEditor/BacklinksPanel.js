@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 
 import { BACKLINK_PAGE_SIZE } from "../../constants/notes";
@@ -6,6 +5,7 @@ import { spacing } from "../../design";
 import { formatCount } from "../../domain/text";
 import { joinSpanText } from "../../domain/textSpans";
 import { openItem } from "../../hooks/common/itemActions";
+import { usePageLimit } from "../../hooks/common/usePageLimit";
 import { useBacklinksQuery } from "../../hooks/notes/noteQueries";
 import { HighlightedText, ListGroup, Text, TextButton, Touchable } from "../ui";
 
@@ -15,7 +15,7 @@ function openNote(id) {
 }
 
 export function BacklinksPanel({ noteId }) {
-  const [limit, setLimit] = useState(BACKLINK_PAGE_SIZE);
+  const { limit, raiseLimit } = usePageLimit(BACKLINK_PAGE_SIZE);
   const { backlinks = [], totalCount } = useBacklinksQuery({ noteId, limit }).data ?? {};
   if (backlinks.length === 0) return null;
 
@@ -39,9 +39,7 @@ export function BacklinksPanel({ noteId }) {
           />
         </Touchable>
       ))}
-      {backlinks.length < totalCount && (
-        <TextButton label="Show more" onPress={() => setLimit(limit * 3)} />
-      )}
+      {backlinks.length < totalCount && <TextButton label="Show more" onPress={raiseLimit} />}
     </ListGroup>
   );
 }

@@ -1,16 +1,12 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 
 import { spacing } from "../../design";
-import { usePageLayout } from "../../hooks/common/usePageLayout";
-import { Text } from "../ui";
+import { ScreenList, Text } from "../ui";
 import { RejectedItemCard } from "./RejectedItemCard";
 
 export function RejectedItemList({ items }) {
-  const { pagePadding } = usePageLayout();
   return (
-    <FlashList
-      contentContainerStyle={{ paddingHorizontal: pagePadding }}
+    <ScreenList
       data={items}
       keyExtractor={(item) => item.id}
       ListHeaderComponent={

@@ -6,6 +6,7 @@ import { useClock } from "../../context/clock";
 import { openMenu, openSheet } from "../../context/sheets";
 import { deleteFocusSession, moveFocusSession } from "../../storage/focusSessions";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
+import { usePageLimit } from "../common/usePageLimit";
 import { useProjectOptions } from "../projects/projectQueries";
 import { useFocusHistoryQuery } from "./focusQueries";
 
@@ -15,7 +16,7 @@ const DEFAULT_DAY_COUNT = 7;
 export function useFocusHistoryController() {
   const { today, timeZone } = useClock();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const { limit, raiseLimit } = usePageLimit(PAGE_SIZE);
   const historyQuery = useFocusHistoryQuery({ dayCount, limit, today, timeZone });
   const projectOptions = useProjectOptions();
   const runMove = useDatabaseAction(moveFocusSession, { undoMessage: "Session moved" });
@@ -42,7 +43,7 @@ export function useFocusHistoryController() {
   }
 
   function loadNextPage() {
-    if (historyQuery.data?.hasMore) setLimit(historyQuery.data.sessions.length + PAGE_SIZE);
+    if (historyQuery.data?.hasMore && !historyQuery.isFetching) raiseLimit();
   }
 
   return { historyQuery, dayCount, selectDayCount: setDayCount, loadNextPage, openSessionMenu };
