@@ -42,7 +42,6 @@ export function BlockFormSheet(props) {
         lengthLimit={MAX_LENGTH.calendarBlockTitle}
         name="title"
         placeholder="What is this time for?"
-        returnKeyType="done"
       />
       <BlockTimeFields form={form} onChange={times.onChange} times={times.value} />
       <ListGroup>

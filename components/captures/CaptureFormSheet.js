@@ -12,7 +12,15 @@ export function CaptureFormSheet({ capture }) {
       title={`Edit ${CAPTURE_KIND_LABELS[capture.kind].toLowerCase()}`}
     >
       {capture.kind === "link" && (
-        <FormTextField {...URL_INPUT_PROPS} form={form} label="Link" name="url" />
+        <FormTextField
+          {...URL_INPUT_PROPS}
+          form={form}
+          label="Link"
+          name="url"
+          onSubmitEditing={() => form.setFocus("text")}
+          returnKeyType="next"
+          submitBehavior="submit"
+        />
       )}
       <FormTextField
         autoFocus

@@ -48,7 +48,6 @@ export function ConversionFormSheet({ queue, onConverted }) {
         lengthLimit={MAX_TITLE_LENGTHS[targetType]}
         name="title"
         onSubmitEditing={form.submitForm}
-        returnKeyType="done"
       />
       <TargetFields duePhrase={duePhrase} form={form} targetType={targetType} />
     </FormSheet>

@@ -31,7 +31,6 @@ export function HabitFormSheet({ habit, projectId }) {
         lengthLimit={MAX_LENGTH.habitName}
         name="name"
         placeholder="Something small you can repeat"
-        returnKeyType="done"
       />
       <WeekdayPicker onChange={weekdays.onChange} value={weekdays.value} />
       <FieldError form={form} name="weekdays" />

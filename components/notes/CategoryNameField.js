@@ -9,7 +9,6 @@ export function CategoryNameField({ form, ...fieldProps }) {
       lengthLimit={MAX_CATEGORY_LENGTH}
       name="name"
       onSubmitEditing={form.submitForm}
-      returnKeyType="done"
       {...fieldProps}
     />
   );

@@ -7,7 +7,13 @@ export function ChecklistTaskSheet({ fields, onCreated }) {
   const form = useChecklistTaskForm({ fields, onCreated });
   return (
     <FormSheet form={form} submitLabel="Add leaf" title="Turn into a leaf">
-      <FormTextField form={form} label="Leaf" lengthLimit={MAX_LENGTH.taskTitle} name="title" />
+      <FormTextField
+        form={form}
+        label="Leaf"
+        lengthLimit={MAX_LENGTH.taskTitle}
+        name="title"
+        onSubmitEditing={form.submitForm}
+      />
       <ListGroup>
         <TaskLocationRows form={form} />
       </ListGroup>

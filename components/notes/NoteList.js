@@ -21,8 +21,6 @@ export function NoteList({ notes, filterKey, emptyState, onOpenNote, onOpenMenu,
     <ScreenList
       bottomPadding={layout.floatingButtonClearance}
       data={notes}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       keyExtractor={(note) => note.id}
       onEndReached={onEndReached}
       ref={listRef}

@@ -18,7 +18,6 @@ export function BranchFormSheet({ projectId, branch }) {
         name="name"
         onSubmitEditing={form.submitForm}
         placeholder="One part of the project"
-        returnKeyType="done"
       />
     </FormSheet>
   );

@@ -27,7 +27,6 @@ export function LinkResourceFormSheet({ projectId, resource }) {
         label="Label (optional)"
         name="label"
         onSubmitEditing={form.submitForm}
-        returnKeyType="done"
       />
     </FormSheet>
   );

@@ -18,7 +18,6 @@ export function ProjectFormSheet({ project, onCreated }) {
         name="title"
         onSubmitEditing={form.submitForm}
         placeholder="What do you want to grow?"
-        returnKeyType="done"
       />
     </FormSheet>
   );

@@ -54,7 +54,6 @@ export function ReminderFormSheet({ reminder, linkedItem }) {
         label="Remind me to"
         lengthLimit={MAX_LENGTH.reminderText}
         name="text"
-        returnKeyType="done"
       />
       <ListGroup>
         <DateTimeRow

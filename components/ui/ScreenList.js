@@ -8,6 +8,8 @@ export function ScreenList({ bottomPadding = 0, ...listProps }) {
   return (
     <FlashList
       contentContainerStyle={{ paddingBottom: bottomPadding, paddingHorizontal: pagePadding }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       // By default, a row that is inserted at the top stays above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       {...listProps}

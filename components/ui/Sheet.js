@@ -8,6 +8,7 @@ import { SheetEntryContext, useCloseSheet, useDirtySheetGuard } from "../../cont
 import { useToastStore } from "../../context/toast";
 import { layout, motion, spacing } from "../../design";
 import { useBackButton } from "../../hooks/common/useBackButton";
+import { useInputScroll } from "../../hooks/common/useInputScroll";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
 import {
   SheetBackdrop,
@@ -40,6 +41,8 @@ export function Sheet({
   const closeSheet = useCloseSheet();
   const sheetRef = useRef(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { scrollRef, contentRef, revealInput, trackViewport, trackFocus, trackBlur } =
+    useInputScroll(footerHeight);
   // A toast moves to the top of the screen, where it would cover the header of a tall sheet.
   const [toastClearance] = useState(() => (useToastStore.getState().toast ? TOAST_CLEARANCE : 0));
   const bottomSpace = footer ? Math.max(footerHeight - spacing.sm, 0) : insets.bottom + spacing.sm;
@@ -57,7 +60,17 @@ export function Sheet({
   }, [isClosing]);
 
   return (
-    <SheetPartsContext value={{ title, titleAccessory, footer, dismissSheet, setFooterHeight }}>
+    <SheetPartsContext
+      value={{
+        title,
+        titleAccessory,
+        footer,
+        dismissSheet,
+        setFooterHeight,
+        trackFocus,
+        trackBlur,
+      }}
+    >
       <BottomSheet
         accessibilityLabel={null}
         accessibilityRole={null}
@@ -75,11 +88,19 @@ export function Sheet({
         topInset={insets.top + spacing.md + toastClearance}
       >
         <BottomSheetScrollView
-          contentContainerStyle={[styles.content, { paddingHorizontal: pagePadding }]}
           keyboardShouldPersistTaps="handled"
+          onContentSizeChange={revealInput}
+          onLayout={trackViewport}
+          ref={scrollRef}
         >
-          {children}
-          <View style={{ height: bottomSpace }} />
+          <View
+            collapsable={false}
+            ref={contentRef}
+            style={[styles.content, { paddingHorizontal: pagePadding }]}
+          >
+            {children}
+            <View style={{ height: bottomSpace }} />
+          </View>
         </BottomSheetScrollView>
       </BottomSheet>
     </SheetPartsContext>

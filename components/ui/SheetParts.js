@@ -71,12 +71,16 @@ export function SheetFooter({ animatedFooterPosition }) {
   const insets = useSafeAreaInsets();
   const { pagePadding } = usePageLayout();
   const { footer, setFooterHeight } = use(SheetPartsContext);
+  // The keyboard covers the system's bar, and the library drops `bottomInset` while it is open.
+  // The footer's background overflows into that inset, so that no content shows through.
+  const bottomInset = Math.max(insets.bottom - spacing.lg, 0);
   const padding = {
-    paddingBottom: Math.max(insets.bottom, spacing.lg),
+    marginBottom: -bottomInset,
+    paddingBottom: spacing.lg + bottomInset,
     paddingHorizontal: pagePadding,
   };
   return (
-    <BottomSheetFooter animatedFooterPosition={animatedFooterPosition}>
+    <BottomSheetFooter animatedFooterPosition={animatedFooterPosition} bottomInset={bottomInset}>
       <View
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         style={[styles.footer, padding]}

@@ -2,16 +2,33 @@ import { use } from "react";
 import { StyleSheet, TextInput as NativeTextInput } from "react-native";
 
 import { useServices } from "../../context/services";
-import { SheetEntryContext } from "../../context/sheets";
 import { useColors, useThemeName } from "../../context/theme";
 import { typography } from "../../design";
+import { SheetPartsContext } from "./SheetParts";
 
-/** An undecorated, themed input. Inside a sheet it moves the sheet above the keyboard. */
+/** While it has the focus, its sheet stays above the keyboard and keeps it in view. */
+function SheetInput({ onFocus, onBlur, ...inputProps }) {
+  const { SheetTextInput } = useServices();
+  const { trackFocus, trackBlur } = use(SheetPartsContext);
+
+  function handleFocus(event) {
+    trackFocus(event);
+    onFocus?.(event);
+  }
+
+  function handleBlur(event) {
+    trackBlur(event);
+    onBlur?.(event);
+  }
+
+  return <SheetTextInput {...inputProps} onBlur={handleBlur} onFocus={handleFocus} />;
+}
+
+/** An undecorated, themed input. */
 export function TextInput({ label, variant = "body", style, ...inputProps }) {
   const colors = useColors();
   const themeName = useThemeName();
-  const { SheetTextInput } = useServices();
-  const Input = use(SheetEntryContext) ? SheetTextInput : NativeTextInput;
+  const Input = use(SheetPartsContext) ? SheetInput : NativeTextInput;
 
   return (
     <Input
@@ -19,6 +36,7 @@ export function TextInput({ label, variant = "body", style, ...inputProps }) {
       cursorColor={colors.growth}
       keyboardAppearance={themeName}
       placeholderTextColor={colors.textMuted}
+      returnKeyType={inputProps.multiline ? undefined : "done"}
       {...inputProps}
       style={[
         typography[variant],

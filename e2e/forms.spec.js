@@ -1,0 +1,37 @@
+import { expect, test } from "./support/fixtures";
+import { fillField, getControl, pressControl } from "./support/steps";
+
+// The part of a 667 pt phone that its keyboard leaves.
+const VIEWPORT_ABOVE_KEYBOARD = { width: 375, height: 400 };
+
+async function measureGap(upperControl, lowerControl) {
+  const upperBox = await upperControl.boundingBox();
+  const lowerBox = await lowerControl.boundingBox();
+  return lowerBox.y - (upperBox.y + upperBox.height);
+}
+
+test("a reload reopens a form with its typed text", async ({ page }) => {
+  await pressControl(page, "New project");
+  await fillField(page, "Title", "Herb bed");
+  await pressControl(page, "Close");
+  await pressControl(page, "Keep editing");
+
+  await page.reload();
+
+  await expect(getControl(page, "Title", "textbox")).toHaveValue("Herb bed");
+});
+
+test("a sheet that shrinks keeps its focused field above its button", async ({ page }) => {
+  await pressControl(page, "Inbox", "tab");
+  await fillField(page, "Thought", "https://example.org/seeds");
+  await pressControl(page, "Save to Inbox");
+  await pressControl(page, /^Sort example/);
+  await pressControl(page, "Title", "textbox");
+
+  await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
+
+  const field = getControl(page, "Title", "textbox");
+  const button = getControl(page, "Add note");
+  await expect(button).toBeInViewport({ ratio: 1 });
+  await expect.poll(() => measureGap(field, button)).toBeGreaterThan(0);
+});
