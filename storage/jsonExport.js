@@ -6,7 +6,7 @@ import { EXPORT_VERSION } from "../constants/import";
 import { getMediaRemoteUrl } from "../domain/media";
 import { COLLECTION_NAMES } from "../domain/recordSchemas";
 import { applyCurrentLinkTitles } from "./noteLinks";
-import { findPendingTimes } from "./pendingChanges";
+import { findPendingIds } from "./pendingChanges";
 import { findProjectSummaries } from "./projectSummaries";
 import { selectRecords } from "./recordTables";
 import { getUser } from "./users";
@@ -41,7 +41,7 @@ function addDerivedFields(reader, collection, records, apiUrl) {
 async function readPage(reader, { collection, afterId, userId, apiUrl }) {
   const sql = `SELECT * FROM ${collection} WHERE id > ? ORDER BY id LIMIT ?`;
   const stored = await selectRecords(reader, sql, [afterId, PAGE_SIZE]);
-  const pendingTimes = await findPendingTimes(
+  const pendingIds = await findPendingIds(
     reader,
     collection,
     stored.map(({ id }) => id),
@@ -51,7 +51,7 @@ async function readPage(reader, { collection, afterId, userId, apiUrl }) {
     ...record,
     userId,
     deleted: false,
-    syncState: pendingTimes.has(record.id) ? "pending" : "synced",
+    syncState: pendingIds.has(record.id) ? "pending" : "synced",
   }));
 }
 

@@ -1,5 +1,6 @@
 // The state of each media file on this device, and the queue of uploads and downloads.
 import { JSON_LIST } from "./jsonList";
+import { COLLECTIONS_WITH_MEDIA } from "./mediaReferences";
 
 // Sorts before a new transfer, whose due time is 0.
 const PRIORITY_DUE_TIME = -1;
@@ -24,7 +25,7 @@ export async function setTransfer(transaction, mediaPath, transfer) {
 
 /** Queues the files that the stored `records` reference and this device does not know. */
 export async function queueDownloads(transaction, collection, records) {
-  if (records.length === 0) return;
+  if (records.length === 0 || !COLLECTIONS_WITH_MEDIA.includes(collection)) return;
   await changeMediaFiles(
     transaction,
     `INSERT OR IGNORE INTO mediaFiles (mediaPath, transfer)

@@ -2,7 +2,7 @@
 import { mediaPath } from "../domain/fieldSchemas";
 import { JSON_LIST } from "./jsonList";
 
-const COLLECTIONS_WITH_MEDIA = ["captures", "notes", "conflictCopies"];
+export const COLLECTIONS_WITH_MEDIA = ["captures", "notes", "conflictCopies"];
 
 /** The record in a conflict copy is not validated, so only a well-formed media path counts. */
 function listMediaPaths(record) {

@@ -30,13 +30,23 @@ export async function markPending(transaction, collection, versions, previousTim
   transaction.changedTables.add("pendingChanges");
 }
 
-/** Returns the `updatedAt` of the pending changes with these `ids`, by id. */
-export async function findPendingTimes(reader, collection, ids) {
+/** Returns the set of those `ids` that have a pending change. */
+export async function findPendingIds(reader, collection, ids) {
   const rows = await reader.selectRows(
-    `SELECT id, updatedAt FROM pendingChanges WHERE collection = ? AND id IN ${JSON_LIST}`,
+    `SELECT id FROM pendingChanges WHERE collection = ? AND id IN ${JSON_LIST}`,
     [collection, JSON.stringify(ids)],
   );
-  return new Map(rows.map((row) => [row.id, row.updatedAt]));
+  return new Set(rows.map((row) => row.id));
+}
+
+/** Returns the set of ids of those `changes` whose record was edited after they were listed. */
+export async function findSupersededIds(reader, changes) {
+  const rows = await reader.selectRows(
+    `SELECT key AS changeIndex FROM json_each(?)
+     LEFT JOIN pendingChanges ON sequence = value ->> 0 WHERE updatedAt IS NOT value ->> 1`,
+    [JSON.stringify(changes.map(({ sequence, updatedAt }) => [sequence, updatedAt]))],
+  );
+  return new Set(rows.map((row) => changes[row.changeIndex].id));
 }
 
 async function attachRecords(reader, changes) {

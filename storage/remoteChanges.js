@@ -3,7 +3,13 @@ import { groupBy } from "es-toolkit/array/groupBy";
 
 import { COLLECTION_NAMES } from "../domain/recordSchemas";
 import { queueDownloads, requeueUploads } from "./mediaFiles";
-import { advanceBase, findPendingTimes, markRejected, markSynced } from "./pendingChanges";
+import {
+  advanceBase,
+  findPendingIds,
+  findSupersededIds,
+  markRejected,
+  markSynced,
+} from "./pendingChanges";
 import { findVersionTimes, storeRecords, storeTombstones } from "./recordTables";
 
 /** @typedef {import("../api/schema").components["schemas"]} Schemas */
@@ -27,15 +33,11 @@ async function applyPushedCollection(transaction, collection, pushedChanges, res
     (item) => item.collection === collection,
   );
   const rejectionMessages = new Map(rejections.map(({ id, message }) => [id, message]));
-  const pendingTimes = await findPendingTimes(
-    transaction,
-    collection,
-    pushedChanges.map(({ id }) => id),
-  );
+  const supersededIds = await findSupersededIds(transaction, pushedChanges);
 
   const syncedChanges = [];
   for (const change of pushedChanges) {
-    const isUnchanged = pendingTimes.get(change.id) === change.updatedAt;
+    const isUnchanged = !supersededIds.has(change.id);
     if (rejectionMessages.has(change.id)) {
       if (isUnchanged) await markRejected(transaction, change, rejectionMessages.get(change.id));
     } else if (isUnchanged) {
@@ -70,15 +72,15 @@ export async function applyPushResponse(transaction, pushedChanges, response) {
 async function applyPulledCollection(transaction, collection, page) {
   const { records, tombstones, ids } = getCollectionVersions(page, collection);
   if (ids.length === 0) return;
-  const pendingTimes = await findPendingTimes(transaction, collection, ids);
   const localTimes = await findVersionTimes(transaction, collection, ids);
+  const pendingIds = await findPendingIds(transaction, collection, [...localTimes.keys()]);
 
   // These are the server's comparisons, so a version that this device pushed is not stored twice.
   const newRecords = records.filter(
-    ({ id, updatedAt }) => !pendingTimes.has(id) && updatedAt > (localTimes.get(id) ?? ""),
+    ({ id, updatedAt }) => !pendingIds.has(id) && updatedAt > (localTimes.get(id) ?? ""),
   );
   const newTombstones = tombstones.filter(
-    ({ id, updatedAt }) => !pendingTimes.has(id) && updatedAt >= (localTimes.get(id) ?? ""),
+    ({ id, updatedAt }) => !pendingIds.has(id) && updatedAt >= (localTimes.get(id) ?? ""),
   );
   await storeVersions(transaction, collection, { records: newRecords, tombstones: newTombstones });
 }

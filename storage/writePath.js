@@ -1,7 +1,7 @@
 // The one path of every local change: validate, stamp, store, mark pending (docs/sync.md, A1 and A6).
 import { omit } from "es-toolkit/object/omit";
 import { isEqual } from "es-toolkit/predicate/isEqual";
-import { v4 as createUuid } from "uuid";
+import { v7 as createTimeOrderedUuid } from "uuid";
 
 import { MAX_RECORD_BYTES } from "../constants/limits";
 import { GENERATED_UPDATED_AT } from "../constants/versions";
@@ -58,7 +58,8 @@ export async function requireRecord(reader, collection, id) {
  * passes only drafts that are newer than the stored records.
  */
 export async function saveRecords(transaction, collection, drafts, { keepsUpdatedAt } = {}) {
-  const ids = drafts.map((draft) => draft.id ?? createUuid());
+  // Time-ordered ids are neighbors in every index, so a push or a pull rewrites few pages.
+  const ids = drafts.map((draft) => draft.id ?? createTimeOrderedUuid());
   const previousTimes = await findVersionTimes(transaction, collection, ids);
   const storedRecords = await findRecords(transaction, collection, [...previousTimes.keys()]);
   const storedById = new Map(storedRecords.map((record) => [record.id, record]));

@@ -4,11 +4,11 @@ import { countPendingChanges, listPendingChanges } from "../storage/pendingChang
 import { applyPushResponse } from "../storage/remoteChanges";
 import { getUser } from "../storage/users";
 
-const MAX_BATCH_RECORDS = 1000;
+const MAX_BATCH_RECORDS = 2000;
 // A UTF-16 code unit takes at most 3 bytes, so a batch stays far below the server's 16 MB limit.
 const MAX_BATCH_CODE_UNITS = 500_000;
-// With two requests in flight, the server validates one batch while it stores the other.
-const CONCURRENT_REQUEST_COUNT = 2;
+// The app reads one batch while the server validates a second and its database stores a third.
+const CONCURRENT_REQUEST_COUNT = 3;
 
 function splitBySize(changes) {
   const batches = [];

@@ -103,6 +103,8 @@ class Capture(RecordRow):
 
 
 class Note(RecordRow):
+    """A migration raises the table's `toast_tuple_target`, so a short note is not compressed."""
+
     __tablename__ = "notes"
 
     title: Mapped[str]
