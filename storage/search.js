@@ -7,11 +7,11 @@ import { buildSnippet, hasMatch } from "../domain/search/snippets";
 import { JSON_LIST } from "./jsonList";
 import { listPlainTexts } from "./noteLinks";
 import { selectRecords } from "./recordTables";
+import { getSearchTables } from "./searchIndex";
 
 const TITLE_WEIGHT = 10;
 
-function selectMatches(reader, collection, matchQuery, { limit, category }) {
-  const searchTable = `${collection}Search`;
+function selectMatches(reader, collection, { searchTable, matchQuery, limit, category }) {
   // The unary plus keeps SQLite from running the FTS5 query once for each note of the category.
   const categoryCondition = `AND +rowid IN (
     SELECT documentId FROM notes CROSS JOIN searchDocuments ON collection = 'notes' AND recordId = id
@@ -31,17 +31,43 @@ function selectMatches(reader, collection, matchQuery, { limit, category }) {
   );
 }
 
+function isSingleLetter({ tokens }) {
+  return /^[a-z]$/.test(tokens.join(""));
+}
+
+/**
+ * For a one-letter prefix, FTS5 reads a large part of the index. Nearly every long text has such a
+ * word, so the best matches of the other phrases are tested for it first.
+ */
+async function selectFullMatches(reader, collection, { phrases, ...options }) {
+  const selectPhrases = (selectedPhrases) =>
+    selectMatches(reader, collection, { ...options, matchQuery: buildMatchQuery(selectedPhrases) });
+
+  if (phrases.length > 1 && isSingleLetter(phrases.at(-1))) {
+    const candidates = await selectPhrases(phrases.slice(0, -1));
+    const matches = candidates.filter((record) => {
+      const { title, body } = DOCUMENT_BUILDERS[collection](record);
+      return hasMatch(`${title}\n${body}`, phrases.slice(-1));
+    });
+    if (candidates.length < options.limit || matches.length === options.limit) return matches;
+  }
+  return selectPhrases(phrases);
+}
+
 /**
  * Returns the records of `collection` that match all `phrases`: those that match by title, then the
  * others, each ranked by BM25. A common word fills `limit` with titles, so no body is ranked.
  */
 export async function searchRecords(reader, collection, { phrases, isTitleOnly, ...options }) {
   if (phrases.length === 0) return [];
-  const matchQuery = buildMatchQuery(phrases);
-  const titleMatches = await selectMatches(reader, collection, `title : (${matchQuery})`, options);
+  const { fullTable, titleTable } = getSearchTables(collection);
+  const matchQuery = `title : (${buildMatchQuery(phrases)})`;
+  const titleSearch = { ...options, searchTable: titleTable, matchQuery };
+  const titleMatches = await selectMatches(reader, collection, titleSearch);
   if (isTitleOnly || titleMatches.length === options.limit) return titleMatches;
 
-  const matches = await selectMatches(reader, collection, matchQuery, options);
+  const fullSearch = { ...options, searchTable: fullTable, phrases };
+  const matches = await selectFullMatches(reader, collection, fullSearch);
   return uniqBy([...titleMatches, ...matches], (record) => record.id).slice(0, options.limit);
 }
 

@@ -7,6 +7,28 @@ import { JSON_LIST } from "./jsonList";
 
 const ROWS_PER_STATEMENT = 1000;
 
+/**
+ * Returns the FTS5 tables that hold the titles and bodies of `collection`, and its titles. A column
+ * filter still reads the entries of every body, so the titles of notes have a table of their own.
+ */
+export function getSearchTables(collection) {
+  const fullTable = `${collection}Search`;
+  return { fullTable, titleTable: collection === "notes" ? "noteTitlesSearch" : fullTable };
+}
+
+/** Each of `rows` is `[recordId, title, body]`. */
+async function storeDocuments(transaction, collection, searchTable, rows) {
+  // Bound text is faster than one JSON parameter, which SQLite would parse once for each column.
+  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
+    await transaction.runStatement(
+      `INSERT OR REPLACE INTO ${searchTable} (rowid, title, body)
+       SELECT documentId, column2, column3 FROM (VALUES ${batch.map(() => "(?, ?, ?)")})
+       CROSS JOIN searchDocuments ON collection = ? AND recordId = column1`,
+      [...batch.flat(), collection],
+    );
+  }
+}
+
 export async function indexRecords(transaction, collection, records) {
   if (!Object.hasOwn(DOCUMENT_BUILDERS, collection)) return;
   const rows = records.map((record) => {
@@ -18,14 +40,11 @@ export async function indexRecords(transaction, collection, records) {
     "INSERT OR IGNORE INTO searchDocuments (collection, recordId) SELECT ?, value FROM json_each(?)",
     [collection, JSON.stringify(records.map((record) => record.id))],
   );
-  // Bound text is faster than one JSON parameter, which SQLite would parse once for each column.
-  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
-    await transaction.runStatement(
-      `INSERT OR REPLACE INTO ${collection}Search (rowid, title, body)
-       SELECT documentId, column2, column3 FROM (VALUES ${batch.map(() => "(?, ?, ?)")})
-       CROSS JOIN searchDocuments ON collection = ? AND recordId = column1`,
-      [...batch.flat(), collection],
-    );
+  const { fullTable, titleTable } = getSearchTables(collection);
+  await storeDocuments(transaction, collection, fullTable, rows);
+  if (titleTable !== fullTable) {
+    const titleRows = rows.map(([recordId, title]) => [recordId, title, ""]);
+    await storeDocuments(transaction, collection, titleTable, titleRows);
   }
 }
 
@@ -33,9 +52,11 @@ export async function unindexRecords(transaction, collection, ids) {
   if (!Object.hasOwn(DOCUMENT_BUILDERS, collection)) return;
   const documents = `searchDocuments WHERE collection = ? AND recordId IN ${JSON_LIST}`;
   const parameters = [collection, JSON.stringify(ids)];
-  await transaction.runStatement(
-    `DELETE FROM ${collection}Search WHERE rowid IN (SELECT documentId FROM ${documents})`,
-    parameters,
-  );
+  for (const searchTable of new Set(Object.values(getSearchTables(collection)))) {
+    await transaction.runStatement(
+      `DELETE FROM ${searchTable} WHERE rowid IN (SELECT documentId FROM ${documents})`,
+      parameters,
+    );
+  }
   await transaction.runStatement(`DELETE FROM ${documents}`, parameters);
 }

@@ -1,3 +1,4 @@
+import { range } from "es-toolkit/math/range";
 import * as fc from "fast-check";
 
 import { buildBlocksFromText } from "../../domain/notes/blocks";
@@ -98,6 +99,23 @@ test("a title ranks first, then the body with more matches", async () => {
     "Twice",
     "Once",
   ]);
+});
+
+test.each([1, 10])("a last letter narrows %i better matches of the other words", async (count) => {
+  for (const index of range(count)) await createTestNote(database, `List ${index}`, "vitamin C");
+  await createTestNote(database, "Winter", "Take vitamin D with breakfast");
+
+  const results = await listResults("vitamin d");
+
+  expect(results.map((result) => joinSpanText(result.titleSpans))).toEqual(["Winter"]);
+});
+
+test("the title of a deleted note does not find a later one", async () => {
+  const note = await createTestNote(database, "Kale", "");
+  await database.runWrite(deleteNote, note.id);
+  await createTestNote(database, "Leeks", "");
+
+  expect(await listResults("kale")).toEqual([]);
 });
 
 test("replaced text is no longer found", async () => {

@@ -39,6 +39,14 @@ export function toIndexText(text) {
   );
 }
 
+/** Tells whether one of `phrases` matches `text`, without building an object for each token. */
+export function containsPhrase(text, phrases) {
+  const tokenText = ` ${toIndexText(text).toLowerCase()} `.replace(SEPARATOR_PATTERN, " ");
+  return phrases.some(({ tokens, isPrefix }) =>
+    tokenText.includes(` ${tokens.join(" ")}${isPrefix ? "" : " "}`),
+  );
+}
+
 /** Returns `{token, start, end}` for each token of `text`. `token` is folded. */
 export function listTokens(text) {
   const tokens = [];

@@ -1,5 +1,5 @@
 import { clipSpans } from "../textSpans";
-import { foldText, listTokens } from "./searchText";
+import { containsPhrase, listTokens } from "./searchText";
 
 // A long text is searched a section at a time, so that the work ends at its first match.
 const SECTION_PATTERN = /[^]{1,2000}\S{0,40}/gu;
@@ -30,12 +30,7 @@ export function highlightMatches(text, phrases) {
 }
 
 function findMatchingSection(text, phrases) {
-  return text.match(SECTION_PATTERN)?.find((section) => {
-    // The substring test rejects most sections without tokenizing them.
-    const foldedText = foldText(section);
-    if (!phrases.some(({ tokens }) => foldedText.includes(tokens[0]))) return false;
-    return highlightMatches(section, phrases).some((span) => span.isHighlighted);
-  });
+  return text.match(SECTION_PATTERN)?.find((section) => containsPhrase(section, phrases));
 }
 
 export function hasMatch(text, phrases) {

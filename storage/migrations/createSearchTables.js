@@ -1,6 +1,6 @@
 // A collection has an FTS5 table of its own, so its results rank without reading the others.
 // The tables store no text: snippets come from the records.
-const SEARCH_TABLE_DEFINITION = `fts5(
+export const SEARCH_TABLE_DEFINITION = `fts5(
   title, body, content = '', contentless_delete = 1,
   tokenize = "unicode61 remove_diacritics 2 categories 'L* N* Co M*'"
 )`;

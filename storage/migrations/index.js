@@ -1,6 +1,7 @@
 import { CREATE_DEVICE_STATE_TABLE } from "./createDeviceStateTable";
 import { CREATE_MEDIA_FILES_TABLE } from "./createMediaFilesTable";
 import { CREATE_NOTE_INDEX_TABLES } from "./createNoteIndexTables";
+import { CREATE_NOTE_TITLE_SEARCH_TABLE } from "./createNoteTitleSearchTable";
 import { CREATE_RECORD_TABLES } from "./createRecordTables";
 import { CREATE_SEARCH_TABLES } from "./createSearchTables";
 import { CREATE_SYNC_TABLES } from "./createSyncTables";
@@ -16,6 +17,7 @@ export const USER_MIGRATIONS = [
   CREATE_MEDIA_FILES_TABLE,
   CREATE_NOTE_INDEX_TABLES,
   CREATE_SEARCH_TABLES,
+  CREATE_NOTE_TITLE_SEARCH_TABLE,
 ];
 
 export async function applyMigrations(driver, migrations) {
