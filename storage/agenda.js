@@ -46,26 +46,33 @@ function listOverdueReminders(reader, dayStart) {
 
 async function listDayReminders(reader, { today, timeZone }) {
   const { start, end } = getRangeBounds({ startDate: today, dayCount: 1, timeZone });
-  const candidates = await selectRecords(
-    reader,
-    `SELECT * FROM reminders
-     WHERE repeat IN ('daily', 'weekly') OR (repeat = 'none' AND fireAt >= ? AND fireAt < ?)`,
-    [start, end],
-  );
+  const [candidates, overdueReminders] = await Promise.all([
+    selectRecords(
+      reader,
+      `SELECT * FROM reminders
+       WHERE repeat IN ('daily', 'weekly') OR (repeat = 'none' AND fireAt >= ? AND fireAt < ?)`,
+      [start, end],
+    ),
+    listOverdueReminders(reader, start),
+  ]);
   const reminders = candidates.flatMap((reminder) => {
     const occurrence = getOccurrenceOnDate(reminder, today, timeZone);
     return occurrence ? { ...reminder, time: occurrence.time } : [];
   });
-  const overdueReminders = (await listOverdueReminders(reader, start)).reverse();
-  return addLinkedItems(reader, [...overdueReminders, ...sortBy(reminders, ["time", "id"])]);
+  return addLinkedItems(reader, [
+    ...overdueReminders.reverse(),
+    ...sortBy(reminders, ["time", "id"]),
+  ]);
 }
 
 /** A task that was completed today keeps its position, so a check can be taken back in place. */
 async function readTaskGroup(reader, range, { today, limit }) {
   const since = toInstant(today, "00:00", range.timeZone);
-  const openTasks = await listDueTasks(reader, range, limit);
-  const doneTasks = await listRecentlyDoneTasks(reader, range, { since, limit });
-  const openCount = await countDueTasks(reader, range);
+  const [openTasks, doneTasks, openCount] = await Promise.all([
+    listDueTasks(reader, range, limit),
+    listRecentlyDoneTasks(reader, range, { since, limit }),
+    countDueTasks(reader, range),
+  ]);
   return {
     tasks: sortByDue([...openTasks, ...doneTasks], range.timeZone),
     openCount,
@@ -77,13 +84,14 @@ async function readTaskGroup(reader, range, { today, limit }) {
 export async function readAgenda(reader, { today, timeZone, limits }) {
   const overdueRange = { lastDate: addLocalDays(today, -1), timeZone };
   const dueRange = { firstDate: today, lastDate: today, timeZone };
-  return {
-    occurrences: await listOccurrences(reader, { startDate: today, dayCount: 1, timeZone }),
-    overdue: await readTaskGroup(reader, overdueRange, { today, limit: limits.overdue }),
-    due: await readTaskGroup(reader, dueRange, { today, limit: limits.due }),
-    habits: await listScheduledHabits(reader, today),
-    reminders: await listDayReminders(reader, { today, timeZone }),
-  };
+  const [occurrences, overdue, due, habits, reminders] = await Promise.all([
+    listOccurrences(reader, { startDate: today, dayCount: 1, timeZone }),
+    readTaskGroup(reader, overdueRange, { today, limit: limits.overdue }),
+    readTaskGroup(reader, dueRange, { today, limit: limits.due }),
+    listScheduledHabits(reader, today),
+    listDayReminders(reader, { today, timeZone }),
+  ]);
+  return { occurrences, overdue, due, habits, reminders };
 }
 
 export async function readAgendaSummary(reader, { today, timeZone }) {

@@ -39,21 +39,23 @@ async function findDoneHabitKeys(reader, occurrences, timeZone) {
 }
 
 async function attachLinkedRecords(reader, occurrences, timeZone) {
-  const tasks = await findRecords(
-    reader,
-    "tasks",
-    occurrences.flatMap(({ block }) => block.taskId ?? []),
-  );
-  const habits = await findRecords(
-    reader,
-    "habits",
-    occurrences.flatMap(({ block }) => block.habitId ?? []),
-  );
+  const [tasks, habits, doneHabitKeys] = await Promise.all([
+    findRecords(
+      reader,
+      "tasks",
+      occurrences.flatMap(({ block }) => block.taskId ?? []),
+    ),
+    findRecords(
+      reader,
+      "habits",
+      occurrences.flatMap(({ block }) => block.habitId ?? []),
+    ),
+    findDoneHabitKeys(reader, occurrences, timeZone),
+  ]);
   const projects = await reader.selectRows(
     `SELECT id, title, harvestedAt, archivedAt FROM projects WHERE id IN ${JSON_LIST}`,
     [JSON.stringify([...tasks, ...habits].map((record) => record.projectId))],
   );
-  const doneHabitKeys = await findDoneHabitKeys(reader, occurrences, timeZone);
   const [tasksById, habitsById, projectsById] = [tasks, habits, projects].map(indexById);
 
   return occurrences.map(({ key, block, date, start, end }) => {

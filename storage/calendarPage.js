@@ -9,9 +9,12 @@ import { listDueTasks } from "./taskLists";
 export async function readCalendarPage(reader, range) {
   const { startDate, dayCount, timeZone } = range;
   const lastDate = addLocalDays(startDate, dayCount - 1);
-  const dueTasks = await listDueTasks(reader, { firstDate: startDate, lastDate, timeZone });
+  const [occurrences, dueTasks] = await Promise.all([
+    listOccurrences(reader, range),
+    listDueTasks(reader, { firstDate: startDate, lastDate, timeZone }),
+  ]);
   return {
-    occurrences: await listOccurrences(reader, range),
+    occurrences,
     dueTasksByDate: groupBy(dueTasks, (task) => getLocalDue(task, timeZone).dueDate),
   };
 }

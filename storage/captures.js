@@ -31,16 +31,15 @@ export async function countCaptures(reader, status) {
 
 /** Returns the newest `limit` captures with `status`, and the number of each status. */
 export async function listCapturePage(reader, { status, limit }) {
-  return {
-    status,
-    captures: await selectRecords(
-      reader,
-      `${SELECT_WITH_TARGET} WHERE status = ? ${NEWEST_FIRST} LIMIT ?`,
-      [status, limit],
-    ),
-    openCount: await countCaptures(reader, "open"),
-    sortedCount: await countCaptures(reader, "sorted"),
-  };
+  const [captures, openCount, sortedCount] = await Promise.all([
+    selectRecords(reader, `${SELECT_WITH_TARGET} WHERE status = ? ${NEWEST_FIRST} LIMIT ?`, [
+      status,
+      limit,
+    ]),
+    countCaptures(reader, "open"),
+    countCaptures(reader, "sorted"),
+  ]);
+  return { status, captures, openCount, sortedCount };
 }
 
 export function findCapture(reader, id) {

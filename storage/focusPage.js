@@ -7,9 +7,12 @@ import { findRecord } from "./recordTables";
 
 /** Falls back to the newest project, and drops a task that is done or belongs to another project. */
 async function resolveChoice(reader, { projectId, taskId }) {
-  const projects = (await listProjectTitles(reader)).filter(canReceivePoints);
+  const [allProjects, task] = await Promise.all([
+    listProjectTitles(reader),
+    findRecord(reader, "tasks", taskId),
+  ]);
+  const projects = allProjects.filter(canReceivePoints);
   const project = projects.find(({ id }) => id === projectId) ?? projects[0];
-  const task = await findRecord(reader, "tasks", taskId);
   const isTaskUsable = task && !task.done && [null, project?.id].includes(task.projectId);
   return { projectId: project?.id ?? null, taskId: isTaskUsable ? task.id : null };
 }
@@ -19,14 +22,12 @@ async function resolveChoice(reader, { projectId, taskId }) {
  * else of `choice` (`{projectId, taskId}` or null), or else of the last session.
  */
 export async function readFocusPage(reader, choice) {
-  const timer = await getFocusTimer(reader);
-  const lastSetup = await getLastFocusSetup(reader);
+  const [timer, lastSetup] = await Promise.all([getFocusTimer(reader), getLastFocusSetup(reader)]);
   const { projectId, taskId } = timer ?? (await resolveChoice(reader, choice ?? lastSetup));
-  return {
-    timer,
-    project: await findProjectSummary(reader, projectId),
-    task: await findRecord(reader, "tasks", taskId),
-    openTasks: timer ? [] : await listFocusableTasks(reader, projectId),
-    lastPlannedMin: lastSetup.plannedMin,
-  };
+  const [project, task, openTasks] = await Promise.all([
+    findProjectSummary(reader, projectId),
+    findRecord(reader, "tasks", taskId),
+    timer ? [] : listFocusableTasks(reader, projectId),
+  ]);
+  return { timer, project, task, openTasks, lastPlannedMin: lastSetup.plannedMin };
 }

@@ -36,19 +36,15 @@ export async function listHabitSummaries(reader, today) {
   );
   const recentDates = listLocalDates(addLocalDays(today, 1 - RECENT_DAY_COUNT), RECENT_DAY_COUNT);
 
-  const summaries = [];
-  for (const habit of habits) {
-    const history = await readStreakHistory(reader, habit, today);
-    const recentStates = Object.fromEntries(
-      recentDates.map((date) => [date, getDayState(history, date)]),
-    );
-    summaries.push({
-      ...habit,
-      currentStreak: calculateCurrentStreak(history.states),
-      recentStates,
-    });
-  }
-  return summaries;
+  return Promise.all(
+    habits.map(async (habit) => {
+      const history = await readStreakHistory(reader, habit, today);
+      const recentStates = Object.fromEntries(
+        recentDates.map((date) => [date, getDayState(history, date)]),
+      );
+      return { ...habit, currentStreak: calculateCurrentStreak(history.states), recentStates };
+    }),
+  );
 }
 
 /** Returns `{habit, history, stats, project}`, or null if the habit does not exist. */

@@ -37,22 +37,24 @@ function buildBranchGroups(branches, taskCounts) {
 /** Returns what a card and a drawn tree need for each existing project of `ids`, newest first. */
 export async function findProjectSummaries(reader, ids) {
   const parameters = [JSON.stringify(ids)];
-  const projects = await selectRecords(
-    reader,
-    `SELECT id, title, harvestedAt, archivedAt, w5h1, ${SCORE_COLUMNS}
-     FROM projects WHERE id IN ${JSON_LIST} ORDER BY createdAt DESC, id`,
-    parameters,
-  );
-  const branches = await reader.selectRows(
-    `SELECT id, projectId, name FROM branches WHERE projectId IN ${JSON_LIST}
-     ORDER BY "order", createdAt, id`,
-    parameters,
-  );
-  const taskCounts = await reader.selectRows(
-    `SELECT projectId, branchId, sum(done) AS doneTaskCount, sum(NOT done) AS openTaskCount
-     FROM tasks WHERE projectId IN ${JSON_LIST} GROUP BY projectId, branchId`,
-    parameters,
-  );
+  const [projects, branches, taskCounts] = await Promise.all([
+    selectRecords(
+      reader,
+      `SELECT id, title, harvestedAt, archivedAt, w5h1, ${SCORE_COLUMNS}
+       FROM projects WHERE id IN ${JSON_LIST} ORDER BY createdAt DESC, id`,
+      parameters,
+    ),
+    reader.selectRows(
+      `SELECT id, projectId, name FROM branches WHERE projectId IN ${JSON_LIST}
+       ORDER BY "order", createdAt, id`,
+      parameters,
+    ),
+    reader.selectRows(
+      `SELECT projectId, branchId, sum(done) AS doneTaskCount, sum(NOT done) AS openTaskCount
+       FROM tasks WHERE projectId IN ${JSON_LIST} GROUP BY projectId, branchId`,
+      parameters,
+    ),
+  ]);
   const branchesByProject = groupBy(branches, (row) => row.projectId);
   const taskCountsByProject = groupBy(taskCounts, (row) => row.projectId);
 

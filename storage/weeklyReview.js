@@ -44,11 +44,13 @@ async function listProjectPoints(reader, { start, end }) {
 
 async function listDayMinutes(reader, range) {
   const { start, end } = getRangeBounds(range);
-  const occurrences = await listBlockOccurrences(reader, range);
-  const sessions = await reader.selectRows(
-    "SELECT startedAt, plannedMin FROM focusSessions WHERE completed AND startedAt >= ? AND startedAt < ?",
-    [start, end],
-  );
+  const [occurrences, sessions] = await Promise.all([
+    listBlockOccurrences(reader, range),
+    reader.selectRows(
+      "SELECT startedAt, plannedMin FROM focusSessions WHERE completed AND startedAt >= ? AND startedAt < ?",
+      [start, end],
+    ),
+  ]);
   return layOutDays(occurrences, range).map((day) => {
     const bounds = getRangeBounds({ ...range, startDate: day.date, dayCount: 1 });
     const daySessions = sessions.filter(
@@ -77,40 +79,51 @@ async function listHabitRates(reader, { startDate, today }) {
     today: nextStartDate < today ? nextStartDate : today,
   };
 
-  const rates = [];
-  for (const habit of await selectRecords(reader, "SELECT * FROM habits ORDER BY createdAt, id")) {
-    const history = await readHabitHistory(reader, habit, historyRange);
-    rates.push({
-      id: habit.id,
-      name: habit.name,
-      rate: calculateWeekRate(history, startDate),
-      previousRate: calculateWeekRate(history, previousStartDate),
-    });
-  }
+  const habits = await selectRecords(reader, "SELECT * FROM habits ORDER BY createdAt, id");
+  const rates = await Promise.all(
+    habits.map(async (habit) => {
+      const history = await readHabitHistory(reader, habit, historyRange);
+      return {
+        id: habit.id,
+        name: habit.name,
+        rate: calculateWeekRate(history, startDate),
+        previousRate: calculateWeekRate(history, previousStartDate),
+      };
+    }),
+  );
   return rates.filter(({ rate, previousRate }) => rate !== null || previousRate !== null);
+}
+
+/** A capture stores no conversion time, and the conversion is normally its last change. */
+async function countSortedCaptures(reader, { start, end }) {
+  const { captureCount } = await reader.selectRow(
+    `SELECT count(*) AS captureCount FROM captures
+     WHERE status = 'sorted' AND updatedAt >= ? AND updatedAt < ?`,
+    [start, end],
+  );
+  return captureCount;
+}
+
+function listHarvests(reader, { start, end }) {
+  return reader.selectRows(
+    `SELECT id, title, harvestReflection FROM projects
+     WHERE harvestedAt >= ? AND harvestedAt < ? ORDER BY harvestedAt`,
+    [start, end],
+  );
 }
 
 /** Reads the seven days from `startDate`. `inactiveProjects` is as of `today`, whatever the week. */
 export async function readWeeklyReview(reader, { startDate, today, timeZone }) {
   const range = { startDate, dayCount: 7, timeZone };
-  const { start, end } = getRangeBounds(range);
-  // A capture stores no conversion time, and the conversion is normally its last change.
-  const { sortedCaptureCount } = await reader.selectRow(
-    `SELECT count(*) AS sortedCaptureCount FROM captures
-     WHERE status = 'sorted' AND updatedAt >= ? AND updatedAt < ?`,
-    [start, end],
-  );
-  const harvests = await reader.selectRows(
-    `SELECT id, title, harvestReflection FROM projects
-     WHERE harvestedAt >= ? AND harvestedAt < ? ORDER BY harvestedAt`,
-    [start, end],
-  );
-  return {
-    sortedCaptureCount,
-    harvests,
-    projects: await listProjectPoints(reader, { start, end }),
-    days: await listDayMinutes(reader, range),
-    habits: await listHabitRates(reader, { startDate, today }),
-    inactiveProjects: await listInactiveProjects(reader, { today, timeZone }),
-  };
+  const bounds = getRangeBounds(range);
+  const [sortedCaptureCount, harvests, projects, days, habits, inactiveProjects] =
+    await Promise.all([
+      countSortedCaptures(reader, bounds),
+      listHarvests(reader, bounds),
+      listProjectPoints(reader, bounds),
+      listDayMinutes(reader, range),
+      listHabitRates(reader, { startDate, today }),
+      listInactiveProjects(reader, { today, timeZone }),
+    ]);
+  return { sortedCaptureCount, harvests, projects, days, habits, inactiveProjects };
 }
