@@ -5,9 +5,14 @@ import { LoadFailedState, Screen } from "../components/ui";
 import { useDeepLinks } from "../hooks/account/useDeepLinks";
 import { useLaunchController } from "../hooks/account/useLaunchController";
 
-export default function RootLayout() {
-  const { isReady, hasFailed, isSignedIn, retryLaunch } = useLaunchController();
+/** It renders on every navigation, so it is a sibling of the navigator and not its parent. */
+function DeepLinkEffects() {
   useDeepLinks();
+  return null;
+}
+
+function RootNavigator() {
+  const { isReady, hasFailed, isSignedIn, retryLaunch } = useLaunchController();
   if (!isReady) return null;
 
   return (
@@ -30,5 +35,14 @@ export default function RootLayout() {
         </Stack>
       )}
     </RootProviders>
+  );
+}
+
+export default function RootLayout() {
+  return (
+    <>
+      <RootNavigator />
+      <DeepLinkEffects />
+    </>
   );
 }

@@ -1,13 +1,17 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
+import { memoize } from "es-toolkit/function/memoize";
 
 import { countDaysBetween, toLocalTime } from "./dates";
 
 const RELATIVE_DAY_NAMES = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" };
 
+// A grid formats the same dates and times hundreds of times in one render.
+const getFormatter = memoize((pattern) => memoize((isoText) => format(parseISO(isoText), pattern)));
+
 /** `pattern` is a date-fns format string. */
 export function formatLocalDate(localDate, pattern) {
-  return format(parseISO(localDate), pattern);
+  return getFormatter(pattern)(localDate);
 }
 
 /** Returns, for example, "Tuesday, 12 January". */
@@ -30,7 +34,7 @@ export function formatRelativeDate(localDate, today) {
 }
 
 export function formatLocalTime(localTime, uses24HourClock) {
-  return format(parseISO(`2000-01-01T${localTime}`), uses24HourClock ? "H:mm" : "h:mm a");
+  return getFormatter(uses24HourClock ? "H:mm" : "h:mm a")(`2000-01-01T${localTime}`);
 }
 
 export function formatInstantTime(instant, { timeZone, uses24HourClock }) {

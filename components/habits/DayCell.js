@@ -4,13 +4,13 @@ import { View } from "react-native";
 import { createThemedStyles } from "../../context/theme";
 import { layout, radius } from "../../design";
 import { formatLocalDate, formatLongDate } from "../../domain/dateFormat";
-import { Icon, Text, Touchable } from "../ui";
+import { Icon, memoizeRow, Text, Touchable } from "../ui";
 import { DAY_STATE_LABELS } from "./dayStateLabels";
 
 const TEXT_COLORS = { done: "onPrimary", extra: "habit", missed: "textSecondary", open: "text" };
 
 /** One day of the grid. A null `state` is a day before the habit's start, which cannot be changed. */
-export function DayCell({ date, state, isToday, onPress }) {
+export const DayCell = memoizeRow(function DayCell({ date, state, isToday, onPress }) {
   const styles = useStyles();
   return (
     <Touchable
@@ -34,7 +34,7 @@ export function DayCell({ date, state, isToday, onPress }) {
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   target: { height: layout.touchTarget + 1, padding: 3 },

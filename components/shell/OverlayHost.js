@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { answerDialog } from "../../context/dialog";
 import { removeAllSheets, useSheetStore } from "../../context/sheets";
-import { hideToast } from "../../context/toast";
+import { hideToast, useToastStore } from "../../context/toast";
 import { layout, spacing } from "../../design";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { useFocusState } from "../../hooks/focus/focusQueries";
@@ -23,19 +23,29 @@ function clearOverlays() {
   answerDialog(false);
 }
 
-/** Draws the sheets, the toast and the dialog over `children`, and clears them on sign-out. */
-export function OverlayHost({ children }) {
+function PositionedToast({ hasSheet }) {
   const insets = useSafeAreaInsets();
   const { pagePadding, hasLargeText } = usePageLayout();
   const isOnTab = useSegments().includes("(tabs)");
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const hasSheet = useSheetStore((state) => state.sheets.some((sheet) => !sheet.isClosing));
   const focusBarHeight = useFocusState().timer ? layout.touchTarget : 0;
   // With large text, a footer stacks its buttons.
   const footerOffset = TOAST_OFFSET + (hasLargeText ? layout.buttonHeight : 0);
   const bottom = insets.bottom + (isOnTab ? TAB_TOAST_OFFSET + focusBarHeight : footerOffset);
   const toastPosition =
     hasSheet || isKeyboardVisible ? { top: insets.top + spacing.md } : { bottom };
+
+  return (
+    <View style={[styles.toast, toastPosition, { left: pagePadding, right: pagePadding }]}>
+      <Toast />
+    </View>
+  );
+}
+
+/** Draws the sheets, the toast and the dialog over `children`, and clears them on sign-out. */
+export function OverlayHost({ children }) {
+  const hasSheet = useSheetStore((state) => state.sheets.some((sheet) => !sheet.isClosing));
+  const hasToast = useToastStore((state) => state.toast !== null);
 
   useEffect(() => clearOverlays, []);
 
@@ -45,9 +55,7 @@ export function OverlayHost({ children }) {
         {children}
       </View>
       <SheetHost />
-      <View style={[styles.toast, toastPosition, { left: pagePadding, right: pagePadding }]}>
-        <Toast />
-      </View>
+      {hasToast && <PositionedToast hasSheet={hasSheet} />}
       <Dialog />
     </View>
   );

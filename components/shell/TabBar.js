@@ -3,6 +3,7 @@ import Droplets from "lucide-react-native/icons/droplets";
 import Inbox from "lucide-react-native/icons/inbox";
 import NotebookText from "lucide-react-native/icons/notebook-text";
 import Trees from "lucide-react-native/icons/trees";
+import { memo } from "react";
 import { View } from "react-native";
 
 import { createThemedStyles } from "../../context/theme";
@@ -20,6 +21,30 @@ export const TABS = [
   { name: "calendar", label: "Calendar", icon: CalendarDays },
 ];
 
+const Tab = memo(function Tab({ name, label, icon, badgeCount, isSelected, onSelect }) {
+  const styles = useStyles();
+  const color = isSelected ? "text" : "textMuted";
+  return (
+    <Selectable
+      accessibilityHint={badgeCount > 0 ? `${badgeCount} to sort` : undefined}
+      aria-selected={isSelected}
+      label={label}
+      onPress={() => onSelect(name)}
+      role="tab"
+      style={styles.tab}
+    >
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
+      <View>
+        <Icon color={color} icon={icon} size={23} />
+        {badgeCount > 0 && <TabBadge count={badgeCount} />}
+      </View>
+      <Text color={color} numberOfLines={1} variant="tab">
+        {label}
+      </Text>
+    </Selectable>
+  );
+});
+
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const openCaptureCount = useOpenCaptureCount();
@@ -29,31 +54,15 @@ export function TabBar({ state, navigation, insets }) {
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
       <FocusBar />
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ name, label, icon }) => {
-          const isSelected = name === selectedName;
-          const color = isSelected ? "text" : "textMuted";
-          const hasBadge = name === "inbox" && openCaptureCount > 0;
-          return (
-            <Selectable
-              accessibilityHint={hasBadge ? `${openCaptureCount} to sort` : undefined}
-              aria-selected={isSelected}
-              key={name}
-              label={label}
-              onPress={() => navigation.navigate(name)}
-              role="tab"
-              style={styles.tab}
-            >
-              <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
-              <View>
-                <Icon color={color} icon={icon} size={23} />
-                {hasBadge && <TabBadge count={openCaptureCount} />}
-              </View>
-              <Text color={color} numberOfLines={1} variant="tab">
-                {label}
-              </Text>
-            </Selectable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab
+            {...tab}
+            badgeCount={tab.name === "inbox" ? openCaptureCount : 0}
+            isSelected={tab.name === selectedName}
+            key={tab.name}
+            onSelect={navigation.navigate}
+          />
+        ))}
       </View>
     </View>
   );

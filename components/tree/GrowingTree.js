@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from "react";
+import { memo, useLayoutEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -20,7 +20,7 @@ const VIEW_BOX = `0 0 ${SCENE.width} ${SCENE.height}`;
 const SMALLEST_RELATIVE_HEIGHT = 0.48;
 
 /** A tree that springs to its new size when it grows, and unfurls the leaf of `unfurlingTaskId`. */
-export function GrowingTree({ geometry, width, unfurlingTaskId = null }) {
+export const GrowingTree = memo(function GrowingTree({ geometry, width, unfurlingTaskId = null }) {
   const scale = width / SCENE.width;
   const size = { width, height: SCENE.height * scale };
   const relativeHeight = interpolateNumber(SMALLEST_RELATIVE_HEIGHT, 1, geometry.sizeRatio);
@@ -61,4 +61,4 @@ export function GrowingTree({ geometry, width, unfurlingTaskId = null }) {
       </Animated.View>
     </View>
   );
-}
+});

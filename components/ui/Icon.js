@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { PixelRatio } from "react-native";
 
 import { useColors } from "../../context/theme";
@@ -7,7 +8,12 @@ const MAX_SCALE = 1.3;
 const FIXED_SIZE_STYLE = { flexShrink: 0 };
 
 /** `icon` is imported from `lucide-react-native/icons/<name>`; `color` is a key of the palette. */
-export function Icon({ icon: LucideIcon, size = 20, color = "text", strokeWidth = 1.8 }) {
+export const Icon = memo(function Icon({
+  icon: LucideIcon,
+  size = 20,
+  color = "text",
+  strokeWidth = 1.8,
+}) {
   const colors = useColors();
   return (
     <LucideIcon
@@ -18,4 +24,4 @@ export function Icon({ icon: LucideIcon, size = 20, color = "text", strokeWidth 
       style={FIXED_SIZE_STYLE}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { delay } from "es-toolkit/promise/delay";
-import { useEffectEvent, useLayoutEffect, useMemo } from "react";
+import { useEffectEvent, useLayoutEffect, useMemo, useRef } from "react";
 import { useWatch } from "react-hook-form";
 
 import { DOUBLE_TAP_TIMEOUT_MS } from "../../constants/timing";
@@ -41,7 +41,11 @@ export function useConversionForm({ capture, onConverted }) {
   });
 
   const resetForm = useEffectEvent(() => form.reset(defaultValues));
-  useLayoutEffect(() => resetForm(), [capture.id]);
+  const filledIdRef = useRef(capture.id);
+  useLayoutEffect(() => {
+    if (filledIdRef.current !== capture.id) resetForm();
+    filledIdRef.current = capture.id;
+  }, [capture.id]);
 
   function selectTargetType(nextType) {
     const isTitleSuggested = form.getValues("title") === suggestTitle(capture, targetType, clock);

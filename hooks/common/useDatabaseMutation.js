@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import { useCallback } from "react";
 
 import { useAccount } from "../../context/account";
@@ -15,23 +14,25 @@ function offerUndo(database, message, localChanges) {
 }
 
 /**
- * Returns a stable async function that runs `write(transaction, variables)` in one transaction.
- * It rejects on failure, for a form or an editor to show the error beside its input.
+ * Returns an async function, as stable as `write`, that runs `write(transaction, variables)` in one
+ * transaction. It rejects on failure, for a form or an editor to show the error beside its input.
  * With `undoMessage`, a toast offers to reverse every record change of that transaction.
  */
 export function useDatabaseMutation(write, { undoMessage } = {}) {
   const { database } = useAccount();
 
-  async function runWrite(variables) {
-    const { result, localChanges } = await database.write(async (transaction) => ({
-      result: await write(transaction, variables),
-      localChanges: transaction.localChanges,
-    }));
-    if (undoMessage && localChanges.length > 0) offerUndo(database, undoMessage, localChanges);
-    return result;
-  }
-
-  return useMutation({ mutationFn: runWrite }).mutateAsync;
+  // `useMutation` would render the caller again when the write starts and when it ends.
+  return useCallback(
+    async (variables) => {
+      const { result, localChanges } = await database.write(async (transaction) => ({
+        result: await write(transaction, variables),
+        localChanges: transaction.localChanges,
+      }));
+      if (undoMessage && localChanges.length > 0) offerUndo(database, undoMessage, localChanges);
+      return result;
+    },
+    [database, undoMessage, write],
+  );
 }
 
 /** `useDatabaseMutation` for a button: a failure shows a toast and resolves to undefined. */

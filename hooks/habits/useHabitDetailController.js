@@ -6,6 +6,7 @@ import Moon from "lucide-react-native/icons/moon";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import X from "lucide-react-native/icons/x";
+import { useCallback } from "react";
 
 import { useClock } from "../../context/clock";
 import { requestConfirmation } from "../../context/dialog";
@@ -64,20 +65,27 @@ export function useHabitDetailController() {
     });
   }
 
-  function openDayMenu(date) {
-    openMenu({
-      title: formatLongDate(date),
-      actions: [
-        { label: "Done", icon: Check, onPress: () => runSetLog({ habitId: id, date, done: true }) },
-        { label: "Not done", icon: X, onPress: () => runSetLog({ habitId: id, date }) },
-        {
-          label: "Rest day",
-          icon: Moon,
-          onPress: () => runSetLog({ habitId: id, date, skipped: true }),
-        },
-      ],
-    });
-  }
+  const openDayMenu = useCallback(
+    (date) => {
+      openMenu({
+        title: formatLongDate(date),
+        actions: [
+          {
+            label: "Done",
+            icon: Check,
+            onPress: () => runSetLog({ habitId: id, date, done: true }),
+          },
+          { label: "Not done", icon: X, onPress: () => runSetLog({ habitId: id, date }) },
+          {
+            label: "Rest day",
+            icon: Moon,
+            onPress: () => runSetLog({ habitId: id, date, skipped: true }),
+          },
+        ],
+      });
+    },
+    [id, runSetLog],
+  );
 
   return { detailQuery, habit, openHabitMenu, openDayMenu, restoreHabit };
 }
