@@ -5,11 +5,12 @@ import { useClock } from "../../context/clock";
 import { createThemedStyles } from "../../context/theme";
 import { spacing } from "../../design";
 import { formatHour } from "../../domain/calendar/blockText";
+import { memoizeRow } from "../ui";
 import { GridText } from "./GridText";
 
 const ROW_HEIGHT = 24;
 
-export function HourLines({ grid }) {
+export const HourLines = memoizeRow(function HourLines({ grid }) {
   const styles = useStyles();
   const { uses24HourClock } = useClock();
 
@@ -29,7 +30,7 @@ export function HourLines({ grid }) {
       <View style={styles.line} />
     </View>
   ));
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   row: {

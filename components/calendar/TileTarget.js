@@ -5,7 +5,7 @@ import { describeGridItem } from "../../domain/calendar/blockText";
 import { applyDrag, DRAG_STEP_MINUTES } from "../../domain/calendar/blockTimes";
 import { openGridItems } from "../../hooks/calendar/blockActions";
 import { useBlockDrag } from "../../hooks/calendar/useBlockDrag";
-import { Touchable } from "../ui";
+import { memoizeRow, Touchable } from "../ui";
 import { DraggedTile, Tile } from "./Tile";
 import { getAreaFrame, getTileFrame } from "./tileFrame";
 
@@ -39,7 +39,7 @@ function getDraggedFrame({ origin, mode, minuteOffset, dayOffset }, dayIndex, gr
 }
 
 /** The control for one `target` of `layOutTargets`. `onDrop(occurrence, drag)` saves a drag. */
-export function TileTarget({ target, date, dayIndex, grid, onDrop }) {
+export const TileTarget = memoizeRow(function TileTarget({ target, date, dayIndex, grid, onDrop }) {
   const clock = useClock();
   const { drag, gesture } = useBlockDrag({ target, dayIndex, grid, onDrop });
   const items = target.segments.map((segment) => segment.item);
@@ -78,4 +78,4 @@ export function TileTarget({ target, date, dayIndex, grid, onDrop }) {
       )}
     </>
   );
-}
+});

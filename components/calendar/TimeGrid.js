@@ -7,6 +7,7 @@ import { createThemedStyles } from "../../context/theme";
 import { layout, spacing } from "../../design";
 import { layOutTargets } from "../../domain/calendar/dayLayout";
 import { useGridMetrics } from "../../hooks/calendar/useGridMetrics";
+import { useHasPainted } from "../../hooks/common/useHasPainted";
 import { EmptyGridHint } from "./EmptyGridHint";
 import { HourLines } from "./HourLines";
 import { NowLine } from "./NowLine";
@@ -25,6 +26,8 @@ export function TimeGrid({ days, isEmpty, scrollTarget, onChangePage, onPressSlo
   const firstMinuteRef = useRef(0);
   const anchorMinuteRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
+  const [firstHour, setFirstHour] = useState(0);
+  const hasPainted = useHasPainted(`${days[0].date}/${days.length}`);
   const isMeasured = viewportHeight > 0;
 
   const revealMinute = useEffectEvent((minute) => {
@@ -50,6 +53,21 @@ export function TimeGrid({ days, isEmpty, scrollTarget, onChangePage, onPressSlo
     if (y > 0) scrollViewRef.current.scrollTo({ y, animated: false });
   }
 
+  function handleScroll({ nativeEvent }) {
+    firstMinuteRef.current = nativeEvent.contentOffset.y / grid.minuteHeight;
+    setFirstHour(Math.floor(firstMinuteRef.current / 60));
+  }
+
+  /** The first frame of a page leaves out the targets that are scrolled out of view. */
+  function listMountedTargets(segments) {
+    const targets = layOutTargets(segments, grid.minTargetSize);
+    if (hasPainted || !isMeasured) return targets;
+    const visibleMinutes = viewportHeight / grid.minuteHeight;
+    const firstMinute = Math.min(firstHour * 60, minutesInDay - visibleMinutes);
+    const lastMinute = (firstHour + 1) * 60 + visibleMinutes;
+    return targets.filter(({ top, bottom }) => bottom > firstMinute && top < lastMinute);
+  }
+
   return (
     <View
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
@@ -60,9 +78,7 @@ export function TimeGrid({ days, isEmpty, scrollTarget, onChangePage, onPressSlo
         role="group"
         contentContainerStyle={[styles.content, { paddingHorizontal: grid.padding }]}
         onContentSizeChange={restoreFirstMinute}
-        onScroll={({ nativeEvent }) => {
-          firstMinuteRef.current = nativeEvent.contentOffset.y / grid.minuteHeight;
-        }}
+        onScroll={handleScroll}
         ref={scrollViewRef}
         scrollEventThrottle={100}
         showsVerticalScrollIndicator={false}
@@ -73,7 +89,7 @@ export function TimeGrid({ days, isEmpty, scrollTarget, onChangePage, onPressSlo
           <SwipePager onChangePage={onChangePage}>
             <SlotLayer days={days} grid={grid} onPressSlot={onPressSlot} />
             {days.flatMap(({ date, segments }, dayIndex) =>
-              layOutTargets(segments, grid.minTargetSize).map((target) => (
+              listMountedTargets(segments).map((target) => (
                 <TileTarget
                   date={date}
                   dayIndex={dayIndex}

@@ -7,12 +7,14 @@ import { TaskRow } from "../tasks";
 import { Card, DisclosureRow, Divider, IconButton, MenuButton, Text, TextButton } from "../ui";
 
 const TASK_PAGE_SIZE = 15;
+// The most rows that a phone shows under the tree.
+const FIRST_FRAME_TASK_COUNT = 4;
 
-function TaskRows({ tasks, ...rowProps }) {
+function TaskRows({ tasks, isFirstFrame, ...rowProps }) {
   const [limit, setLimit] = useState(TASK_PAGE_SIZE);
   return (
     <>
-      {tasks.slice(0, limit).map((task) => (
+      {tasks.slice(0, isFirstFrame ? FIRST_FRAME_TASK_COUNT : limit).map((task) => (
         <Fragment key={task.id}>
           <Divider />
           <TaskRow {...rowProps} task={task} />
@@ -29,12 +31,19 @@ function TaskRows({ tasks, ...rowProps }) {
 }
 
 /** A branch, or the tasks without one. Done tasks collapse once they leave `recentlyDoneIds`. */
-export function BranchCard({ branch, recentlyDoneIds, actions, isReadOnly, dragHandle }) {
+export function BranchCard({
+  branch,
+  recentlyDoneIds,
+  actions,
+  isReadOnly,
+  isFirstFrame,
+  dragHandle,
+}) {
   const [showsDoneTasks, setShowsDoneTasks] = useState(false);
   const name = branch.name ?? "Leaves";
   const isCollapsed = (task) => task.done && !isReadOnly && !recentlyDoneIds.includes(task.id);
   const collapsedTasks = branch.tasks.filter(isCollapsed);
-  const rowProps = { actions: actions.task, isReadOnly };
+  const rowProps = { actions: actions.task, isReadOnly, isFirstFrame };
 
   return (
     <Card style={styles.card}>

@@ -3,6 +3,7 @@ import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../design";
+import { useHasPainted } from "../../hooks/common/useHasPainted";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { useGrowthEvents } from "../../hooks/projects/useGrowthEvents";
 import { SourceCapture } from "../captures";
@@ -22,6 +23,7 @@ const MAX_TABLET_TREE_WIDTH = 460;
 export function ProjectCanvas({ project, section, actions, onSelectSection, onPressTreePart }) {
   const { contentWidth, isTablet } = usePageLayout();
   const { recentlyDoneIds, reachedStage } = useGrowthEvents(project);
+  const isFirstFrame = !useHasPainted() && !isTablet;
   const isReadOnly = Boolean(project.harvestedAt);
   const showsBranches = section === "branches";
   const namedBranches = useMemo(
@@ -29,7 +31,7 @@ export function ProjectCanvas({ project, section, actions, onSelectSection, onPr
     [project.branches],
   );
   const unassignedGroup = project.branches.find((branch) => !branch.id);
-  const cardProps = { actions, isReadOnly, recentlyDoneIds };
+  const cardProps = { actions, isFirstFrame, isReadOnly, recentlyDoneIds };
   const treeWidth = Math.min(contentWidth, isTablet ? MAX_TABLET_TREE_WIDTH : MAX_TREE_WIDTH);
 
   const header = (

@@ -1,13 +1,23 @@
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../design";
-import { EmptyState, ScreenList, ScreenScrollView, SectionHeader, StatsCard } from "../ui";
+import {
+  BelowFold,
+  EmptyState,
+  ScreenList,
+  ScreenScrollView,
+  SectionHeader,
+  StatsCard,
+} from "../ui";
 import { BenchIllustration } from "./BenchIllustration";
 import { HabitRatesCard } from "./HabitRatesCard";
 import { HarvestCard } from "./HarvestCard";
 import { InactiveProjectCard } from "./InactiveProjectCard";
 import { ProjectPointsCard } from "./ProjectPointsCard";
 import { TimeChartCard } from "./TimeChartCard";
+
+// With this many projects, the first two cards are taller than a phone's screen.
+const FULL_SCREEN_PROJECT_COUNT = 6;
 
 export function WeeklyReview({ review, projectActions }) {
   const { projects, days, habits, harvests, sortedCaptureCount, inactiveProjects } = review;
@@ -32,16 +42,19 @@ export function WeeklyReview({ review, projectActions }) {
   if (isEmpty && inactiveProjects.length === 0)
     return <ScreenScrollView>{emptyState}</ScreenScrollView>;
 
+  const fillsScreen = hasMinutes && projects.length >= FULL_SCREEN_PROJECT_COUNT;
   const header = (
     <View style={styles.cards}>
       {projects.length > 0 && <ProjectPointsCard projects={projects} />}
       {hasMinutes && <TimeChartCard days={days} />}
-      {habits.length > 0 && <HabitRatesCard habits={habits} />}
-      {isEmpty ? emptyState : <StatsCard stats={stats} />}
-      {harvests.map((project) => (
-        <HarvestCard key={project.id} project={project} />
-      ))}
-      {inactiveProjects.length > 0 && <SectionHeader title="Waiting for you" />}
+      <BelowFold isInView={!fillsScreen}>
+        {habits.length > 0 && <HabitRatesCard habits={habits} />}
+        {isEmpty ? emptyState : <StatsCard stats={stats} />}
+        {harvests.map((project) => (
+          <HarvestCard key={project.id} project={project} />
+        ))}
+        {inactiveProjects.length > 0 && <SectionHeader title="Waiting for you" />}
+      </BelowFold>
     </View>
   );
   return (

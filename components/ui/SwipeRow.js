@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -15,6 +15,8 @@ export function SwipeRow({ icon, label, tone, onSwipe, style, children }) {
   const colors = useColors();
   const { haptics } = useServices();
   const swipeableRef = useRef(null);
+  // Most rows are never swiped, so the panels stay empty until then.
+  const [wasDragged, setWasDragged] = useState(false);
 
   function handleSwipe() {
     haptics.playSelection();
@@ -25,10 +27,14 @@ export function SwipeRow({ icon, label, tone, onSwipe, style, children }) {
   function renderPanel() {
     return (
       <View aria-hidden style={styles.panel}>
-        <Icon color={tone} icon={icon} />
-        <Text allowFontScaling={false} color={tone} variant="captionStrong">
-          {label}
-        </Text>
+        {wasDragged && (
+          <>
+            <Icon color={tone} icon={icon} />
+            <Text allowFontScaling={false} color={tone} variant="captionStrong">
+              {label}
+            </Text>
+          </>
+        )}
       </View>
     );
   }
@@ -38,6 +44,7 @@ export function SwipeRow({ icon, label, tone, onSwipe, style, children }) {
       <View style={[styles.underlay, { backgroundColor: colors[`${tone}Soft`] }]} />
       <Swipeable
         containerStyle={styles.container}
+        onSwipeableOpenStartDrag={() => setWasDragged(true)}
         onSwipeableWillOpen={handleSwipe}
         overshootFriction={4}
         ref={swipeableRef}

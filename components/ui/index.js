@@ -1,5 +1,6 @@
 export { Badge } from "./Badge";
 export { Banner } from "./Banner";
+export { BelowFold } from "./BelowFold";
 export { Button } from "./Button";
 export { ButtonRow } from "./ButtonRow";
 export { Card } from "./Card";

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 import { useClock } from "../../context/clock";
 import { openSheet } from "../../context/sheets";
@@ -38,7 +38,8 @@ function buildDays(page, deviceEvents, range) {
 export function useCalendarController() {
   const { today, timeZone, firstWeekday } = useClock();
   const { contentWidth, hasLargeText } = usePageLayout();
-  const { value: view, setValue: selectView } = useDeviceState(VIEW_KEY, "day");
+  const { value: savedView, setValue: saveView } = useDeviceState(VIEW_KEY, "day");
+  const [chosenView, setChosenView] = useState(null);
   // While no date is chosen, the calendar follows today across midnight.
   const [chosenDate, setChosenDate] = useState(null);
   const [scrollTarget, setScrollTarget] = useState(() => ({
@@ -46,17 +47,25 @@ export function useCalendarController() {
   }));
   const runMove = useDatabaseAction(editOccurrence, { undoMessage: "Block rescheduled" });
 
+  const view = chosenView ?? savedView;
   const selectedDate = chosenDate ?? today;
   const weekStart = getWeekStart(selectedDate, firstWeekday);
   const startDate = view === "week" ? weekStart : selectedDate;
   const dayCount = view === "week" ? 7 : 1;
   const range = useMemo(() => ({ startDate, dayCount, timeZone }), [startDate, dayCount, timeZone]);
-  const pageQuery = useCalendarPageQuery(range);
-  const deviceEvents = useDeviceEvents(range);
+  // Both views read the whole week, so another day or view of it needs no read.
+  const weekRange = { startDate: weekStart, dayCount: 7, timeZone };
+  const pageQuery = useCalendarPageQuery(weekRange);
+  const deviceEvents = useDeviceEvents(weekRange);
   const days = useMemo(
     () => buildDays(pageQuery.data, deviceEvents, range),
     [pageQuery.data, deviceEvents, range],
   );
+
+  function selectView(nextView) {
+    setChosenView(nextView);
+    saveView(nextView);
+  }
 
   function selectDate(date) {
     setChosenDate(date === today ? null : date);
@@ -71,18 +80,22 @@ export function useCalendarController() {
     openSheet("calendarBlockForm", { start, onSaved: (block) => showInstant(block.start) });
   }
 
-  async function saveDrag(occurrence, drag) {
-    const target = await requestChangeTarget(occurrence, { title: "Change a weekly block" });
-    if (!target) return;
-    await runMove({
-      ...target,
-      values: applyDrag(occurrence, drag, timeZone),
-      loadedValues: occurrence,
-      timeZone,
-    });
-    // The block stays where it was dropped until its new time has been read.
-    await pageQuery.refetch({ cancelRefetch: false });
-  }
+  const { refetch: refetchPage } = pageQuery;
+  const saveDrag = useCallback(
+    async (occurrence, drag) => {
+      const target = await requestChangeTarget(occurrence, { title: "Change a weekly block" });
+      if (!target) return;
+      await runMove({
+        ...target,
+        values: applyDrag(occurrence, drag, timeZone),
+        loadedValues: occurrence,
+        timeZone,
+      });
+      // The block stays where it was dropped until its new time has been read.
+      await refetchPage({ cancelRefetch: false });
+    },
+    [refetchPage, runMove, timeZone],
+  );
 
   return {
     view,

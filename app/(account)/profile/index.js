@@ -8,7 +8,13 @@ import {
   SessionSection,
 } from "../../../components/profile";
 import { ReviewLink } from "../../../components/review";
-import { NavigationHeader, QueryBoundary, Screen, ScreenScrollView } from "../../../components/ui";
+import {
+  BelowFold,
+  NavigationHeader,
+  QueryBoundary,
+  Screen,
+  ScreenScrollView,
+} from "../../../components/ui";
 import { useSyncCountsQuery } from "../../../hooks/profile/profileQueries";
 
 export default function ProfileScreen() {
@@ -22,9 +28,11 @@ export default function ProfileScreen() {
             <CoachSection />
             <PermissionsSection />
             <DeviceCalendarSection />
-            <AppearanceSection />
-            <DataSection />
-            <SessionSection />
+            <BelowFold>
+              <AppearanceSection />
+              <DataSection />
+              <SessionSection />
+            </BelowFold>
           </ScreenScrollView>
         )}
       </QueryBoundary>
