@@ -20,10 +20,15 @@ const CONTROL_SELECTOR = [
   ...CONTROL_ROLES.map((role) => `[role="${role}"]`),
 ].join();
 
-async function listAxeViolations(page) {
+async function listAxeViolations(page, { checksContrast = true } = {}) {
+  // Evaluating axe's source takes longer than an analysis, so a page that has it gets an empty one.
+  const axeSource = (await page.evaluate(() => "axe" in window)) ? "undefined" : undefined;
   // The app has no frames, and the legacy mode saves opening a second page for each analysis.
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ["violations"] })
+  const { violations } = await new AxeBuilder({ page, axeSource })
+    .options({
+      resultTypes: ["violations"],
+      rules: { "color-contrast": { enabled: checksContrast } },
+    })
     .setLegacyMode()
     .analyze();
   return violations
@@ -57,6 +62,6 @@ async function listControlViolations(page) {
 }
 
 /** Lists axe's serious findings, and the controls that lack a role, a label or a 44 pt target. */
-export async function listAccessibilityViolations(page) {
-  return [...(await listAxeViolations(page)), ...(await listControlViolations(page))];
+export async function listAccessibilityViolations(page, axeOptions) {
+  return [...(await listAxeViolations(page, axeOptions)), ...(await listControlViolations(page))];
 }

@@ -44,5 +44,7 @@ export async function writeScreenshot(page, name) {
 /** Writes a screenshot of the app. An accessibility violation fails the test after its last step. */
 export async function saveScreenshot(page, name) {
   await writeScreenshot(page, name);
-  expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
+  // The projects for other sizes repeat the colors of the light one.
+  const checksContrast = "colorScheme" in test.info().project.use;
+  expect.soft(await listAccessibilityViolations(page, { checksContrast }), name).toEqual([]);
 }
