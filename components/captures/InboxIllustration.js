@@ -8,12 +8,12 @@ export function InboxIllustration() {
   const { tree } = useColors();
   return (
     <Illustration>
-      <Path d="M143 206h74l19 30H124Z" fill={tree.soil} stroke={tree.root} strokeWidth={5} />
+      <Path d="M143 206h74l19 30v16H124v-16Z" fill={tree.root} stroke={tree.bark} strokeWidth={3} />
       <Path
         d="M124 236h33l7 11h32l7-11h33v23q0 8-8 8h-96q-8 0-8-8Z"
-        fill={tree.bark}
+        fill={tree.straw}
         stroke={tree.bark}
-        strokeWidth={5}
+        strokeWidth={3}
       />
       <Path
         d="M214 164c12-8 14-18 8-28"

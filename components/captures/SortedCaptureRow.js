@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { getCaptureTitle } from "../../domain/captures/captureText";
-import { Card, Divider, MenuButton, TextButton } from "../ui";
+import { Card, Divider, MenuButton } from "../ui";
 import { CapturePreview } from "./CapturePreview";
 import { TargetRow } from "./TargetRow";
 
@@ -16,9 +16,7 @@ export function SortedCaptureRow({ capture, actions }) {
       <TargetRow
         capture={capture}
         onOpen={actions.openTarget}
-        trailing={
-          <TextButton label="Back to inbox" onPress={() => actions.reopenCapture(capture)} />
-        }
+        action={{ label: "Back to inbox", onPress: () => actions.reopenCapture(capture) }}
       />
     </Card>
   );

@@ -3,10 +3,10 @@ import { TARGET_TYPE_LABELS } from "../../domain/captures/captureText";
 import { ListRow } from "../ui";
 
 /** Links a sorted capture to the note, task or project that it became. */
-export function TargetRow({ capture, trailing, onOpen }) {
+export function TargetRow({ capture, action, onOpen }) {
   const icon = ITEM_ICONS[capture.sortedToType];
   if (capture.targetTitle === null) {
-    return <ListRow color="textMuted" icon={icon} label="No longer here" trailing={trailing} />;
+    return <ListRow color="textMuted" icon={icon} label="No longer here" action={action} />;
   }
   return (
     <ListRow
@@ -16,7 +16,7 @@ export function TargetRow({ capture, trailing, onOpen }) {
       label={capture.targetTitle}
       onPress={() => onOpen(capture)}
       role="link"
-      trailing={trailing}
+      action={action}
     />
   );
 }

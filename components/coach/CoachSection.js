@@ -8,7 +8,7 @@ import { openSheet } from "../../context/sheets";
 import { spacing } from "../../design";
 import { AI_PROVIDERS } from "../../domain/aiProviders";
 import { useAiSettings, useKeyTest, useProviderReset } from "../../hooks/coach/aiSettings";
-import { ListGroup, ListRow, PickerRow, Text, TextButton } from "../ui";
+import { ListGroup, ListRow, PickerRow, Text } from "../ui";
 import { KeyTestBanner } from "./KeyTestBanner";
 
 const PROVIDER_OPTIONS = [
@@ -44,7 +44,7 @@ export function CoachSection() {
             icon={KeyRound}
             label={keySuffix ? "API key" : "Add your API key"}
             onPress={openKeySheet}
-            trailing={keySuffix && <TextButton label="Test key" onPress={() => testKey()} />}
+            action={keySuffix && { label: "Test key", onPress: () => testKey() }}
           />
         )}
         {keySuffix && (

@@ -16,13 +16,15 @@ const MIN_DIAL_SIZE = 150;
 const MAX_DIAL_SIZE = 420;
 /** The height of everything on the screen except the dial. */
 const CONTROLS_HEIGHT = 500;
+const LARGE_TEXT_CONTROLS_HEIGHT = 630;
 
 export function FocusContent({ page, controller }) {
   const { timer, project } = page;
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const { contentWidth } = usePageLayout();
-  const freeHeight = height - insets.top - insets.bottom - CONTROLS_HEIGHT;
+  const { contentWidth, hasLargeText } = usePageLayout();
+  const controlsHeight = hasLargeText ? LARGE_TEXT_CONTROLS_HEIGHT : CONTROLS_HEIGHT;
+  const freeHeight = height - insets.top - insets.bottom - controlsHeight;
   const dialSize = clamp(
     Math.min(freeHeight, contentWidth - spacing.hero),
     MIN_DIAL_SIZE,

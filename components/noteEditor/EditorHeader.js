@@ -43,6 +43,7 @@ export function EditorHeader({ editor, isNew, onOpenMenu }) {
         <Text
           align="center"
           color="textMuted"
+          maxFontSizeMultiplier={layout.maxHeaderFontScale}
           style={isEditing && styles.offsetStatus}
           variant="label"
         >

@@ -19,7 +19,13 @@ export function AccountSection({ counts }) {
         <Avatar displayName={user.displayName} />
         <View style={styles.texts}>
           <Text variant="cardTitle">{user.displayName}</Text>
-          <Text color="textSecondary" selectable variant="supporting">
+          <Text
+            color="textSecondary"
+            ellipsizeMode="middle"
+            numberOfLines={1}
+            selectable
+            variant="supporting"
+          >
             {user.email}
           </Text>
         </View>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../design";
 import { useManualSync, useSyncSummary } from "../../hooks/profile/syncStatus";
-import { ListRow, ProgressBar, TextButton } from "../ui";
+import { ListRow, ProgressBar } from "../ui";
 
 const STATE_ICONS = {
   synced: { icon: CloudCheck, iconColor: "growth" },
@@ -25,9 +25,7 @@ export function SyncStatusRow({ counts }) {
         {...STATE_ICONS[state]}
         description={caption}
         label={title}
-        trailing={
-          <TextButton isDisabled={state === "offline"} label="Sync now" onPress={startSync} />
-        }
+        action={{ label: "Sync now", isDisabled: state === "offline", onPress: startSync }}
       />
       {ratio !== undefined && (
         <View style={styles.progress}>

@@ -46,6 +46,7 @@ export const TaskRow = memoizeRow(function TaskRow({
           </Text>
           {Boolean(dueLabel || isRepeating || caption || task.description) && (
             <View style={styles.details}>
+              {task.description ? <Icon color="textMuted" icon={AlignLeft} size={13} /> : null}
               {dueLabel && (
                 <Text color={due.isOverdue ? "danger" : "textMuted"} variant="caption">
                   {dueLabel}
@@ -64,7 +65,6 @@ export const TaskRow = memoizeRow(function TaskRow({
                   {caption}
                 </Text>
               ) : null}
-              {task.description ? <Icon color="textMuted" icon={AlignLeft} size={13} /> : null}
             </View>
           )}
         </View>
@@ -97,10 +97,11 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     gap: spacing.sm,
     minHeight: layout.rowHeight - 2,
-    paddingVertical: 6,
+    paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
   details: { alignItems: "center", columnGap: spacing.sm, flexDirection: "row", flexWrap: "wrap" },
   repeat: { alignItems: "center", flexDirection: "row", gap: spacing.xs },
-  caption: { flexShrink: 1 },
+  // A caption is cut to this width before it takes a line of its own.
+  caption: { flexBasis: 64, flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 import Calendar from "lucide-react-native/icons/calendar";
 
-import { ListRow, TextButton } from "../ui";
+import { ListRow } from "../ui";
 
 /** Shows the due date and any typed repeat that `draft` would get. `typedDue` comes from `useTypedDueDate`. */
 export function TypedDueRow({ draft, typedDue }) {
@@ -13,14 +13,12 @@ export function TypedDueRow({ draft, typedDue }) {
       }
       icon={Calendar}
       label={typedDue.formatDue(typedDue.applyDate(draft))}
-      trailing={
-        hasDate && (
-          <TextButton
-            color="textSecondary"
-            label={typedDue.isEnabled ? "Keep as text" : "Use typed date"}
-            onPress={() => typedDue.setIsEnabled(!typedDue.isEnabled)}
-          />
-        )
+      action={
+        hasDate && {
+          color: "textSecondary",
+          label: typedDue.isEnabled ? "Keep as text" : "Use typed date",
+          onPress: () => typedDue.setIsEnabled(!typedDue.isEnabled),
+        }
       }
     />
   );

@@ -58,7 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary },
-  secondary: { backgroundColor: colors.raised },
+  secondary: { backgroundColor: colors.raised, borderColor: colors.border, borderWidth: 1 },
   danger: { backgroundColor: colors.dangerSoft },
   harvest: { backgroundColor: colors.harvestFill },
 }));

@@ -5,9 +5,13 @@ import { layout, spacing } from "../../design";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { TextButton } from "./TextButton";
 import { Touchable } from "./Touchable";
 
-/** A row of a `ListGroup`. `trailing` is a separate control beside the row's own touch target. */
+/**
+ * A row of a `ListGroup`. `trailing` is a separate control beside the row's own touch target.
+ * `action` holds the props of a `TextButton` there, which moves under the row in large text.
+ */
 export function ListRow({
   icon,
   label,
@@ -16,8 +20,9 @@ export function ListRow({
   color = "text",
   iconColor = color === "text" ? "textSecondary" : color,
   trailing,
+  action,
   onPress,
-  hasChevron = Boolean(onPress) && !trailing,
+  hasChevron = Boolean(onPress) && !trailing && !action,
   ...touchableProps
 }) {
   const { hasLargeText } = usePageLayout();
@@ -52,7 +57,7 @@ export function ListRow({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={action && hasLargeText ? styles.stackedRow : styles.row}>
       {onPress ? (
         <Touchable
           label={[label, description, value].filter(Boolean).join(", ")}
@@ -66,20 +71,23 @@ export function ListRow({
         <View style={styles.content}>{content}</View>
       )}
       {trailing}
+      {action && <TextButton {...action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { alignItems: "center", flexDirection: "row", gap: spacing.xs },
+  stackedRow: { paddingBottom: spacing.xs },
   content: {
     alignItems: "center",
-    flex: 1,
     flexDirection: "row",
+    flexShrink: 1,
     gap: spacing.md,
     minHeight: layout.rowHeight,
     paddingVertical: spacing.sm,
+    width: "100%",
   },
   texts: { flex: 1 },
-  sideValue: { maxWidth: "52%", textAlign: "right" },
+  sideValue: { maxWidth: "58%", textAlign: "right" },
 });

@@ -4,12 +4,14 @@ import { View } from "react-native";
 
 import { createThemedStyles } from "../../context/theme";
 import { layout, radius, spacing } from "../../design";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { TextInput } from "./TextInput";
 
 export function SearchField({ label, value, onChangeText, ...inputProps }) {
   const styles = useStyles();
+  const { hasLargeText } = usePageLayout();
   return (
     <View style={styles.field}>
       <Icon color="textMuted" icon={Search} size={18} />
@@ -20,7 +22,7 @@ export function SearchField({ label, value, onChangeText, ...inputProps }) {
         {...inputProps}
         label={label}
         onChangeText={onChangeText}
-        placeholder={label}
+        placeholder={hasLargeText ? "Search" : label}
         style={styles.input}
         value={value}
       />

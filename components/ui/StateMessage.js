@@ -30,6 +30,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingVertical: spacing.xxl,
   },
-  message: { maxWidth: 310 },
+  message: { maxWidth: 330 },
   button: { marginTop: spacing.md, paddingHorizontal: spacing.section },
 });

@@ -13,7 +13,7 @@ export function StumpIllustration() {
       <Ellipse
         cx={180}
         cy={226}
-        fill={tree.harvestedFoliage[4]}
+        fill={tree.straw}
         rx={29}
         ry={10}
         stroke={tree.bark}

@@ -5,33 +5,37 @@ import { createThemedStyles } from "../../context/theme";
 import { radius, spacing, typography } from "../../design";
 import { formatExcessLength } from "../../domain/fieldSchemas";
 import { countCodePoints } from "../../domain/text";
-import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { Text } from "./Text";
 import { TextInput } from "./TextInput";
 
 const COUNTER_THRESHOLD = 0.8;
 const LABEL_TOP = 10;
 
-/** A labelled input with its error. `lengthLimit` shows a counter; it never cuts the text. */
-export function TextField({
-  label,
-  value,
-  error,
-  placeholder,
-  lengthLimit,
-  onBlur,
-  style,
-  ...inputProps
+/** Only a multiline input wraps. These props make one submit on Return and take no line break. */
+function getWrappingProps({
+  submitBehavior = "blurAndSubmit",
+  returnKeyType = "done",
+  onChangeText,
 }) {
+  return {
+    multiline: true,
+    returnKeyType,
+    submitBehavior,
+    onChangeText: (text) => onChangeText(text.replace(/\s*\n/g, " ")),
+  };
+}
+
+/**
+ * A labelled input with its error. With a `lengthLimit` it shows a counter, never cuts the text,
+ * and wraps even a single line, so that a long title stays whole.
+ */
+export function TextField({ label, value, error, lengthLimit, onBlur, style, ...inputProps }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const { hasLargeText } = usePageLayout();
   const [isFocused, setIsFocused] = useState(false);
   const length = lengthLimit ? countCodePoints(value.trim()) : 0;
   const hasCounter = Boolean(lengthLimit) && length >= lengthLimit * COUNTER_THRESHOLD;
   const message = length > lengthLimit ? formatExcessLength(length - lengthLimit) : error;
-  // A single line would cut a placeholder in large text, so it wraps below the box instead.
-  const isPlaceholderBelow = hasLargeText && !inputProps.multiline;
   // The input fills the box under the label, so that a tap anywhere in the box focuses it.
   const paddingTop = LABEL_TOP + typography.caption.lineHeight * fontScale;
 
@@ -45,10 +49,10 @@ export function TextField({
       <View style={[styles.box, isFocused && styles.focusedBox, message && styles.invalidBox]}>
         <TextInput
           {...inputProps}
+          {...(lengthLimit && !inputProps.multiline && getWrappingProps(inputProps))}
           label={label}
           onBlur={handleBlur}
           onFocus={() => setIsFocused(true)}
-          placeholder={isPlaceholderBelow ? undefined : placeholder}
           style={[
             styles.input,
             { paddingTop },
@@ -63,11 +67,6 @@ export function TextField({
           </Text>
         </View>
       </View>
-      {isPlaceholderBelow && placeholder && !value && !message ? (
-        <Text color="textMuted" style={styles.hint} variant="caption">
-          {placeholder}
-        </Text>
-      ) : null}
       {(Boolean(message) || hasCounter) && (
         <View style={styles.footer}>
           <Text aria-live="polite" color="danger" style={styles.message} variant="label">
@@ -103,9 +102,8 @@ const useStyles = createThemedStyles((colors) => ({
     position: "absolute",
     right: spacing.lg,
   },
-  input: { minHeight: 60, paddingBottom: 10, paddingHorizontal: spacing.lg },
-  multilineInput: { maxHeight: 240, minHeight: 108 },
-  hint: { paddingHorizontal: spacing.xs },
+  input: { maxHeight: 240, minHeight: 60, paddingBottom: 10, paddingHorizontal: spacing.lg },
+  multilineInput: { minHeight: 108 },
   footer: { flexDirection: "row", gap: spacing.md, paddingHorizontal: spacing.xs },
   message: { flex: 1 },
 }));

@@ -1,5 +1,3 @@
-import { TextInput } from "react-native";
-
 import { createFakeAiProvider } from "../fakes/aiProvider";
 import { createConnectivity } from "./connectivity";
 import { DatePicker } from "./DatePicker";
@@ -16,6 +14,7 @@ import { applyNativeLayoutBehavior } from "./nativeLayout";
 import { createNotifier } from "./notifier";
 import { secretStore } from "./secretStore";
 import { sharing } from "./sharing";
+import { SheetTextInput } from "./SheetTextInput";
 import { createSqlite } from "./sqlite";
 
 /** Stand-ins for what a browser lacks, in the shape of `createDeviceServices`. */
@@ -41,7 +40,7 @@ export function createBrowserServices(apiUrl) {
     mediaFiles,
     secretStore,
     sharing,
-    SheetTextInput: TextInput,
+    SheetTextInput,
     sqlite: createSqlite(),
     systemAppearance: { applyAppearance() {} },
   };

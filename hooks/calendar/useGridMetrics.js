@@ -23,7 +23,7 @@ export function useGridMetrics(dayCount) {
   const spareWidth = width - 2 * padding - dayCount * layout.touchTarget;
   const gutterWidth = labelWidth <= spareWidth ? labelWidth : 0;
   const dayWidth = (width - 2 * padding - gutterWidth) / dayCount;
-  const minuteHeight = (HOUR_HEIGHTS[view] * scale) / 60;
+  const minuteHeight = Math.max(HOUR_HEIGHTS[view], HOUR_HEIGHTS.week * scale) / 60;
   return {
     dayCount,
     padding,

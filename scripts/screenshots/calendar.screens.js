@@ -17,6 +17,7 @@ test("the calendar and a block", { tag: "@main" }, async ({ openDevice }) => {
   await pressControl(page, /Lab call, Tuesday/);
   await saveScreenshot(page, "calendar-overlap");
   await pressControl(page, "Close");
+  await page.locator("[role=dialog]").waitFor({ state: "detached" });
   await pressControl(page, /^Write 300 words, Tuesday/);
   await saveScreenshot(page, "calendar-block");
   await pressControl(page, "Edit");
@@ -88,5 +89,5 @@ test("focus on a full-grown tree, and a dragged block", async ({ openDevice }) =
   await page.goto("/calendar");
   await getControl(page, /^Lab call/).hover();
   await page.mouse.down();
-  await saveScreenshot(page, "calendar-drag");
+  await saveScreenshot(page, "calendar-drag", { isPressed: true });
 });

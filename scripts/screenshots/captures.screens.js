@@ -1,4 +1,4 @@
-import { dragCapture } from "../../e2e/support/captureSteps";
+import { captureText, dragCapture } from "../../e2e/support/captureSteps";
 import { expect, test } from "../../e2e/support/fixtures";
 import { fillField, getText, pressControl } from "../../e2e/support/steps";
 import { openDemoAccount, saveScreenshot } from "./support";
@@ -21,8 +21,9 @@ test("the inbox and the Sort Wizard", { tag: "@main" }, async ({ openDevice }) =
 test("sorting by swipe, and the sorted list", async ({ openDevice }) => {
   const page = await openDemoInbox(openDevice);
   await dragCapture(page, /^View from the ridge trail, /, 100);
-  await saveScreenshot(page, "inbox-swipe");
+  await saveScreenshot(page, "inbox-swipe", { isPressed: true });
   await page.mouse.up();
+  await page.getByText("Turn this into…").waitFor();
   await saveScreenshot(page, "inbox-sort-note");
   await pressControl(page, "Task", "radio");
   await pressControl(page, "Add task");
@@ -62,6 +63,7 @@ test("the ways to capture", async ({ page }) => {
   await pressControl(page, "Capture text");
   await fillField(page, "Thought", "");
   await saveScreenshot(page, "inbox-empty");
+  await captureText(page, "Order seed trays");
   await pressControl(page, "Sorted", "radio");
   await saveScreenshot(page, "inbox-sorted-empty");
   await pressControl(page, "Capture a photo");
@@ -75,8 +77,11 @@ test("the ways to capture", async ({ page }) => {
 test("a camera and a microphone that fail to start", async ({ page }) => {
   await page.evaluate(() => {
     navigator.permissions.query = async () => ({ state: "granted" });
-    navigator.mediaDevices.getUserMedia = () =>
-      Promise.reject(new DOMException("Device in use", "NotReadableError"));
+    navigator.mediaDevices.getUserMedia = async ({ video }) => {
+      const isPermissionRequest = video === true;
+      if (isPermissionRequest) return new MediaStream();
+      throw new DOMException("Device in use", "NotReadableError");
+    };
   });
   await pressControl(page, "Inbox", "tab");
   await pressControl(page, "Capture a photo");

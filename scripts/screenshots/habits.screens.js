@@ -28,6 +28,7 @@ test("an archived habit", async ({ openDevice }) => {
   await pressControl(page, "Habit menu");
   await saveScreenshot(page, "habit-menu");
   await pressControl(page, "Archive");
+  await getText(page, "Restore").waitFor();
   await saveScreenshot(page, "habit-archived");
   await pressControl(page, "Back");
   await pressControl(page, /^Archived/);

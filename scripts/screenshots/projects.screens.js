@@ -28,7 +28,7 @@ test("the project list and the canvas", { tag: "@main" }, async ({ openDevice })
   await pressControl(page, "Harvest", "radio");
   await openProject(page, "Kitchen remodel");
   await saveScreenshot(page, "canvas-harvested");
-  await page.getByRole("checkbox").first().locator("+ [role=button]").click();
+  await pressControl(page, "Set the budget");
   await saveScreenshot(page, "task-read-only");
 });
 
@@ -87,12 +87,13 @@ test("a first project, from empty to harvest", async ({ page }) => {
   await saveScreenshot(page, "canvas-empty");
   await addTasks(page, ["Dig the bed", "Sow the beans"]);
   await completeTasks(page, ["Dig the bed", "Sow the beans"]);
-  await saveScreenshot(page, "canvas-task-done");
+  await saveScreenshot(page, "canvas-task-done", { timeoutMs: 600 });
   await pressControl(page, "Harvest");
   await fillField(page, "What did I gain?", "Beans are easier than I thought.");
   await saveScreenshot(page, "canvas-harvest-form");
   await pressControl(page, "Harvest and seal");
-  await saveScreenshot(page, "canvas-harvest-celebration");
+  await getControl(page, "Reopen").waitFor();
+  await saveScreenshot(page, "canvas-harvest-celebration", { timeoutMs: 400 });
   await pressControl(page, "Back");
   await saveScreenshot(page, "projects-all-harvested");
   await pressControl(page, "Seed", "radio");

@@ -7,7 +7,7 @@ import { listAccessibilityViolations } from "../../e2e/support/accessibility";
 import { createEmail, expect, test } from "../../e2e/support/fixtures";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
-const ANIMATION_DURATION_MS = 600;
+const IDLE_TIMING = { idleMs: 500, timeoutMs: 3000 };
 const PUSH_BATCH_SIZE = 1000;
 
 export { openDemoAccount } from "../../e2e/support/demoAccount";
@@ -27,24 +27,50 @@ export async function openAccountWithRecords(openDevice, records, options) {
   return openDevice({ email, ...options });
 }
 
+/** Runs in the page. Resolves once the document has not changed for `idleMs`, or after `timeoutMs`. */
+function waitForIdleDocument({ idleMs, timeoutMs }) {
+  return new Promise((resolve) => {
+    let idleTimeoutId = setTimeout(finishWait, idleMs);
+    const observer = new MutationObserver(() => {
+      clearTimeout(idleTimeoutId);
+      idleTimeoutId = setTimeout(finishWait, idleMs);
+    });
+
+    function finishWait() {
+      observer.disconnect();
+      resolve();
+    }
+
+    observer.observe(document.body, { attributes: true, childList: true, subtree: true });
+    setTimeout(finishWait, timeoutMs);
+  });
+}
+
+async function takeScreenshot(page, { timeoutMs = IDLE_TIMING.timeoutMs, ...options } = {}) {
+  await page.evaluate(waitForIdleDocument, { ...IDLE_TIMING, timeoutMs });
+  return page.screenshot(options);
+}
+
 /** Returns a screenshot as an HTML `img` tag, for a page that joins several. */
 export async function captureImageTag(page, options) {
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
-  const image = await page.screenshot(options);
+  const image = await takeScreenshot(page, options);
   return `<img alt="" src="data:image/png;base64,${image.toString("base64")}">`;
 }
 
-export async function writeScreenshot(page, name) {
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.screenshot({
+export async function writeScreenshot(page, name, timeoutMs) {
+  await takeScreenshot(page, {
+    timeoutMs,
     path: path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`),
   });
 }
 
-/** Writes a screenshot of the app. An accessibility violation fails the test after its last step. */
-export async function saveScreenshot(page, name) {
-  await writeScreenshot(page, name);
+/**
+ * Writes a screenshot of the app. An accessibility violation fails the test after its last step.
+ * A short `timeoutMs` catches an animation. With `isPressed`, a control is dimmed under the pointer.
+ */
+export async function saveScreenshot(page, name, { timeoutMs, isPressed = false } = {}) {
+  await writeScreenshot(page, name, timeoutMs);
   // The projects for other sizes repeat the colors of the light one.
-  const checksContrast = "colorScheme" in test.info().project.use;
+  const checksContrast = !isPressed && "colorScheme" in test.info().project.use;
   expect.soft(await listAccessibilityViolations(page, { checksContrast }), name).toEqual([]);
 }
