@@ -38,14 +38,17 @@ export function TileLabel({ title, caption, color, isDone = false, frame }) {
     );
   }
 
-  if (isCompact && width < estimateUprightWidth(title) * fontScale && height > width) {
+  const uprightWidth = estimateUprightWidth(title) * fontScale;
+  if (isCompact && width < uprightWidth && height > width) {
+    // One line ends in an ellipsis, where two would break a word.
+    const rotatedLineCount = height - 2 * VERTICAL_PADDING < uprightWidth ? 1 : countLines(width);
     const rotatedFrame = {
       width: height,
       height: width,
       left: (width - height) / 2,
       top: (height - width) / 2,
     };
-    return <View style={[styles.rotated, rotatedFrame]}>{renderTitle(countLines(width))}</View>;
+    return <View style={[styles.rotated, rotatedFrame]}>{renderTitle(rotatedLineCount)}</View>;
   }
   if (isCompact) return <View style={styles.compact}>{renderTitle(lineCount)}</View>;
 
@@ -73,7 +76,7 @@ const styles = StyleSheet.create({
   compact: { paddingLeft: 3, paddingRight: 1, paddingTop: 3 },
   rotated: {
     justifyContent: "center",
-    paddingHorizontal: 4,
+    paddingHorizontal: VERTICAL_PADDING,
     position: "absolute",
     transform: [{ rotate: "90deg" }],
   },

@@ -15,8 +15,8 @@ import { SlotLayer } from "./SlotLayer";
 import { SwipePager } from "./SwipePager";
 import { TileTarget } from "./TileTarget";
 
-/** How much of the grid is shown before and after the minute that it scrolls to. */
-const SCROLL_MARGIN_MINUTES = { before: 90, after: 30 };
+/** The least of the grid that is shown before and after the minute that it scrolls to. */
+const SCROLL_MARGIN_MINUTES = { before: 45, after: 30 };
 
 /** The hours of `days`. Each new `scrollTarget`, `{minute}`, is scrolled into view. */
 export function TimeGrid({ days, isEmpty, scrollTarget, onChangePage, onPressSlot, onDrop }) {
@@ -35,7 +35,8 @@ export function TimeGrid({ days, isEmpty, scrollTarget, onChangePage, onPressSlo
     const lastMinute =
       firstMinute + viewportHeight / grid.minuteHeight - SCROLL_MARGIN_MINUTES.after;
     if (firstMinute > 0 && minute >= firstMinute && minute <= lastMinute) return;
-    const y = Math.max(0, minute - SCROLL_MARGIN_MINUTES.before) * grid.minuteHeight;
+    const firstHour = Math.floor(Math.max(0, minute - SCROLL_MARGIN_MINUTES.before) / 60);
+    const y = firstHour * 60 * grid.minuteHeight;
     scrollViewRef.current.scrollTo({ y, animated: false });
   });
   useEffect(() => {

@@ -3,6 +3,7 @@ import { Fragment, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { layout, spacing } from "../../design";
+import { formatNumber } from "../../domain/text";
 import { TaskRow } from "../tasks";
 import { Card, DisclosureRow, Divider, IconButton, MenuButton, Text, TextButton } from "../ui";
 
@@ -55,7 +56,7 @@ export function BranchCard({
           </Text>
           <Text color="textMuted" variant="label">
             {branch.tasks.length > 0
-              ? `${branch.doneTaskCount} of ${branch.tasks.length}`
+              ? `${formatNumber(branch.doneTaskCount)} of ${formatNumber(branch.tasks.length)}`
               : "No leaves"}
           </Text>
         </View>

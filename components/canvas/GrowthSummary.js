@@ -5,6 +5,7 @@ import { spacing } from "../../design";
 import { formatMinutes } from "../../domain/dateFormat";
 import { getStageProgress } from "../../domain/growth";
 import { describeNextStage, STAGE_LABELS } from "../../domain/projectText";
+import { formatNumber } from "../../domain/text";
 import { HabitDoneBadge } from "../projects";
 import { STAGE_ICONS } from "../tree";
 import { Badge, Icon, ProgressBar, Text } from "../ui";
@@ -19,7 +20,7 @@ export function GrowthSummary({ project }) {
           {describeNextStage(growthScore)}
         </Text>
         <HabitDoneBadge projectId={project.id} />
-        <Text variant="section">{growthScore}</Text>
+        <Text variant="section">{formatNumber(growthScore)}</Text>
       </View>
       <ProgressBar label="Growth" ratio={getStageProgress(growthScore).ratio} />
       {project.focusMinutes > 0 && (

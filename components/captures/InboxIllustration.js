@@ -8,7 +8,12 @@ export function InboxIllustration() {
   const { tree } = useColors();
   return (
     <Illustration>
-      <Path d="M143 206h74l19 30v16H124v-16Z" fill={tree.root} stroke={tree.bark} strokeWidth={3} />
+      <Path
+        d="M143 206h74l19 30v16H124v-16ZM143 206v20m0 0l-6 10M217 206v20m0 0l6 10M143 226h74"
+        fill={tree.openLeafFill}
+        stroke={tree.bark}
+        strokeWidth={3}
+      />
       <Path
         d="M124 236h33l7 11h32l7-11h33v23q0 8-8 8h-96q-8 0-8-8Z"
         fill={tree.straw}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../design";
 import { getStageProgress } from "../../domain/growth";
 import { describeOpenTasks, HABIT_DONE_LABEL, STAGE_LABELS } from "../../domain/projectText";
-import { formatCount } from "../../domain/text";
+import { formatCount, formatNumber } from "../../domain/text";
 import { useHasHabitDoneToday } from "../../hooks/habits/habitQueries";
 import { ProjectTree, STAGE_ICONS } from "../tree";
 import { Card, Icon, memoizeRow, ProgressBar, Text } from "../ui";
@@ -45,7 +45,7 @@ export const ProjectCard = memoizeRow(function ProjectCard({ project, width, onP
           <Text color="textMuted" style={styles.caption} variant="caption">
             {STAGE_LABELS[stage]}
           </Text>
-          <Text variant="captionStrong">{growthScore}</Text>
+          <Text variant="captionStrong">{formatNumber(growthScore)}</Text>
         </View>
         <ProgressBar
           label="Growth"

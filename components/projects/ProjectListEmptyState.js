@@ -1,4 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
+import { StyleSheet, View } from "react-native";
 
 import { SAPLING_SCORE, TREE_SCORE } from "../../domain/growth";
 import { ProjectTree } from "../tree";
@@ -7,9 +8,11 @@ import { BasketIllustration } from "./BasketIllustration";
 import { SeedPacketIllustration } from "./SeedPacketIllustration";
 import { SpadeIllustration } from "./SpadeIllustration";
 
+const ILLUSTRATION_HEIGHT = 260;
+
 function renderTree(stage, growthScore) {
   const project = { id: "empty-state", growthScore, stage, answeredQuestions: [], branches: [] };
-  return <ProjectTree height={260} project={project} width={288} />;
+  return <ProjectTree height={ILLUSTRATION_HEIGHT} project={project} width={288} />;
 }
 
 const FIRST_PROJECT_STATE = {
@@ -49,13 +52,19 @@ const FILTER_STATES = {
 };
 
 export function ProjectListEmptyState({ stageFilter, hasProjects, onCreate }) {
-  const { canCreate, ...messageProps } = hasProjects
+  const { canCreate, illustration, ...messageProps } = hasProjects
     ? FILTER_STATES[stageFilter]
     : FIRST_PROJECT_STATE;
   return (
     <EmptyState
       {...messageProps}
       action={canCreate && { label: "Plant a seed", icon: Plus, onPress: onCreate }}
+      illustration={<View style={styles.illustration}>{illustration}</View>}
     />
   );
 }
+
+// One height keeps the title in place from filter to filter.
+const styles = StyleSheet.create({
+  illustration: { height: ILLUSTRATION_HEIGHT, justifyContent: "flex-end" },
+});

@@ -82,5 +82,5 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.xl,
     width: "100%",
   },
-  texts: { gap: spacing.sm, padding: spacing.xs },
+  texts: { gap: spacing.sm, paddingVertical: spacing.xs },
 }));

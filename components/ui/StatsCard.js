@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../design";
+import { formatNumber } from "../../domain/text";
 import { Card } from "./Card";
 import { Text } from "./Text";
 
@@ -10,7 +11,7 @@ export function StatsCard({ stats }) {
     <Card style={styles.card}>
       {stats.map(({ value, label }) => (
         <View accessible key={label} style={styles.stat}>
-          <Text variant="heading">{value}</Text>
+          <Text variant="heading">{typeof value === "number" ? formatNumber(value) : value}</Text>
           <Text color="textMuted" variant="caption">
             {label}
           </Text>
