@@ -9,7 +9,7 @@ import { Card, DisclosureRow, Divider, IconButton, MenuButton, Text, TextButton 
 
 const TASK_PAGE_SIZE = 15;
 // The most rows that a phone shows under the tree.
-const FIRST_FRAME_TASK_COUNT = 4;
+const FIRST_FRAME_TASK_COUNT = 5;
 
 function TaskRows({ tasks, isFirstFrame, ...rowProps }) {
   const [limit, setLimit] = useState(TASK_PAGE_SIZE);

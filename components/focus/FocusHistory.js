@@ -17,10 +17,26 @@ const PERIOD_OPTIONS = [
   { value: null, label: "All time" },
 ];
 
+// As `ListHeaderComponent`, the summary would add its height in off-screen rows to the first frame.
+const SUMMARY_ROW = { key: "summary", type: "summary" };
+
 export function FocusHistory({ history, dayCount, onSelectDayCount, onOpenMenu, onEndReached }) {
   const { today, timeZone } = useClock();
+  const periodControl = (
+    <SegmentedControl onChange={onSelectDayCount} options={PERIOD_OPTIONS} value={dayCount} />
+  );
 
   function renderRow({ item: row }) {
+    if (row === SUMMARY_ROW) {
+      return (
+        <View style={styles.summary}>
+          {periodControl}
+          {history.projectTotals.length > 0 && (
+            <ProjectMinutesChart totals={history.projectTotals} />
+          )}
+        </View>
+      );
+    }
     if (row.type === "session") {
       return (
         <CardRow isFirst={row.isFirst} isLast={row.isLast}>
@@ -40,9 +56,6 @@ export function FocusHistory({ history, dayCount, onSelectDayCount, onOpenMenu, 
     );
   }
 
-  const periodControl = (
-    <SegmentedControl onChange={onSelectDayCount} options={PERIOD_OPTIONS} value={dayCount} />
-  );
   if (history.sessions.length === 0) {
     return (
       <ScreenScrollView>
@@ -64,17 +77,9 @@ export function FocusHistory({ history, dayCount, onSelectDayCount, onOpenMenu, 
   return (
     <ScreenList
       bottomPadding={spacing.xxl}
-      data={buildHistoryRows(history.sessions, timeZone)}
+      data={[SUMMARY_ROW, ...buildHistoryRows(history.sessions, timeZone)]}
       getItemType={(row) => row.type}
       keyExtractor={(row) => row.key}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {periodControl}
-          {history.projectTotals.length > 0 && (
-            <ProjectMinutesChart totals={history.projectTotals} />
-          )}
-        </View>
-      }
       onEndReached={onEndReached}
       renderItem={renderRow}
     />
@@ -82,7 +87,7 @@ export function FocusHistory({ history, dayCount, onSelectDayCount, onOpenMenu, 
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xl },
+  summary: { gap: spacing.xl },
   day: {
     alignItems: "baseline",
     flexDirection: "row",

@@ -1,10 +1,12 @@
+import { StyleSheet } from "react-native";
+
 import { useClock } from "../../context/clock";
 import { formatInstantTime, formatMinutes } from "../../domain/dateFormat";
 import { joinCaption } from "../../domain/text";
 import { openItem } from "../../hooks/common/itemActions";
-import { ListRow, MenuButton, Text } from "../ui";
+import { ListRow, memoizeRow, MenuButton, Text } from "../ui";
 
-export function SessionRow({ session, onOpenMenu }) {
+export const SessionRow = memoizeRow(function SessionRow({ session, onOpenMenu }) {
   const clock = useClock();
   const startTime = formatInstantTime(session.startedAt, clock);
   const length = session.completed ? formatMinutes(session.plannedMin) : "Stopped early";
@@ -18,7 +20,7 @@ export function SessionRow({ session, onOpenMenu }) {
       trailing={
         <>
           {session.completed && (
-            <Text color="growth" variant="label">
+            <Text color="growth" style={styles.points} variant="label">
               +{session.pointsAwarded}
             </Text>
           )}
@@ -32,4 +34,6 @@ export function SessionRow({ session, onOpenMenu }) {
       }
     />
   );
-}
+});
+
+const styles = StyleSheet.create({ points: { flexShrink: 0 } });

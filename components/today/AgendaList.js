@@ -44,6 +44,9 @@ const EMPTY_STATES = {
   },
 };
 
+// As `ListHeaderComponent`, the header would add its height in off-screen rows to the first frame.
+const LEAD_ROW = { key: "lead", type: "lead" };
+
 function buildRows(section) {
   const { key, itemType, items, moreAction } = section;
   const cardRows = items.map((item) => ({ key: item.id, type: itemType, item }));
@@ -81,6 +84,7 @@ export function AgendaList({ view, sections, header, onEndReached }) {
   }
 
   function renderRow({ item: row }) {
+    if (row === LEAD_ROW) return header;
     if (row.type === "header") {
       return (
         <View style={styles.header}>
@@ -106,10 +110,9 @@ export function AgendaList({ view, sections, header, onEndReached }) {
   return (
     <ScreenList
       bottomPadding={spacing.lg}
-      data={rows}
+      data={header ? [LEAD_ROW, ...rows] : rows}
       getItemType={(row) => row.type}
       keyExtractor={(row) => row.key}
-      ListHeaderComponent={header}
       onEndReached={onEndReached}
       ref={listRef}
       renderItem={renderRow}

@@ -1,6 +1,6 @@
 import FolderInput from "lucide-react-native/icons/folder-input";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { useClock } from "../../context/clock";
 import { openMenu, openSheet } from "../../context/sheets";
@@ -22,25 +22,28 @@ export function useFocusHistoryController() {
   const runMove = useDatabaseAction(moveFocusSession, { undoMessage: "Session moved" });
   const runDelete = useDatabaseAction(deleteFocusSession, { undoMessage: "Session deleted" });
 
-  function openSessionMenu({ id, projectId, plannedMin }) {
-    const options = projectOptions.filter((option) => option.value !== projectId);
-    const picker = {
-      title: "Move to",
-      options,
-      onSelect: (value) => runMove({ id, projectId: value }),
-    };
-    openMenu({
-      title: `${plannedMin}-minute session`,
-      actions: [
-        options.length > 0 && {
-          label: "Move",
-          icon: FolderInput,
-          onPress: () => openSheet("picker", picker),
-        },
-        { label: "Delete", icon: Trash2, isDestructive: true, onPress: () => runDelete(id) },
-      ],
-    });
-  }
+  const openSessionMenu = useCallback(
+    ({ id, projectId, plannedMin }) => {
+      const options = projectOptions.filter((option) => option.value !== projectId);
+      const picker = {
+        title: "Move to",
+        options,
+        onSelect: (value) => runMove({ id, projectId: value }),
+      };
+      openMenu({
+        title: `${plannedMin}-minute session`,
+        actions: [
+          options.length > 0 && {
+            label: "Move",
+            icon: FolderInput,
+            onPress: () => openSheet("picker", picker),
+          },
+          { label: "Delete", icon: Trash2, isDestructive: true, onPress: () => runDelete(id) },
+        ],
+      });
+    },
+    [projectOptions, runDelete, runMove],
+  );
 
   function loadNextPage() {
     if (historyQuery.data?.hasMore && !historyQuery.isFetching) raiseLimit();
