@@ -1,3 +1,4 @@
+import { groupBy } from "es-toolkit/array/groupBy";
 import { isEqual } from "es-toolkit/predicate/isEqual";
 
 import { REFERENCE_COLLECTIONS } from "../domain/conflicts/fieldTexts";
@@ -52,33 +53,41 @@ async function findReferenceTitles(reader, versions) {
   return titles;
 }
 
-/** Returns the record's `current` version (null if deleted) and its `copies`, or null without any. */
-export async function findConflict(reader, recordId) {
-  const rows = await selectRecords(
-    reader,
-    "SELECT * FROM conflictCopies WHERE recordId = ? ORDER BY createdAt DESC, id",
-    [recordId],
-  );
-  if (rows.length === 0) return null;
-
-  const { collection } = rows[0];
-  const current = await findRecord(reader, collection, recordId);
-  const copies = rows.map((row) => ({ id: row.id, record: parseCopiedRecord(row) }));
-  const versions = [current, ...copies.map((copy) => copy.record)];
-  return {
-    recordId,
-    collection,
-    title: getRecordTitle(collection, versions.find(Boolean)),
-    current,
-    copies,
-    referenceTitles: await findReferenceTitles(reader, versions),
-  };
+/** Returns the stored records that `copies` belong to, by id. */
+async function findCurrentRecords(reader, copies) {
+  const records = [];
+  for (const [collection, group] of Object.entries(groupBy(copies, (copy) => copy.collection))) {
+    const recordIds = group.map((copy) => copy.recordId);
+    records.push(...(await findRecords(reader, collection, recordIds)));
+  }
+  return new Map(records.map((record) => [record.id, record]));
 }
 
+/** Returns the `current` version (null if deleted) and the `copies` of each record that has any. */
 export async function findConflicts(reader, recordIds) {
-  const conflicts = [];
-  for (const recordId of recordIds) conflicts.push(await findConflict(reader, recordId));
-  return conflicts.filter(Boolean);
+  const rows = await selectRecords(
+    reader,
+    `SELECT * FROM conflictCopies WHERE recordId IN ${JSON_LIST} ORDER BY createdAt DESC, id`,
+    [JSON.stringify(recordIds)],
+  );
+  const allCopies = rows.map((row) => ({ ...row, record: parseCopiedRecord(row) }));
+  const copiesByRecordId = groupBy(allCopies, (copy) => copy.recordId);
+  const currentById = await findCurrentRecords(reader, allCopies);
+  const referenceTitles = await findReferenceTitles(reader, [
+    ...currentById.values(),
+    ...allCopies.map((copy) => copy.record),
+  ]);
+
+  return recordIds
+    .filter((recordId) => copiesByRecordId[recordId])
+    .map((recordId) => {
+      const copies = copiesByRecordId[recordId];
+      const { collection } = copies[0];
+      const current = currentById.get(recordId) ?? null;
+      const titledVersion = current ?? copies.find((copy) => copy.record)?.record;
+      const title = getRecordTitle(collection, titledVersion);
+      return { recordId, collection, title, current, copies, referenceTitles };
+    });
 }
 
 /** Makes the copy `id` the current version. The version that it replaces becomes a copy. */

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { listDifferences } from "../../domain/conflicts/versionDifferences";
 import { COLLECTION_NAMES } from "../../domain/recordSchemas";
-import { findConflict, restoreConflictCopy } from "../../storage/conflictCopies";
+import { findConflicts, restoreConflictCopy } from "../../storage/conflictCopies";
 import { saveConflictCopy } from "../../storage/editorWrites";
 import { deleteRecord, getRecordContent, updateRecord } from "../../storage/writePath";
 import { createTestDatabase } from "../../test/database";
@@ -54,7 +54,7 @@ describe.each(COLLECTION_NAMES.filter((name) => name !== "conflictCopies"))(
 
       await database.runWrite(restoreConflictCopy, copy.id);
 
-      const { current, copies } = await database.runRead(findConflict, older.id);
+      const [{ current, copies }] = await database.runRead(findConflicts, [older.id]);
       expect(getRecordContent(current)).toEqual(getRecordContent(older));
       expect(copies.map(({ record }) => record)).toEqual([newer]);
     });
@@ -93,10 +93,9 @@ test("a copy that holds an invalid record is listed without it", async () => {
     record: { title: 7 },
   });
 
-  expect(await database.runRead(findConflict, ID)).toMatchObject({
-    title: "Leaf",
-    copies: [{ record: null }],
-  });
+  expect(await database.runRead(findConflicts, [ID])).toMatchObject([
+    { title: "Leaf", copies: [{ record: null }] },
+  ]);
 });
 
 test("the comparison of a long text shows the changed line and its neighbors", () => {
