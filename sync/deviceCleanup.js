@@ -9,6 +9,10 @@ async function settleSteps(steps) {
   }
 }
 
+async function dismissNotifications(notifier) {
+  for (const { identifier } of await notifier.listDelivered()) await notifier.dismiss(identifier);
+}
+
 async function deleteMirroredEvents(deviceCalendar) {
   if ((await deviceCalendar.getPermission()).isGranted) await deviceCalendar.deleteMirror();
 }
@@ -20,6 +24,7 @@ async function deleteMirroredEvents(deviceCalendar) {
 export function releaseDevice({ deviceCalendar, exportFiles, notifier, secretStore }, userId) {
   return settleSteps([
     notifier.rescheduleAll([]),
+    dismissNotifications(notifier),
     deleteMirroredEvents(deviceCalendar),
     exportFiles.deleteAllFiles(),
     secretStore.deleteAllSecrets(getSecretPrefix(userId)),

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { WebSocket } from "ws";
 
 import { createMemoryCalendar } from "../dev/fakes/memoryCalendar";
+import { createRecordingNotifier } from "../dev/fakes/recordingNotifier";
 import { createSessionManager } from "../sync/sessionManager";
 import { addTestShortcuts } from "./database";
 import { createEmail } from "./email";
@@ -26,7 +27,7 @@ export async function createSessionDevice(email = createEmail()) {
     googleSignIn: { requestIdToken: jest.fn(async () => `dev:${email}`) },
     locale: { getSettings: () => ({ timeZone: "UTC" }) },
     mediaFiles: createFakeMediaFiles(),
-    notifier: { getPermission: async () => ({ isGranted: false }), rescheduleAll: jest.fn() },
+    notifier: { ...createRecordingNotifier(), rescheduleAll: jest.fn() },
     secretStore: createFakeSecretStore(),
     sqlite: createNodeSqlite(),
   };

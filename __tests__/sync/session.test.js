@@ -110,6 +110,15 @@ test.each(["signOut", "deleteAccount"])("%s cancels every notification", async (
   expect(device.services.notifier.rescheduleAll).toHaveBeenLastCalledWith([]);
 });
 
+test("signing out dismisses the delivered notifications", async () => {
+  const { notifier } = device.services;
+  notifier.delivered.set("focus", { identifier: "focus", target: { type: "focus", id: "1" } });
+
+  await device.sessionManager.signOut();
+
+  expect(await notifier.listDelivered()).toEqual([]);
+});
+
 test("a 401 deletes only the token", async () => {
   await expireSession(device);
 
