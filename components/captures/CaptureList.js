@@ -50,8 +50,6 @@ export function CaptureList({ ref, page, actions, onEndReached }) {
     <ScreenList
       data={rows}
       getItemType={(row) => row.capture?.kind ?? "date"}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       keyExtractor={(row) => row.key}
       onEndReached={onEndReached}
       ref={ref}

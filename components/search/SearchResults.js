@@ -61,8 +61,6 @@ export function SearchResults({ results, onOpenResult, onSelectType, onEndReache
       bottomPadding={spacing.xxl}
       data={buildRows(groups)}
       getItemType={(row) => (row.result ? "result" : "header")}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       keyExtractor={(row) => row.key}
       onEndReached={onEndReached}
       ref={listRef}

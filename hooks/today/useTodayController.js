@@ -1,3 +1,4 @@
+import { mapValues } from "es-toolkit/object/mapValues";
 import { useState } from "react";
 
 import { useClock } from "../../context/clock";
@@ -8,11 +9,12 @@ import { formatNumber } from "../../domain/text";
 import { rescheduleOverdueTasks } from "../../storage/tasks";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
 import { useNow } from "../common/useNow";
+import { usePageLimit } from "../common/usePageLimit";
 import { useTodayPageQuery } from "./todayQueries";
 
 const PAGE_SIZE = 50;
 // A long overdue list must not push today's tasks off the screen.
-const INITIAL_LIMITS = { overdue: 5, due: PAGE_SIZE, tasks: PAGE_SIZE };
+const INITIAL_OVERDUE_LIMIT = 5;
 
 /**
  * @typedef {object} AgendaSection
@@ -28,7 +30,13 @@ export function useTodayController() {
   const clock = useClock();
   const { today, timeZone } = clock;
   const now = useNow();
-  const [{ view, limits }, setPage] = useState({ view: "today", limits: INITIAL_LIMITS });
+  const [view, setView] = useState("today");
+  const pageLimits = {
+    overdue: usePageLimit(PAGE_SIZE, INITIAL_OVERDUE_LIMIT),
+    due: usePageLimit(PAGE_SIZE),
+    tasks: usePageLimit(PAGE_SIZE),
+  };
+  const limits = mapValues(pageLimits, ({ limit }) => limit);
   const pageQuery = useTodayPageQuery({ view, limits });
   const runRescheduleOverdue = useDatabaseAction(rescheduleOverdueTasks, {
     undoMessage: "Moved to today",
@@ -36,8 +44,9 @@ export function useTodayController() {
 
   const occurrences = pageQuery.data?.agenda?.occurrences ?? [];
 
-  function raiseLimit(name) {
-    setPage({ view, limits: { ...limits, [name]: limits[name] + PAGE_SIZE } });
+  function selectView(nextView) {
+    setView(nextView);
+    for (const { resetLimit } of Object.values(pageLimits)) resetLimit();
   }
 
   function openAddForm() {
@@ -48,7 +57,7 @@ export function useTodayController() {
   function buildTaskSection(key, { tasks, unlistedCount }) {
     const moreAction = unlistedCount > 0 && {
       label: `Show more · ${formatNumber(unlistedCount)}`,
-      onPress: () => raiseLimit(key),
+      onPress: pageLimits[key].raiseLimit,
     };
     const items = addBlockLabels(tasks, occurrences, { ...clock, now });
     return { key, itemType: "task", items, moreAction };
@@ -85,7 +94,7 @@ export function useTodayController() {
   }
 
   function loadNextPage() {
-    if (pageQuery.data?.tasks?.length === limits.tasks) raiseLimit("tasks");
+    if (pageQuery.data?.tasks?.length === limits.tasks) pageLimits.tasks.raiseLimit();
   }
 
   return {
@@ -93,7 +102,7 @@ export function useTodayController() {
     pageQuery,
     upcomingOccurrence: findUpcomingOccurrence(occurrences, now),
     buildSections,
-    selectView: (nextView) => setPage({ view: nextView, limits: INITIAL_LIMITS }),
+    selectView,
     loadNextPage,
     openAddForm,
   };
