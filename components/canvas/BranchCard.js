@@ -4,15 +4,17 @@ import { StyleSheet, View } from "react-native";
 
 import { layout, spacing } from "../../design";
 import { formatNumber } from "../../domain/text";
+import { usePageLimit } from "../../hooks/common/usePageLimit";
 import { TaskRow } from "../tasks";
 import { Card, DisclosureRow, Divider, IconButton, MenuButton, Text, TextButton } from "../ui";
 
-const TASK_PAGE_SIZE = 15;
+const INITIAL_TASK_COUNT = 15;
+const TASK_PAGE_SIZE = 30;
 // The most rows that a phone shows under the tree.
 const FIRST_FRAME_TASK_COUNT = 5;
 
 function TaskRows({ tasks, isFirstFrame, ...rowProps }) {
-  const [limit, setLimit] = useState(TASK_PAGE_SIZE);
+  const { limit, raiseLimit } = usePageLimit(TASK_PAGE_SIZE, INITIAL_TASK_COUNT);
   return (
     <>
       {tasks.slice(0, isFirstFrame ? FIRST_FRAME_TASK_COUNT : limit).map((task) => (
@@ -22,10 +24,7 @@ function TaskRows({ tasks, isFirstFrame, ...rowProps }) {
         </Fragment>
       ))}
       {tasks.length > limit && (
-        <TextButton
-          label={`Show more (${tasks.length - limit})`}
-          onPress={() => setLimit(limit * 2)}
-        />
+        <TextButton label={`Show more (${tasks.length - limit})`} onPress={raiseLimit} />
       )}
     </>
   );
