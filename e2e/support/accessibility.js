@@ -39,7 +39,7 @@ async function listAxeViolations(page, { checksContrast = true } = {}) {
 /** Runs in the page. */
 function describeControls(elements) {
   return elements
-    .filter((element) => !element.closest('[aria-hidden="true"]'))
+    .filter((element) => element.isConnected && !element.closest('[aria-hidden="true"]'))
     .map((element) => ({
       role: element.matches("input, textarea") ? "textbox" : element.role,
       label: element.ariaLabel ?? element.textContent,

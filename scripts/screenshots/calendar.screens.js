@@ -89,5 +89,5 @@ test("focus on a full-grown tree, and a dragged block", async ({ openDevice }) =
   await page.goto("/calendar");
   await getControl(page, /^Lab call/).hover();
   await page.mouse.down();
-  await saveScreenshot(page, "calendar-drag", { isPressed: true });
+  await saveScreenshot(page, "calendar-drag", { isTransient: true });
 });

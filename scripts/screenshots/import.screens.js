@@ -23,5 +23,5 @@ test("a Loop export, a damaged file and a long import", async ({ page }) => {
   await saveScreenshot(page, "import-failed");
   await chooseImportFile(page, buildLargeVault());
   await pressControl(page, "Import");
-  await saveScreenshot(page, "import-progress");
+  await saveScreenshot(page, "import-progress", { isTransient: true });
 });

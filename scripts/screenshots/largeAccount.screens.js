@@ -52,10 +52,20 @@ test("a large account", async ({ openDevice }) => {
   const page = await openAccountWithRecords(openDevice, builder.records, { now });
   await pressControl(page, "Notes", "tab");
   await getText(page, /^1,?100 notes$/).waitFor({ timeout: 90_000 });
-  for (const tabName of ["Notes", "Inbox", "Calendar", "Week", "Forest"]) {
+  for (const tabName of ["Notes", "Inbox", "Calendar"]) {
     await pressControl(page, tabName, "tab");
     await saveScreenshot(page, `large-${tabName.toLowerCase()}`);
   }
+  await pressControl(page, "Week", "tab");
+  await getControl(page, /, Monday, /)
+    .first()
+    .waitFor();
+  await getControl(page, /, Sunday, /)
+    .first()
+    .waitFor();
+  await saveScreenshot(page, "large-week");
+  await pressControl(page, "Forest", "tab");
+  await saveScreenshot(page, "large-projects");
   await pressControl(page, /^Today, /);
   await saveScreenshot(page, "large-today");
   await pressControl(page, "Add leaf");

@@ -87,13 +87,14 @@ test("a first project, from empty to harvest", async ({ page }) => {
   await saveScreenshot(page, "canvas-empty");
   await addTasks(page, ["Dig the bed", "Sow the beans"]);
   await completeTasks(page, ["Dig the bed", "Sow the beans"]);
-  await saveScreenshot(page, "canvas-task-done", { timeoutMs: 600 });
+  await page.getByText("2 of 2").waitFor();
+  await saveScreenshot(page, "canvas-task-done", { isTransient: true });
   await pressControl(page, "Harvest");
   await fillField(page, "What did I gain?", "Beans are easier than I thought.");
   await saveScreenshot(page, "canvas-harvest-form");
   await pressControl(page, "Harvest and seal");
   await getControl(page, "Reopen").waitFor();
-  await saveScreenshot(page, "canvas-harvest-celebration", { timeoutMs: 400 });
+  await saveScreenshot(page, "canvas-harvest-celebration", { isTransient: true });
   await pressControl(page, "Back");
   await saveScreenshot(page, "projects-all-harvested");
   await pressControl(page, "Seed", "radio");

@@ -5,9 +5,10 @@ import { chunk } from "es-toolkit/array/chunk";
 import { createApiClient, createSession } from "../../api/apiClient";
 import { listAccessibilityViolations } from "../../e2e/support/accessibility";
 import { createEmail, expect, test } from "../../e2e/support/fixtures";
+import { waitForIdleDocument } from "./idleDocument";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
-const IDLE_TIMING = { idleMs: 500, timeoutMs: 3000 };
+const TRANSIENT_TIMEOUT_MS = 400;
 const PUSH_BATCH_SIZE = 1000;
 
 export { openDemoAccount } from "../../e2e/support/demoAccount";
@@ -27,50 +28,44 @@ export async function openAccountWithRecords(openDevice, records, options) {
   return openDevice({ email, ...options });
 }
 
-/** Runs in the page. Resolves once the document has not changed for `idleMs`, or after `timeoutMs`. */
-function waitForIdleDocument({ idleMs, timeoutMs }) {
-  return new Promise((resolve) => {
-    let idleTimeoutId = setTimeout(finishWait, idleMs);
-    const observer = new MutationObserver(() => {
-      clearTimeout(idleTimeoutId);
-      idleTimeoutId = setTimeout(finishWait, idleMs);
-    });
-
-    function finishWait() {
-      observer.disconnect();
-      resolve();
-    }
-
-    observer.observe(document.body, { attributes: true, childList: true, subtree: true });
-    setTimeout(finishWait, timeoutMs);
-  });
-}
-
-async function takeScreenshot(page, { timeoutMs = IDLE_TIMING.timeoutMs, ...options } = {}) {
-  await page.evaluate(waitForIdleDocument, { ...IDLE_TIMING, timeoutMs });
-  return page.screenshot(options);
-}
-
 /** Returns a screenshot as an HTML `img` tag, for a page that joins several. */
 export async function captureImageTag(page, options) {
-  const image = await takeScreenshot(page, options);
+  await waitForIdleDocument(page);
+  const image = await page.screenshot(options);
   return `<img alt="" src="data:image/png;base64,${image.toString("base64")}">`;
 }
 
-export async function writeScreenshot(page, name, timeoutMs) {
-  await takeScreenshot(page, {
-    timeoutMs,
-    path: path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`),
-  });
+export function writeScreenshot(page, directoryName, name) {
+  return page.screenshot({ path: path.join(OUTPUT_DIRECTORY, directoryName, `${name}.png`) });
+}
+
+/** The current theme comes first, which saves one switch. */
+async function listThemeNames(page) {
+  const isDark = await page.evaluate(() => matchMedia("(prefers-color-scheme: dark)").matches);
+  return isDark ? ["dark", "light"] : ["light", "dark"];
 }
 
 /**
- * Writes a screenshot of the app. An accessibility violation fails the test after its last step.
- * A short `timeoutMs` catches an animation. With `isPressed`, a control is dimmed under the pointer.
+ * Writes a screenshot, in both themes for the "phone" project. An accessibility violation fails the
+ * test after its last step. `isTransient` marks the middle of a gesture or an animation, where an
+ * element is translucent and so has no contrast to check.
  */
-export async function saveScreenshot(page, name, { timeoutMs, isPressed = false } = {}) {
-  await writeScreenshot(page, name, timeoutMs);
-  // The projects for other sizes repeat the colors of the light one.
-  const checksContrast = !isPressed && "colorScheme" in test.info().project.use;
-  expect.soft(await listAccessibilityViolations(page, { checksContrast }), name).toEqual([]);
+export async function saveScreenshot(page, name, { isTransient = false } = {}) {
+  async function writeAndCheck(directoryName, checksContrast) {
+    await waitForIdleDocument(page, isTransient ? TRANSIENT_TIMEOUT_MS : undefined);
+    await writeScreenshot(page, directoryName, name);
+    const violations = await listAccessibilityViolations(page, { checksContrast });
+    expect.soft(violations, `${directoryName}/${name}`).toEqual([]);
+  }
+
+  const projectName = test.info().project.name;
+  // The other sizes repeat the phone's colors.
+  if (projectName !== "phone") {
+    await writeAndCheck(projectName, false);
+    return;
+  }
+  for (const themeName of await listThemeNames(page)) {
+    await page.emulateMedia({ colorScheme: themeName });
+    await writeAndCheck(themeName, !isTransient);
+  }
 }

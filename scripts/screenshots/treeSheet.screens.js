@@ -64,16 +64,21 @@ test("the tree for every kind of input", async ({ openDevice }) => {
   const projects = INPUTS.map((input) => addProject(builder, input));
   const page = await openAccountWithRecords(openDevice, builder.records);
 
-  const figures = [];
+  const figuresByTheme = { dark: [], light: [] };
   for (const project of projects) {
     await page.goto(`/projects/${project.id}`);
     await page.getByRole("img", { name: /points/ }).waitFor();
-    figures.push(await captureImageTag(page, { clip: { x: 0, y: 0, width: 390, height: 385 } }));
+    for (const [colorScheme, figures] of Object.entries(figuresByTheme)) {
+      await page.emulateMedia({ colorScheme });
+      figures.push(await captureImageTag(page, { clip: { x: 0, y: 0, width: 390, height: 385 } }));
+    }
   }
   const sheetPage = await page.context().newPage();
   await sheetPage.setViewportSize({ width: 4 * 390, height: 3 * 385 });
-  await sheetPage.setContent(
-    `<body style="margin:0;display:flex;flex-wrap:wrap">${figures.join("")}</body>`,
-  );
-  await writeScreenshot(sheetPage, "tree-sheet");
+  for (const [themeName, figures] of Object.entries(figuresByTheme)) {
+    await sheetPage.setContent(
+      `<body style="margin:0;display:flex;flex-wrap:wrap">${figures.join("")}</body>`,
+    );
+    await writeScreenshot(sheetPage, themeName, "tree-sheet");
+  }
 });
