@@ -26,6 +26,8 @@ export function ListRow({
   ...touchableProps
 }) {
   const { hasLargeText } = usePageLayout();
+  const isStacked = Boolean(action) && hasLargeText;
+  const contentStyle = [styles.content, !isStacked && styles.sideContent];
   const lineCount = hasLargeText ? 4 : 2;
   const valueText = value ? (
     <Text
@@ -57,18 +59,18 @@ export function ListRow({
   );
 
   return (
-    <View style={action && hasLargeText ? styles.stackedRow : styles.row}>
+    <View style={isStacked ? styles.stackedRow : styles.row}>
       {onPress ? (
         <Touchable
           label={[label, description, value].filter(Boolean).join(", ")}
           {...touchableProps}
           onPress={onPress}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {trailing}
       {action && <TextButton {...action} />}
@@ -82,12 +84,11 @@ const styles = StyleSheet.create({
   content: {
     alignItems: "center",
     flexDirection: "row",
-    flexShrink: 1,
     gap: spacing.md,
     minHeight: layout.rowHeight,
     paddingVertical: spacing.sm,
-    width: "100%",
   },
+  sideContent: { flex: 1 },
   texts: { flex: 1 },
   sideValue: { maxWidth: "58%", textAlign: "right" },
 });

@@ -22,7 +22,7 @@ const DEMO_BLOCKS = [
     link: "task",
   },
   { title: "Lab call", dayOffsets: [0], times: ["11:00", "12:30"] },
-  { title: "Stretch", dayOffsets: [0], times: ["07:30", "07:45"] },
+  { title: "Stretch", dayOffsets: [0], times: ["07:00", "07:15"] },
   { title: "Repot the basil", dayOffsets: [0], times: ["14:00", "15:00"], link: "task" },
   { title: "Rewrite the abstract", dayOffsets: [3], times: ["13:00", "14:30"], link: "task" },
   { title: "Library", dayOffsets: [-1], times: ["10:30", "13:00"] },

@@ -30,7 +30,8 @@ export default function CalendarScreen() {
       }
       subtitle={joinCaption([
         !today.startsWith(year) && year,
-        `${plannedMinutes > 0 ? formatMinutes(plannedMinutes) : "Nothing"} planned`,
+        controller.pageQuery.isSuccess &&
+          `${plannedMinutes > 0 ? formatMinutes(plannedMinutes) : "Nothing"} planned`,
       ])}
       title={controller.monthLabel}
     >
