@@ -25,7 +25,8 @@ export function useCameraController({ onCaptured }) {
     hasFailed: previewStatus === "failed",
     hasPreview: isGranted === true && previewStatus !== "failed",
     isReady: previewStatus === "ready",
-    markReady: () => setPreviewStatus("ready"),
+    // expo-camera can report that it is ready after it has failed.
+    markReady: () => setPreviewStatus((status) => (status === "failed" ? status : "ready")),
     markFailed: () => setPreviewStatus("failed"),
     toggleFacing: () => setFacing(facing === "back" ? "front" : "back"),
   };

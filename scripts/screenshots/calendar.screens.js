@@ -80,13 +80,14 @@ test("a session whose project is deleted", async ({ page }) => {
   await saveScreenshot(page, "focus-project-deleted");
 });
 
-test("focus on a full-grown tree, and a dragged block", async ({ openDevice }) => {
+test("a project's focus total, and a dragged block", async ({ openDevice }) => {
   const page = await openDemoAccount(openDevice);
   await openProject(page, "Balcony garden");
   await saveScreenshot(page, "canvas-focus-total");
-  await pressControl(page, "Focus");
-  await saveScreenshot(page, "focus-tree");
   await page.goto("/calendar");
+  await pressControl(page, "Go to date");
+  await saveScreenshot(page, "calendar-date-picker");
+  await pressControl(page, "Go to date");
   await getControl(page, /^Lab call/).hover();
   await page.mouse.down();
   await saveScreenshot(page, "calendar-drag", { isTransient: true });
