@@ -107,10 +107,10 @@ test("a rejected record, a failed load and a failed save are accessible", async 
   await expectAccessible(page, "Try again");
   await pressControl(page, "Back");
   await pressControl(page, "Back");
-  await interceptStatements(page, /FROM notes|INTO projects/, "disk I/O error");
-  await pressControl(page, "Notes", "tab");
+  await interceptStatements(page, /FROM calendarBlocks|INTO projects/, "disk I/O error");
+  await pressControl(page, /^Today, /);
   await expectAccessible(page, "Try again");
-  await pressControl(page, "Forest", "tab");
+  await pressControl(page, "Back");
   await createProject(page, "Herb bed");
   await getText(page, /^Couldn't save/).waitFor();
   await expectAccessible(page, "Plant");

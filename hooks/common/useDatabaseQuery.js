@@ -6,7 +6,7 @@ import { useAccount } from "../../context/account";
 
 /**
  * Runs `read(reader)`, and again after each commit that changes one of `tables`. A covered screen
- * waits until it is shown. `read` returns null, never undefined, for a missing record.
+ * reads again only once it is shown. `read` returns null, never undefined, for a missing record.
  */
 export function useDatabaseQuery({ queryKey, tables, read, enabled = true, ...queryOptions }) {
   const { database } = useAccount();
@@ -17,7 +17,7 @@ export function useDatabaseQuery({ queryKey, tables, read, enabled = true, ...qu
     queryFn: () => database.read(read),
     meta: { tables },
     // Unlike `useIsFocused`, a function does not render the screen again when it is covered.
-    enabled: () => enabled && navigation.isFocused(),
+    enabled: ({ state }) => enabled && (state.status === "pending" || navigation.isFocused()),
     ...queryOptions,
   });
 

@@ -2,22 +2,27 @@ import { failRequests, interceptStatements } from "../../e2e/support/failureStep
 import { test } from "../../e2e/support/fixtures";
 import { startNote } from "../../e2e/support/noteSteps";
 import { createProject } from "../../e2e/support/projectSteps";
-import { fillField, getText, pressControl } from "../../e2e/support/steps";
+import { fillField, getControl, getText, pressControl } from "../../e2e/support/steps";
 import { saveScreenshot } from "./support";
 
 test("a screen that is loading", async ({ page }) => {
-  await interceptStatements(page, /FROM notes/);
-  await pressControl(page, "Notes", "tab");
+  await interceptStatements(page, /FROM calendarBlocks/);
+  await pressControl(page, /^Today, /);
   await saveScreenshot(page, "loading");
 });
 
 test("screens that fail to load", async ({ page }) => {
-  await interceptStatements(page, /FROM (notes|habits)/, "disk I/O error");
-  for (const tabName of ["Notes", "Calendar"]) {
-    await pressControl(page, tabName, "tab");
-    await getText(page, "That didn't load.").last().waitFor();
-    await saveScreenshot(page, `load-failed-${tabName.toLowerCase()}`);
-  }
+  await interceptStatements(page, /FROM calendarBlocks/, "disk I/O error");
+  await pressControl(page, /^Today, /);
+  await getControl(page, "Try again").waitFor();
+  await saveScreenshot(page, "load-failed-today");
+  await pressControl(page, "Back");
+  await pressControl(page, "Calendar", "tab");
+  // The tab may have preloaded the current week.
+  await pressControl(page, "Week", "tab");
+  await pressControl(page, "Next week");
+  await getControl(page, "Try again").waitFor();
+  await saveScreenshot(page, "load-failed-calendar");
 });
 
 test("a form and a capture that fail to save", async ({ page }) => {

@@ -5,7 +5,7 @@ import {
   createProject,
   openProject,
 } from "../../e2e/support/projectSteps";
-import { fillField, getControl, pressControl, signIn } from "../../e2e/support/steps";
+import { fillField, getControl, getText, pressControl, signIn } from "../../e2e/support/steps";
 import { openDemoAccount, saveScreenshot } from "./support";
 
 test("sign-in and the first pull", { tag: "@main" }, async ({ openDevice }) => {
@@ -35,7 +35,7 @@ test("the project list and the canvas", { tag: "@main" }, async ({ openDevice })
 test("a resting project", async ({ openDevice }) => {
   const page = await openDemoAccount(openDevice);
   await pressControl(page, /^Resting/);
-  await page.getByText("Learn Portuguese").scrollIntoViewIfNeeded();
+  await getText(page, "Learn Portuguese").scrollIntoViewIfNeeded();
   await saveScreenshot(page, "projects-archived");
   await openProject(page, "Learn Portuguese");
   await saveScreenshot(page, "canvas-archived");
