@@ -78,9 +78,10 @@ test("a camera and a microphone that fail to start", async ({ page }) => {
   await page.evaluate(() => {
     navigator.permissions.query = async () => ({ state: "granted" });
     navigator.mediaDevices.getUserMedia = async ({ video }) => {
-      const isPermissionRequest = video === true;
-      if (isPermissionRequest) return new MediaStream();
-      throw new DOMException("Device in use", "NotReadableError");
+      const isPreview = typeof video === "object";
+      if (isPreview) throw new DOMException("Device in use", "NotReadableError");
+      // A stream with no track passes a permission request, and cannot be recorded.
+      return new MediaStream();
     };
   });
   await pressControl(page, "Inbox", "tab");

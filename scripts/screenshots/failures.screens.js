@@ -1,3 +1,4 @@
+import { saveAiKey } from "../../e2e/support/coachSteps";
 import { failRequests, interceptStatements } from "../../e2e/support/failureSteps";
 import { test } from "../../e2e/support/fixtures";
 import { startNote } from "../../e2e/support/noteSteps";
@@ -68,6 +69,13 @@ test("a sign-in that fails", async ({ openDevice }) => {
   await pressControl(page, "Continue with Google");
   await getText(page, /^Signing in didn't work/).waitFor();
   await saveScreenshot(page, "sign-in-failed");
+});
+
+test("a rejected API key", async ({ page }) => {
+  await saveAiKey(page, "expired-key-4f2a");
+  await pressControl(page, "Test key");
+  await getText(page, /^Key rejected/).waitFor();
+  await saveScreenshot(page, "coach-key-rejected");
 });
 
 test("a reminder without the notification permission", async ({ page }) => {

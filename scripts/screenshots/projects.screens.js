@@ -1,3 +1,6 @@
+import { range } from "es-toolkit/math/range";
+
+import { createDemoBuilder } from "../../dev/demo/demoBuilder";
 import { test } from "../../e2e/support/fixtures";
 import {
   addTasks,
@@ -6,7 +9,7 @@ import {
   openProject,
 } from "../../e2e/support/projectSteps";
 import { fillField, getControl, getText, pressControl, signIn } from "../../e2e/support/steps";
-import { openDemoAccount, saveScreenshot } from "./support";
+import { openAccountWithRecords, openDemoAccount, saveScreenshot } from "./support";
 
 test("sign-in and the first pull", { tag: "@main" }, async ({ openDevice }) => {
   const page = await openDevice({ isSignedIn: false });
@@ -67,6 +70,19 @@ test("the canvas's sections and sheets", { tag: "@main" }, async ({ openDevice }
   await pressControl(page, "Delete");
   await getControl(page, "Undo").waitFor();
   await saveScreenshot(page, "projects-undo");
+});
+
+test("a project that reaches a new stage", async ({ openDevice }) => {
+  const { addRecord, records } = createDemoBuilder();
+  const { id: projectId } = addRecord("projects", "Herb bed", { title: "Herb bed" });
+  for (const order of range(11)) {
+    addRecord("tasks", order, { projectId, order, title: `Sow row ${order + 1}`, done: order < 9 });
+  }
+  const page = await openAccountWithRecords(openDevice, records);
+  await openProject(page, "Herb bed");
+  await completeTasks(page, ["Sow row 10"]);
+  await page.getByText("10 of 11").waitFor();
+  await saveScreenshot(page, "canvas-stage-celebration", { isTransient: true });
 });
 
 test("a first project, from empty to harvest", async ({ page }) => {
