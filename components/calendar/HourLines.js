@@ -3,8 +3,7 @@ import { View } from "react-native";
 
 import { useClock } from "../../context/clock";
 import { createThemedStyles } from "../../context/theme";
-import { spacing } from "../../design";
-import { formatHour } from "../../domain/calendar/blockText";
+import { formatHour, formatHourNumber } from "../../domain/calendar/blockText";
 import { memoizeRow } from "../ui";
 import { GridText } from "./GridText";
 
@@ -13,6 +12,7 @@ const ROW_HEIGHT = 24;
 export const HourLines = memoizeRow(function HourLines({ grid }) {
   const styles = useStyles();
   const { uses24HourClock } = useClock();
+  const formatLabel = grid.hasNarrowGutter ? formatHourNumber : formatHour;
 
   return range(25).map((hour) => (
     <View
@@ -22,10 +22,11 @@ export const HourLines = memoizeRow(function HourLines({ grid }) {
     >
       <GridText
         color="textMuted"
-        style={grid.gutterWidth > 0 ? { width: grid.gutterWidth } : styles.insetLabel}
+        allowFontScaling={!grid.hasNarrowGutter}
+        style={[{ width: grid.gutterWidth }, grid.hasNarrowGutter && styles.narrowLabel]}
         variant={grid.dayCount > 1 ? "tab" : "caption"}
       >
-        {formatHour(hour % 24, uses24HourClock)}
+        {formatLabel(hour % 24, uses24HourClock)}
       </GridText>
       <View style={styles.line} />
     </View>
@@ -42,6 +43,6 @@ const useStyles = createThemedStyles((colors) => ({
     position: "absolute",
     right: 0,
   },
-  insetLabel: { paddingHorizontal: spacing.xs },
+  narrowLabel: { fontSize: 9, letterSpacing: -0.3, textAlign: "center" },
   line: { backgroundColor: colors.border, flex: 1, height: 1 },
 }));

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   stacked: { paddingLeft: 10, paddingRight: 4, paddingTop: VERTICAL_PADDING },
   inline: { alignItems: "center", flex: 1, flexDirection: "row", gap: 6, paddingHorizontal: 10 },
   inlineCaption: { flex: 1 },
-  compact: { paddingLeft: 3, paddingRight: 1, paddingTop: 3 },
+  compact: { paddingLeft: 2, paddingTop: 3 },
   rotated: {
     justifyContent: "center",
     paddingHorizontal: VERTICAL_PADDING,
@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     transform: [{ rotate: "90deg" }],
   },
   title: { flexShrink: 1, fontFamily: fonts.semiBold },
-  compactTitle: { fontSize: 10, letterSpacing: -0.2 },
+  compactTitle: { fontSize: 10, letterSpacing: -0.35 },
   doneTitle: { textDecorationLine: "line-through" },
 });

@@ -8,20 +8,23 @@ import { formatWeekday, listWeekdays } from "../../domain/habits/habitSchedule";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { Selectable, Text } from "../ui";
 
-const DAY_GAP = 6;
+const MIN_OVERHANG = 6;
 
 export function WeekdayPicker({ value, onChange }) {
   const styles = useStyles();
   const { firstWeekday } = useClock();
   const { contentWidth } = usePageLayout();
+  // The targets touch each other and overhang the content. Padding aligns the days inside them to it.
+  const overhang = Math.max(MIN_OVERHANG, (layout.minWeekRowWidth - contentWidth) / 2);
 
   return (
     <View
       aria-label="Days of the week"
       role="group"
-      style={[styles.row, { width: contentWidth + DAY_GAP }]}
+      style={[styles.row, { marginHorizontal: -overhang }]}
     >
-      {listWeekdays(firstWeekday).map((weekday) => {
+      {listWeekdays(firstWeekday).map((weekday, index) => {
+        const paddingRight = (overhang * index) / 6;
         const isSelected = value.includes(weekday);
         return (
           <Selectable
@@ -30,7 +33,7 @@ export function WeekdayPicker({ value, onChange }) {
             label={formatWeekday(weekday, "EEEE")}
             onPress={() => onChange(xor(value, [weekday]).sort())}
             role="checkbox"
-            style={styles.target}
+            style={[styles.target, { paddingLeft: overhang - paddingRight, paddingRight }]}
           >
             <View style={[styles.day, isSelected && styles.selectedDay]}>
               <Text
@@ -49,8 +52,8 @@ export function WeekdayPicker({ value, onChange }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { alignSelf: "center", flexDirection: "row", minWidth: layout.minWeekRowWidth },
-  target: { flex: 1, paddingHorizontal: DAY_GAP / 2 },
+  row: { flexDirection: "row" },
+  target: { width: `${100 / 7}%` },
   day: {
     alignItems: "center",
     backgroundColor: colors.raised,

@@ -38,7 +38,7 @@ export const TaskRow = memoizeRow(function TaskRow({
       <Touchable
         label={due ? `${task.title}, due ${due.label}` : task.title}
         onPress={() => actions.openTask(task)}
-        style={styles.body}
+        style={[styles.body, isReadOnly && Boolean(caption) && styles.menuSpace]}
       >
         <View style={styles.texts}>
           <Text color={task.done ? "textMuted" : "text"} numberOfLines={2}>
@@ -91,6 +91,8 @@ export const TaskRow = memoizeRow(function TaskRow({
 const styles = StyleSheet.create({
   row: { alignItems: "center", flexDirection: "row" },
   checkbox: { marginLeft: -10 },
+  // In a list of several projects, a row without a menu lines up with those that have one.
+  menuSpace: { marginRight: layout.touchTarget - spacing.md },
   body: {
     alignItems: "center",
     flex: 1,

@@ -42,7 +42,11 @@ export function describeGridItem(item, date, clock) {
   return parts.filter(Boolean).join(", ");
 }
 
+export function formatHourNumber(hour, uses24HourClock) {
+  return String(uses24HourClock ? hour : hour % 12 || 12);
+}
+
 export function formatHour(hour, uses24HourClock) {
   if (uses24HourClock) return `${hour}:00`;
-  return `${hour % 12 || 12} ${hour < 12 ? "AM" : "PM"}`;
+  return `${formatHourNumber(hour, false)} ${hour < 12 ? "AM" : "PM"}`;
 }

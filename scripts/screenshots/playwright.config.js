@@ -20,10 +20,10 @@ module.exports = defineConfig({
   expect: { timeout: 60_000 },
   use: { ...e2eConfig.use, actionTimeout: 60_000 },
   projects: [
-    { name: "phone" },
     { name: "narrow", grep: /@main/, use: { viewport: { width: 320, height: 640 } } },
     { name: "tablet", grep: /@main/, use: { viewport: { width: 834, height: 1112 } } },
     { name: "large-text", grep: /@main/, use: { launchOptions: LARGE_TEXT_OPTIONS } },
     { name: "readme", testMatch: "readmeImage.js" },
+    { name: "phone" },
   ],
 });

@@ -24,6 +24,7 @@ async function captureFigure(page, themeName) {
 
 test("five screens for the README", async ({ openDevice }) => {
   const page = await openDemoAccount(openDevice, { viewport: VIEWPORT });
+  await pressControl(page, "Dismiss");
   const figures = [await captureFigure(page, "light")];
   await openProject(page, "Thesis draft");
   figures.push(await captureFigure(page, "dark"));

@@ -45,27 +45,24 @@ async function listThemeNames(page) {
   return isDark ? ["dark", "light"] : ["light", "dark"];
 }
 
+async function checkAccessibility(page, name, checksContrast) {
+  expect.soft(await listAccessibilityViolations(page, { checksContrast }), name).toEqual([]);
+}
+
 /**
  * Writes a screenshot, in both themes for the "phone" project. An accessibility violation fails the
  * test after its last step. `isTransient` marks the middle of a gesture or an animation, where an
  * element is translucent and so has no contrast to check.
  */
 export async function saveScreenshot(page, name, { isTransient = false } = {}) {
-  async function writeAndCheck(directoryName, checksContrast) {
+  const projectName = test.info().project.name;
+  const isPhone = projectName === "phone";
+  for (const directoryName of isPhone ? await listThemeNames(page) : [projectName]) {
+    if (isPhone) await page.emulateMedia({ colorScheme: directoryName });
     await waitForIdleDocument(page, isTransient ? TRANSIENT_TIMEOUT_MS : undefined);
     await writeScreenshot(page, directoryName, name);
-    const violations = await listAccessibilityViolations(page, { checksContrast });
-    expect.soft(violations, `${directoryName}/${name}`).toEqual([]);
+    // The other sizes repeat the phone's colors.
+    if (!isTransient) await checkAccessibility(page, `${directoryName}/${name}`, isPhone);
   }
-
-  const projectName = test.info().project.name;
-  // The other sizes repeat the phone's colors.
-  if (projectName !== "phone") {
-    await writeAndCheck(projectName, false);
-    return;
-  }
-  for (const themeName of await listThemeNames(page)) {
-    await page.emulateMedia({ colorScheme: themeName });
-    await writeAndCheck(themeName, !isTransient);
-  }
+  if (isTransient) await checkAccessibility(page, name, false);
 }
