@@ -28,11 +28,13 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_RECYCLE_SECONDS = 300
+POOL_TIMEOUT_SECONDS = 10
 ENGINE_OPTIONS: dict[str, Any] = {
     "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     # After a PostgreSQL restart, one request gets a 503 and the whole pool is replaced.
     "pool_recycle": POOL_RECYCLE_SECONDS,
     "pool_size": 10,
+    "pool_timeout": POOL_TIMEOUT_SECONDS,
     # The connection that was used last has the most prepared statements.
     "pool_use_lifo": True,
     # Statement parameters hold user content, which must not reach a log.

@@ -9,6 +9,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic_core import ErrorDetails
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from heartwood.schemas import WireModel
@@ -106,6 +107,11 @@ def register_error_handlers(app: FastAPI) -> None:
     ) -> JSONResponse:
         message = format_validation_errors(error.errors())
         return build_error_response(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", message)
+
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_pool_timeout(request: Request, _error: PoolTimeoutError) -> JSONResponse:
+        logger.error("Every pooled database connection is in use")
+        return await handle_api_error(request, ServiceUnavailableError("The database is busy"))
 
     @app.exception_handler(OperationalError)
     async def handle_database_error(request: Request, error: OperationalError) -> JSONResponse:

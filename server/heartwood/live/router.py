@@ -6,6 +6,7 @@ from contextlib import suppress
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from heartwood.auth.dependencies import identify_caller
 from heartwood.auth.service import load_session
@@ -68,7 +69,7 @@ async def serve_connection(websocket: WebSocket) -> None:
     ]
     try:
         await asyncio.gather(*tasks)
-    except OperationalError as error:
+    except (OperationalError, PoolTimeoutError) as error:
         raise ServiceUnavailableError("The database is unavailable") from error
     finally:
         for task in tasks:
