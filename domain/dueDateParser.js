@@ -1,7 +1,7 @@
 import { tzOffset } from "@date-fns/tz";
 import { casual } from "chrono-node/en";
 
-import { toLocalDate } from "./dates";
+import { addLocalDays, toLocalDate } from "./dates";
 
 const MAX_PARSED_LENGTH = 1000;
 // chrono also matches ordinary words ("more sun") and fractions ("1/2 cup").
@@ -16,8 +16,14 @@ const ROUND_MINUTE_STEP = 5;
 // A task repeats on one weekday, so "every Monday and Thursday" does not match.
 const WEEKDAY_REPEAT_PATTERN =
   /\b(?:every|each) ((?:mon|tues|wednes|thurs|fri|satur|sun)day)\b(?!['’]|\W+(?:(?:and|or|to|through) )?\w+day\b)/i;
-// Only the end or a date may follow, so "make every day count" does not match.
-const INTERVAL_REPEAT_PATTERN = /\b(?:every|each) (day|week|month)(?=$|[.,:!\n]| (?:at|on) | \d)/i;
+const MONTH_DAY = String.raw`the ([1-9]|[12]\d|3[01])(?:st|nd|rd|th)\b(?! \w+day\b)`;
+const MONTH_DAY_REPEAT_PATTERN = new RegExp(
+  String.raw`\b(?:every|each) month on ${MONTH_DAY}|\b${MONTH_DAY} (?:of )?(?:every|each) month\b`,
+  "i",
+);
+// This matches neither "make every day count" nor "the end of each week".
+const INTERVAL_REPEAT_PATTERN =
+  /\b(?<!\bof )(?:every|each) (day|week|month)(?=$|[.,:!\n]| (?:at|on) | \d)/i;
 const INTERVAL_REPEATS = { day: "daily", week: "weekly", month: "monthly" };
 
 /** Drops "3:16" in "John 3:16". A bare time must be round, or follow a preposition or a date. */
@@ -74,11 +80,13 @@ function removeMatch(text, { index, text: matchedText }) {
   return (prefix + suffix).replace(/^[\s,:;]+/, "").trimEnd();
 }
 
-function parseDatePhrase(text, { now, timeZone }) {
+/** Reads the first date phrase that ends after `startIndex`. */
+function parseDatePhrase(text, { now, timeZone, startIndex = 0 }) {
   const instant = new Date(now);
   const reference = { instant, timezone: tzOffset(timeZone, instant) };
   const match = dateParser
     .parse(text.slice(0, MAX_PARSED_LENGTH), reference, { forwardDate: true })
+    .filter((result) => result.index + result.text.length > startIndex)
     .find((result) => isDueDateMatch(text, result));
   if (!match) return null;
 
@@ -93,12 +101,29 @@ function parseDatePhrase(text, { now, timeZone }) {
   };
 }
 
-/** `dateText` is `text` with only what the phrase says about the first date. */
-function parseRepeatPhrase(text) {
+/** Returns the first date from `startDate` on whose day of the month is `monthDay`, from 1 to 31. */
+function findNextMonthDay(startDate, monthDay) {
+  let date = startDate;
+  while (!date.endsWith(padNumber(monthDay))) date = addLocalDays(date, 1);
+  return date;
+}
+
+/**
+ * `dateText` is `text` with only what the phrase says about the first date. If the phrase names a
+ * day, that day is at `startIndex`.
+ */
+function parseRepeatPhrase(text, today) {
   const weekdayMatch = WEEKDAY_REPEAT_PATTERN.exec(text);
   if (weekdayMatch) {
     const [phrase, weekday] = weekdayMatch;
-    return { phrase, repeat: "weekly", dateText: text.replace(phrase, `on ${weekday}`) };
+    const dateText = text.replace(phrase, `on ${weekday}`);
+    return { phrase, repeat: "weekly", dateText, startIndex: weekdayMatch.index };
+  }
+  const monthDayMatch = MONTH_DAY_REPEAT_PATTERN.exec(text);
+  if (monthDayMatch) {
+    const [phrase, trailingDay, leadingDay] = monthDayMatch;
+    const dateText = text.replace(phrase, findNextMonthDay(today, trailingDay ?? leadingDay));
+    return { phrase, repeat: "monthly", dateText, startIndex: monthDayMatch.index };
   }
   const intervalMatch = INTERVAL_REPEAT_PATTERN.exec(text);
   if (!intervalMatch) return null;
@@ -115,10 +140,16 @@ function parseRepeatPhrase(text) {
  * @returns {{dueDate: string, dueTime: string | null, repeat: string, matchedText: string, remainingText: string} | null}
  */
 export function parseDueDate(text, { now, timeZone }) {
-  const { phrase, repeat = "none", dateText = text } = parseRepeatPhrase(text) ?? {};
-  const due = parseDatePhrase(dateText, { now, timeZone });
+  const today = toLocalDate(now, timeZone);
+  const {
+    phrase,
+    repeat = "none",
+    dateText = text,
+    startIndex,
+  } = parseRepeatPhrase(text, today) ?? {};
+  const due = parseDatePhrase(dateText, { now, timeZone, startIndex });
   if (!phrase) return due && { ...due, repeat };
 
-  const dueToday = { dueDate: toLocalDate(now, timeZone), dueTime: null, remainingText: dateText };
+  const dueToday = { dueDate: today, dueTime: null, remainingText: dateText };
   return { ...(due ?? dueToday), repeat, matchedText: phrase };
 }

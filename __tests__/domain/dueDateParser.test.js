@@ -42,6 +42,10 @@ test.each([
   ["Stretch every day at 8am", "daily", "2027-01-13", "08:00", "Stretch"],
   ["Mow every week on Saturday", "weekly", "2027-01-16", null, "Mow"],
   ["Pay rent every month", "monthly", "2027-01-12", null, "Pay rent"],
+  ["Pay rent every month on the 1st", "monthly", "2027-02-01", null, "Pay rent"],
+  ["Pay rent on the 12th of every month", "monthly", "2027-01-12", null, "Pay rent"],
+  ["Pay rent by the 31st each month at 9am", "monthly", "2027-01-31", "09:00", "Pay rent"],
+  ["Prepare Friday slides every Monday", "weekly", "2027-01-18", null, "Prepare Friday slides"],
 ])("reads %j as %s from %s", (text, repeat, dueDate, dueTime, remainingText) => {
   expect(parseDueDate(text, TUESDAY)).toMatchObject({ repeat, dueDate, dueTime, remainingText });
 });
@@ -75,6 +79,7 @@ test.each([
   "Read John 3:16-18",
   "Crop it to 4:3",
   "Make every day count",
+  "Tidy up at the end of each week",
   "We may march on",
   "Get a second opinion",
   "Write a morning routine",
