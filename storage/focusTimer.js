@@ -77,11 +77,16 @@ export async function startFocusTimer(transaction, fields) {
   return startedTimer;
 }
 
-/** Uses the last session's length. Returns null if a session is running or no project gets the points. */
-export async function startFocusTimerIfPossible(transaction, { projectId, taskId }) {
+/**
+ * Uses the last session's length. Returns null if this session is already running or no project gets
+ * the points, and throws if a session on another project or task is running.
+ */
+export async function startFocusTimerIfPossible(transaction, { projectId, taskId = null }) {
   const timer = await getFocusTimer(transaction);
+  const isRunning =
+    timer?.phase === "focus" && timer.projectId === projectId && timer.taskId === taskId;
   const project = await findRecord(transaction, "projects", projectId);
-  if (timer?.phase === "focus" || !canReceivePoints(project)) return null;
+  if (isRunning || !canReceivePoints(project)) return null;
   const { plannedMin } = await getLastFocusSetup(transaction);
   return startFocusTimer(transaction, { projectId, taskId, plannedMin });
 }

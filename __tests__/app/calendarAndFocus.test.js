@@ -216,6 +216,14 @@ describe("Start focus", () => {
     expect(await app.database.runRead(getFocusTimer)).toEqual(timer);
   });
 
+  test("says so if a session on something else is running", async () => {
+    await app.database.runWrite(startFocusTimer, { projectId: project.id, plannedMin: 50 });
+
+    await startFromTaskMenu();
+
+    expect(await screen.findByText("A session is already running.")).toBeOnTheScreen();
+  });
+
   test("on a block that was opened from its task shows the running timer", async () => {
     await createBlock({ taskId: task.id });
     await app.renderAt(`/projects/${project.id}`);
