@@ -13,8 +13,9 @@ import { assignNotePaths } from "../domain/vault/vaultExport";
 import { createFileVersion, readVaultFiles } from "../domain/vault/vaultFiles";
 import { planVaultImport } from "../domain/vault/vaultImport";
 import { getHabitLogId } from "./habitLogs";
-import { listMergeChanges, listNewImages, listStoredMediaPaths } from "./importWrites";
+import { listMergeChanges, listNewImages } from "./importWrites";
 import { listNoteNames, readNoteFiles } from "./markdownExport";
+import { listStoredMediaPaths } from "./mediaFiles";
 import { getUser } from "./users";
 
 // Downloads and mail apps add suffixes, as in "backup.json (1)" and "backup.json.txt".

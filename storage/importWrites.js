@@ -2,7 +2,7 @@
 import { chunk } from "es-toolkit/array/chunk";
 
 import { IMPORT_BATCH_SIZE } from "../constants/import";
-import { queueDownloads, setTransfer } from "./mediaFiles";
+import { listStoredMediaPaths, queueDownloads, reserveMediaPaths, setTransfer } from "./mediaFiles";
 import { findVersionTimes } from "./recordTables";
 import { saveRecords } from "./writePath";
 
@@ -33,12 +33,6 @@ export async function listMergeChanges(reader, plan) {
   return changes;
 }
 
-/** Returns the set of media paths whose files are on this device. */
-export async function listStoredMediaPaths(reader) {
-  const sql = "SELECT mediaPath FROM mediaFiles WHERE transfer IS NOT 'download'";
-  return new Set((await reader.selectRows(sql)).map(({ mediaPath }) => mediaPath));
-}
-
 /** Returns the images of `plan` that a note among `changes` shows and this device lacks. */
 export async function listNewImages(reader, plan, changes) {
   const storedPaths = await listStoredMediaPaths(reader);
@@ -54,12 +48,9 @@ export async function listNewImages(reader, plan, changes) {
  * anything else throws, the transaction rolls back and the written image files are deleted.
  */
 export async function applyImport(plan, { database, mediaStore, reportProgress }) {
-  const writtenMediaPaths = [];
-
   async function saveImages(transaction, images) {
     const contents = plan.archive.readEntries(images.map(({ entry }) => entry));
     for (const [index, { mediaPath }] of images.entries()) {
-      writtenMediaPaths.push(mediaPath);
       await mediaStore.writeFile(mediaPath, contents[index]);
       await setTransfer(transaction, mediaPath, "upload");
     }
@@ -91,10 +82,12 @@ export async function applyImport(plan, { database, mediaStore, reportProgress }
     }
   }
 
+  const mediaPaths = plan.images.map((image) => image.mediaPath);
+  await database.write((transaction) => reserveMediaPaths(transaction, mediaPaths));
   try {
     await database.write(savePlan);
   } catch (error) {
-    for (const mediaPath of writtenMediaPaths) await mediaStore.deleteFile(mediaPath);
+    await mediaStore.deleteAbandonedFiles();
     throw error;
   }
 }

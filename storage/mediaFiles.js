@@ -1,9 +1,11 @@
 // The state of each media file on this device, and the queue of uploads and downloads.
+import { getDeviceState, setDeviceState } from "./deviceState";
 import { JSON_LIST } from "./jsonList";
 import { COLLECTIONS_WITH_MEDIA } from "./mediaReferences";
 
 // Sorts before a new transfer, whose due time is 0.
 const PRIORITY_DUE_TIME = -1;
+const RESERVED_PATHS_KEY = "reservedMediaPaths";
 const IS_QUEUED = "transfer IS NOT NULL AND rejectionMessage IS NULL";
 
 /** Each file has its own name in the commit event, so a download refreshes only its readers. */
@@ -105,6 +107,30 @@ export function countUploads(reader) {
     `SELECT count(*) - count(rejectionMessage) AS uploadCount, count(rejectionMessage) AS rejectedCount
      FROM mediaFiles WHERE transfer = 'upload'`,
   );
+}
+
+/** Returns the set of media paths whose files are on this device. */
+export async function listStoredMediaPaths(reader) {
+  const sql = "SELECT mediaPath FROM mediaFiles WHERE transfer IS NOT 'download'";
+  return new Set((await reader.selectRows(sql)).map(({ mediaPath }) => mediaPath));
+}
+
+/** Records the files that a later transaction will write, so that they are found if it never commits. */
+export async function reserveMediaPaths(transaction, mediaPaths) {
+  const reservedPaths = (await getDeviceState(transaction, RESERVED_PATHS_KEY)) ?? [];
+  await setDeviceState(transaction, RESERVED_PATHS_KEY, [...reservedPaths, ...mediaPaths]);
+}
+
+/** Returns the reserved paths that no transaction has committed as stored. */
+export async function listAbandonedMediaPaths(reader) {
+  const reservedPaths = await getDeviceState(reader, RESERVED_PATHS_KEY);
+  if (!reservedPaths) return [];
+  const storedPaths = await listStoredMediaPaths(reader);
+  return reservedPaths.filter((mediaPath) => !storedPaths.has(mediaPath));
+}
+
+export function clearReservedMediaPaths(transaction) {
+  return setDeviceState(transaction, RESERVED_PATHS_KEY, null);
 }
 
 /** Records since when each file is unreferenced, and returns those that are since `cutoff`. */

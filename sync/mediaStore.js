@@ -3,7 +3,13 @@ import { v4 as createUuid } from "uuid";
 
 import { RuleError } from "../domain/errors";
 import { MAX_MEDIA_BYTES, MEDIA_MIME_TYPES } from "../domain/media";
-import { deleteMediaFileRow, findExpiredMediaPaths, setTransfer } from "../storage/mediaFiles";
+import {
+  clearReservedMediaPaths,
+  deleteMediaFileRow,
+  findExpiredMediaPaths,
+  listAbandonedMediaPaths,
+  setTransfer,
+} from "../storage/mediaFiles";
 
 // The server keeps unreferenced media as long, for Undo and for devices that are offline.
 const RETENTION_MS = 30 * millisecondsInDay;
@@ -27,9 +33,18 @@ export function createMediaStore({ database, mediaFiles, userId }) {
     /** Resolves to the file's bytes, or to null unless it is on this device. */
     readFile: (mediaPath) => mediaFiles.readFile(getFilePath(mediaPath)),
 
-    /** Writes only the file. The caller queues its upload, or deletes it with `deleteFile`. */
+    /** Writes only the file. The caller first reserves `mediaPath`, and then queues its upload. */
     writeFile: (mediaPath, bytes) => mediaFiles.writeFile(getFilePath(mediaPath), bytes),
-    deleteFile: (mediaPath) => mediaFiles.deleteFile(getFilePath(mediaPath)),
+
+    /** Deletes the files of an import that failed, or whose process ended before its commit. */
+    deleteAbandonedFiles() {
+      return database.write(async (transaction) => {
+        for (const mediaPath of await listAbandonedMediaPaths(transaction)) {
+          await mediaFiles.deleteFile(getFilePath(mediaPath));
+        }
+        await clearReservedMediaPaths(transaction);
+      });
+    },
 
     /** Copies the file at `uri`, queues its upload and resolves to its `mediaPath`. */
     async saveFile({ uri, extension }) {

@@ -60,3 +60,27 @@ test("an import that stops after its last batch leaves no record and no file", a
   expect(await device.listRecords("notes")).toEqual([]);
   expect(device.mediaFiles.files.size).toBe(0);
 });
+
+test("the image of an import that ended before its own cleanup is deleted later", async () => {
+  const device = await createImportDevice();
+  const file = buildZipFile({ "Bed.md": "![[bed.png]]", "bed.png": "pixels" });
+  const overrides = {
+    mediaStore: { ...device.mediaStore, deleteAbandonedFiles: jest.fn() },
+    reportProgress: () => Promise.reject(new Error("Killed")),
+  };
+  await expect(device.importFile(file, overrides)).rejects.toThrow("Killed");
+  expect(device.mediaFiles.files.size).toBe(1);
+
+  await device.mediaStore.deleteAbandonedFiles();
+
+  expect(device.mediaFiles.files.size).toBe(0);
+});
+
+test("the cleanup keeps the image of a committed import", async () => {
+  const device = await createImportDevice();
+  await device.importFile(buildZipFile({ "Bed.md": "![[bed.png]]", "bed.png": "pixels" }));
+
+  await device.mediaStore.deleteAbandonedFiles();
+
+  expect(device.mediaFiles.files.size).toBe(1);
+});

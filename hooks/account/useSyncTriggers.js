@@ -20,6 +20,7 @@ export function useSyncTriggers() {
     try {
       if (!(await syncAll())) return;
       await sessionManager.refreshSession();
+      await mediaStore.deleteAbandonedFiles();
       await mediaStore.deleteExpiredFiles();
     } catch (error) {
       console.info("Resuming sync failed:", error.message);
