@@ -1,3 +1,4 @@
+import { toEditableBlocks } from "../domain/notes/blocks";
 import {
   appendTitleNumber,
   getTitleKey,
@@ -94,6 +95,20 @@ export async function saveNoteDraft(
   }
   const edit = { values, loadedValues, links: draft.links, previousTitle };
   return { note: await editNote(transaction, stored, edit), titleError };
+}
+
+/** Removes `block` from the note `noteId`, unless its stored text differs or the note is deleted. */
+export async function removeNoteBlock(transaction, { noteId, block }) {
+  const stored = await findRecord(transaction, "notes", noteId);
+  if (!stored) return;
+  const blocks = toEditableBlocks(stored.blocks).filter(
+    ({ id, text }) => id !== block.id || text !== block.text,
+  );
+  await editNote(transaction, stored, {
+    values: { blocks },
+    loadedValues: stored,
+    links: stored.links,
+  });
 }
 
 export function setNoteCategory(transaction, { id, category }) {

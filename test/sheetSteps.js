@@ -30,7 +30,10 @@ export const DRAFT_FIELD_LABELS = {
 /** Stores one record of each collection that a sheet shows, and returns them by collection. */
 export async function createSheetRecords(database) {
   const { project, tasks } = await createProjectWithTasks(database, { doneCount: 1 });
-  const note = await database.saveRecord("notes", { title: "Soil" });
+  const note = await database.saveRecord("notes", {
+    title: "Soil",
+    blocks: [{ id: "block-0", type: "checklist", text: "Sow" }],
+  });
   const start = "2027-01-13T09:00:00.000Z";
   const drafts = {
     branches: { projectId: project.id, name: "Beds" },
@@ -41,7 +44,7 @@ export async function createSheetRecords(database) {
     resources: { projectId: project.id, kind: "link", url: "https://example.org" },
   };
 
-  const records = { projects: project, tasks: tasks[0] };
+  const records = { notes: note, projects: project, tasks: tasks[0] };
   for (const [collection, draft] of Object.entries(drafts)) {
     records[collection] = await database.saveRecord(collection, draft);
   }
@@ -68,7 +71,11 @@ async function buildPropsBySheet(database, records) {
     calendarScope: { title: "Change a weekly block", onAnswer: jest.fn() },
     capture: { capture },
     captureForm: { capture },
-    checklistTask: { fields: { title: "Sow", description: "", projectId: null } },
+    checklistTask: {
+      noteId: records.notes.id,
+      block: records.notes.blocks[0],
+      fields: { title: "Sow", description: "", projectId: null },
+    },
     conflict: { recordIds: [records.conflictCopies.recordId] },
     conversion: { captureIds: [capture.id] },
     deviceEvent: { event: block },

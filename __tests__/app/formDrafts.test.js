@@ -94,6 +94,28 @@ test.each([
   expect(screen.queryByLabelText("Sheet")).not.toBeOnTheScreen();
 });
 
+describe("a reopened form that turns a checklist item into a task", () => {
+  beforeEach(async () => {
+    await typeInSheet("checklistTask");
+    await relaunchApp();
+  });
+
+  test("removes the item from its note", async () => {
+    await pressControl("Add leaf");
+
+    expect((await database.findRecord("notes", records.notes.id)).blocks).toEqual([]);
+  });
+
+  test("keeps an item whose text has changed since", async () => {
+    const blocks = [{ ...records.notes.blocks[0], text: "Sow peas" }];
+    await act(() => database.runWrite(updateRecord, "notes", records.notes.id, { blocks }));
+
+    await pressControl("Add leaf");
+
+    expect((await database.findRecord("notes", records.notes.id)).blocks).toEqual(blocks);
+  });
+});
+
 test("a confirmed discard clears the draft", async () => {
   await typeInSheet("habitForm");
 

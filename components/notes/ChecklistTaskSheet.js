@@ -3,8 +3,8 @@ import { useChecklistTaskForm } from "../../hooks/notes/noteForms";
 import { TaskLocationRows } from "../tasks/TaskLocationRows";
 import { FormSheet, FormTextField, ListGroup } from "../ui";
 
-export function ChecklistTaskSheet({ fields, onCreated }) {
-  const form = useChecklistTaskForm({ fields, onCreated });
+export function ChecklistTaskSheet({ noteId, block, fields, onCreated }) {
+  const form = useChecklistTaskForm({ noteId, block, fields, onCreated });
   return (
     <FormSheet form={form} submitLabel="Add leaf" title="Turn into a leaf">
       <FormTextField

@@ -9,7 +9,7 @@ import { defineRequiredText } from "../../domain/fieldSchemas";
 import { getTitleKey } from "../../domain/notes/titles";
 import { taskSchema } from "../../domain/recordSchemas";
 import { foldText } from "../../domain/search/searchText";
-import { renameCategory } from "../../storage/notes";
+import { removeNoteBlock, renameCategory } from "../../storage/notes";
 import { attachNote } from "../../storage/resources";
 import { createTask } from "../../storage/tasks";
 import { useDatabaseAction, useDatabaseMutation } from "../common/useDatabaseMutation";
@@ -66,11 +66,15 @@ export function useRenameCategoryForm({ category, onRenamed }) {
   });
 }
 
-export function useChecklistTaskForm({ fields, onCreated }) {
+/** The open editor removes `block` in `onCreated`. A form that a launch has reopened has no editor. */
+export function useChecklistTaskForm({ noteId, block, fields, onCreated }) {
   return useRecordForm({
     schema: taskSchema,
     defaultValues: { ...fields, branchId: null },
-    createRecord: createTask,
+    async createRecord(transaction, values) {
+      if (!onCreated) await removeNoteBlock(transaction, { noteId, block });
+      return createTask(transaction, values);
+    },
     onSaved: onCreated,
   });
 }

@@ -75,6 +75,8 @@ export function useBlockActions(editor, noteProjectId) {
         showToast({ message: "Leaf added", action: { label: "Undo", onPress: undoConversion } });
       }
       openSheet("checklistTask", {
+        noteId: editor.noteId,
+        block,
         fields: { title, description, projectId },
         onCreated: replaceBlock,
       });
