@@ -65,6 +65,19 @@ test("a reopened form keeps a choice as well as text", async () => {
   );
 });
 
+test("a reopened form still keeps a typed date as text", async () => {
+  await openTestSheet("addTask", { database, records });
+  await fillField("Leaf", "Watch Freaky Friday");
+  await pressControl("Keep as text");
+  await relaunchApp();
+
+  await pressControl("Add");
+
+  expect(await database.listRecords("tasks")).toContainEqual(
+    expect.objectContaining({ title: "Watch Freaky Friday", dueDate: null }),
+  );
+});
+
 test("a form beneath another one is reopened too", async () => {
   await typeInSheet("task");
   await typeInSheet("reminder");

@@ -26,11 +26,10 @@ export function useAddTaskForm({ projectId, initialBranchId }) {
   const { haptics } = useServices();
   const runCreate = useDatabaseMutation(createTask);
   const [addedTitles, setAddedTitles] = useState([]);
-  const typedDue = useTypedDueDate();
 
   const form = useSaveForm({
     schema: addFormSchema,
-    defaultValues: { title: "", branchId: initialBranchId },
+    defaultValues: { title: "", branchId: initialBranchId, readsTypedDate: true },
     async onSave({ title, branchId }) {
       const submittedText = form.getValues("title");
       await runCreate(typedDue.applyDate({ projectId, branchId, title }));
@@ -44,6 +43,7 @@ export function useAddTaskForm({ projectId, initialBranchId }) {
       form.setFocus("title");
     },
   });
+  const typedDue = useTypedDueDate(form);
   const draft = useWatch({ control: form.control });
   const selectBranch = (branchId) => form.setValue("branchId", branchId);
   return { form, draft, typedDue, addedTitles, selectBranch };

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useWatch } from "react-hook-form";
 
 import { useClock } from "../../context/clock";
 import { parseDatedTask } from "../../domain/agenda";
@@ -6,16 +6,19 @@ import { describeDue } from "../../domain/taskDue";
 import { TASK_REPEAT_LABELS } from "../../domain/taskRepeat";
 import { useNow } from "../common/useNow";
 
-/** Reads a due date from a new task's title, unless the user chooses to keep it as text. */
-export function useTypedDueDate() {
+/**
+ * Reads a due date from a new task's title, unless the user chooses to keep it as text. That choice
+ * is the field `readsTypedDate` of `form`, so the form's draft keeps it.
+ */
+export function useTypedDueDate(form) {
   const clock = { ...useClock(), now: useNow() };
-  const [isEnabled, setIsEnabled] = useState(true);
+  const isEnabled = useWatch({ control: form.control, name: "readsTypedDate" });
 
   const readFields = (title) => (isEnabled ? parseDatedTask(title, clock) : null);
 
   return {
     isEnabled,
-    setIsEnabled,
+    setIsEnabled: (value) => form.setValue("readsTypedDate", value),
     containsDate: (title) => parseDatedTask(title, clock) !== null,
     applyDate: (task) => ({ ...task, ...readFields(task.title) }),
     /** Returns the label of the repeat that `title` sets, or undefined. */

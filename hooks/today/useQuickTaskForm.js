@@ -17,7 +17,6 @@ export function useQuickTaskForm(defaultDueDate) {
   const { today } = useClock();
   const closeSheet = useCloseSheet();
   const runCreate = useDatabaseMutation(createTask);
-  const typedDue = useTypedDueDate();
 
   function buildDraft(values) {
     const dueDate = defaultDueDate ?? getDefaultDueDate(values.repeat, today);
@@ -26,13 +25,20 @@ export function useQuickTaskForm(defaultDueDate) {
 
   const form = useSaveForm({
     schema: formSchema,
-    defaultValues: { title: "", projectId: null, branchId: null, repeat: "none" },
+    defaultValues: {
+      title: "",
+      projectId: null,
+      branchId: null,
+      repeat: "none",
+      readsTypedDate: true,
+    },
     async onSave(values) {
       const task = await runCreate(typedDue.applyDate(buildDraft(values)));
       closeSheet();
       showToast({ message: `Leaf added · ${typedDue.formatDue(task)}` });
     },
   });
+  const typedDue = useTypedDueDate(form);
   const values = useWatch({ control: form.control });
 
   return { form, draft: buildDraft(values), typedDue };
