@@ -1,6 +1,6 @@
 import { test } from "../../e2e/support/fixtures";
 import { openProject } from "../../e2e/support/projectSteps";
-import { getText, pressControl } from "../../e2e/support/steps";
+import { getControl, getText, pressControl } from "../../e2e/support/steps";
 import { openDemoAccount, saveScreenshot } from "./support";
 
 test("the habit list and a habit's detail", { tag: "@main" }, async ({ openDevice }) => {
@@ -32,7 +32,7 @@ test("an archived habit", async ({ openDevice }) => {
   await saveScreenshot(page, "habit-archived");
   await pressControl(page, "Back");
   await pressControl(page, /^Archived/);
-  await getText(page, "Write 300 words").scrollIntoViewIfNeeded();
+  await getControl(page, /^Write 300 words, /).scrollIntoViewIfNeeded();
   await saveScreenshot(page, "habits-archived");
 });
 
