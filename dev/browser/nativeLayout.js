@@ -4,7 +4,7 @@ const MAX_TAP_MOVEMENT = 16;
 const STYLE_SHEET = `
   :where([dir="auto"]) { min-width: 0; }
   textarea { field-sizing: content; }
-  [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
+  [aria-hidden="true"][style*="display: none"] { display: flex !important; content-visibility: hidden; opacity: 0; }
   body { background: ${palettes.light.background}; }
   @media (prefers-color-scheme: dark) { body { background: ${palettes.dark.background}; } }
 `;

@@ -1,16 +1,21 @@
 /** SQLite's own WebAssembly build, in a worker: expo-sqlite's web build lacks FTS5. */
 export function createSqlite() {
   const worker = new window.Worker("/sqlite-worker.mjs", { type: "module" });
+  const pendingRequests = new Map();
+  let nextRequestId = 0;
+
+  worker.onmessage = ({ data: { requestId, result, error } }) => {
+    const { resolve, reject } = pendingRequests.get(requestId);
+    pendingRequests.delete(requestId);
+    if (error) reject(new Error(error));
+    else resolve(result);
+  };
 
   function sendRequest(request) {
     return new Promise((resolve, reject) => {
-      const channel = new MessageChannel();
-      channel.port1.onmessage = ({ data }) => {
-        channel.port1.close();
-        if (data.error) reject(new Error(data.error));
-        else resolve(data.result);
-      };
-      worker.postMessage(request, [channel.port2]);
+      const requestId = nextRequestId++;
+      pendingRequests.set(requestId, { resolve, reject });
+      worker.postMessage({ ...request, requestId });
     });
   }
 

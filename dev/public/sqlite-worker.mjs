@@ -22,10 +22,11 @@ const handlers = {
   deleteDatabase: (pool, { name }) => pool.unlink(`/${name}`),
 };
 
-self.onmessage = async ({ data: request, ports: [port] }) => {
+self.onmessage = async ({ data: { requestId, ...request } }) => {
   try {
-    port.postMessage({ result: await handlers[request.method](await poolPromise, request) });
+    const result = await handlers[request.method](await poolPromise, request);
+    self.postMessage({ requestId, result });
   } catch (error) {
-    port.postMessage({ error: error.message });
+    self.postMessage({ requestId, error: error.message });
   }
 };

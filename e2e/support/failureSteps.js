@@ -5,8 +5,9 @@ export function interceptStatements(page, pattern, error) {
     (rule) => {
       const handleMessage = self.onmessage;
       self.onmessage = (event) => {
-        if (!rule.pattern.test(event.data.sql)) handleMessage(event);
-        else if (rule.error) event.ports[0].postMessage({ error: rule.error });
+        const { requestId, sql } = event.data;
+        if (!rule.pattern.test(sql)) handleMessage(event);
+        else if (rule.error) self.postMessage({ requestId, error: rule.error });
       };
     },
     { pattern, error },
