@@ -2,6 +2,21 @@ const { existsSync } = require("node:fs");
 const path = require("node:path");
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// Chromium renders its address bar's popups for each window, which takes seconds of CPU time.
+const POPUP_FEATURES = ["WebUIOmniboxPopup", "WebUIOmniboxAimPopup"];
+// `--disable-features` replaces Playwright's own list, so the entries that matter here are repeated.
+const PLAYWRIGHT_DISABLED_FEATURES = [
+  "AimEnabled",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+];
 
 /** Returns undefined if none is on PATH; Playwright then uses its own download. */
 function findChromium() {
@@ -14,6 +29,7 @@ function findChromium() {
 const LAUNCH_OPTIONS = {
   executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
   args: [
+    `--disable-features=${[...POPUP_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES]}`,
     "--disable-gpu",
     "--disable-quic",
     "--use-fake-device-for-media-stream",
