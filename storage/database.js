@@ -15,13 +15,15 @@ import { createOperationQueue } from "./operationQueue";
  * @property {boolean} hasLocalChanges Whether the commit added changes that must be pushed.
  */
 
-// Random ids spread a bulk write over many index pages. A 16 MB cache and a 16 MB log keep those
-// pages from being read and checkpointed again for every pulled page.
+// A bulk write touches many index pages. A 16 MB cache and a 16 MB log keep those pages from being
+// read and checkpointed again for every pulled page. `page_size` applies only to a new database; at
+// the default size, a typical note leaves half of its page empty.
 const CONNECTION_PRAGMAS = `
+  PRAGMA page_size = 8192;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = NORMAL;
   PRAGMA cache_size = -16000;
-  PRAGMA wal_autocheckpoint = 4000;
+  PRAGMA wal_autocheckpoint = 2000;
   PRAGMA temp_store = MEMORY;`;
 
 function createReader(driver) {
