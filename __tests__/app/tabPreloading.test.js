@@ -1,4 +1,5 @@
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
+import { ScrollView } from "react-native";
 
 import { EVERY_WEEKDAY } from "../../domain/habits/habitSchedule";
 import { updateRecord } from "../../storage/writePath";
@@ -34,4 +35,18 @@ test("a preloaded tab shows a change that was made before its first visit", asyn
   await pressControl("Habits", "tab");
 
   expect(await screen.findByText("Run")).toBeOnTheScreen();
+});
+
+test("the calendar opens at the hour of its first visit, not of the launch", async () => {
+  const hourHeight = 90;
+  await launchWithHabit({ lastSyncTime: "2027-01-12T08:00:00.000Z" });
+  jest.setSystemTime(new Date("2027-01-12T17:00:00.000Z"));
+
+  await pressControl("Calendar", "tab");
+  fireEvent(screen.getByLabelText("Hours"), "layout", { nativeEvent: { layout: { height: 500 } } });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
+    y: 16 * hourHeight,
+    animated: false,
+  });
 });

@@ -1,4 +1,5 @@
-import { useCallback, useMemo, useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useMemo, useRef, useState } from "react";
 
 import { useClock } from "../../context/clock";
 import { openSheet } from "../../context/sheets";
@@ -35,6 +36,27 @@ function buildDays(page, deviceEvents, range) {
   }));
 }
 
+/** Starts at the current time, and again on the first visit, which can be hours after the mount. */
+function useScrollTarget(timeZone) {
+  const [scrollTarget, setScrollTarget] = useState(() => ({
+    minute: toMinuteOfDay(Date.now(), timeZone),
+  }));
+  const scrollToInstant = useCallback(
+    (instant) => setScrollTarget({ minute: toMinuteOfDay(instant, timeZone) }),
+    [timeZone],
+  );
+
+  const wasVisitedRef = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (!wasVisitedRef.current) scrollToInstant(Date.now());
+      wasVisitedRef.current = true;
+    }, [scrollToInstant]),
+  );
+
+  return { scrollTarget, scrollToInstant };
+}
+
 export function useCalendarController() {
   const { today, timeZone, firstWeekday } = useClock();
   const { contentWidth, hasLargeText } = usePageLayout();
@@ -42,9 +64,7 @@ export function useCalendarController() {
   const [chosenView, setChosenView] = useState(null);
   // While no date is chosen, the calendar follows today across midnight.
   const [chosenDate, setChosenDate] = useState(null);
-  const [scrollTarget, setScrollTarget] = useState(() => ({
-    minute: toMinuteOfDay(Date.now(), timeZone),
-  }));
+  const { scrollTarget, scrollToInstant } = useScrollTarget(timeZone);
   const runMove = useDatabaseAction(editOccurrence, { undoMessage: "Block rescheduled" });
 
   const view = chosenView ?? savedView;
@@ -73,7 +93,7 @@ export function useCalendarController() {
 
   function showInstant(instant) {
     selectDate(toLocalDate(instant, timeZone));
-    setScrollTarget({ minute: toMinuteOfDay(instant, timeZone) });
+    scrollToInstant(instant);
   }
 
   function openCreateForm(start) {
