@@ -165,7 +165,7 @@ test("deleting a focus session renders none of the others", async () => {
 });
 
 describe("navigation", () => {
-  async function openForest() {
+  async function openProjectList() {
     const { database, renderAt } = await createTestApp();
     await database.saveRecord("projects", { title: "Alder" });
     await renderAt("/");
@@ -173,7 +173,7 @@ describe("navigation", () => {
   }
 
   test("opening a screen renders no row of the covered one", async () => {
-    await openForest();
+    await openProjectList();
 
     const rowNames = await listRenderedRows(async () => router.navigate("/search"));
 
@@ -181,7 +181,7 @@ describe("navigation", () => {
   });
 
   test("returning to a tab renders no control except the two tabs that change", async () => {
-    await openForest();
+    await openProjectList();
     await pressControl("Habits", "tab");
     await advanceTime(1000);
 
