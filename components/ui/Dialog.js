@@ -52,11 +52,13 @@ export function Dialog() {
             <Button
               label={dialog.cancelLabel ?? "Cancel"}
               onPress={cancelDialog}
+              style={styles.button}
               variant="secondary"
             />
             <Button
               label={dialog.confirmLabel}
               onPress={confirmDialog}
+              style={styles.button}
               variant={dialog.isDestructive ? "danger" : "primary"}
             />
           </ButtonRow>
@@ -83,4 +85,6 @@ const useStyles = createThemedStyles((colors) => ({
     width: "100%",
   },
   texts: { gap: spacing.sm, paddingVertical: spacing.xs },
+  // The default padding wraps a two-word label at a window width of 320 pt.
+  button: { paddingHorizontal: spacing.xs },
 }));
