@@ -148,5 +148,5 @@ test("the canvas shows a long title in full", async () => {
 
   await renderAt(`/projects/${project.id}`);
 
-  expect((await screen.findAllByText(title)).at(-1)).not.toHaveProp("numberOfLines");
+  expect(await screen.findByRole("heading", { name: title })).not.toHaveProp("numberOfLines");
 });

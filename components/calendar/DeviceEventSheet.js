@@ -5,12 +5,12 @@ import { useClock } from "../../context/clock";
 import { formatTimeRange } from "../../domain/calendar/blockText";
 import { formatLongDate } from "../../domain/dateFormat";
 import { toLocalDate } from "../../domain/dates";
-import { Banner, FullTitle, ListGroup, ListRow, Sheet } from "../ui";
+import { Banner, FullTitle, getHeaderTitle, ListGroup, ListRow, Sheet } from "../ui";
 
 export function DeviceEventSheet({ event }) {
   const clock = useClock();
   return (
-    <Sheet title={event.title}>
+    <Sheet title={getHeaderTitle(event.title, "Event")}>
       <FullTitle title={event.title} />
       <ListGroup>
         <ListRow

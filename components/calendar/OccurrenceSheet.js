@@ -22,6 +22,7 @@ import {
   ButtonRow,
   Checkbox,
   FullTitle,
+  getHeaderTitle,
   IconButton,
   ListGroup,
   ListRow,
@@ -46,7 +47,7 @@ export function OccurrenceSheet({ occurrence }) {
           <Button icon={Timer} label="Start focus" onPress={actions.startFocus} />
         </ButtonRow>
       }
-      title={block.title}
+      title={getHeaderTitle(block.title, "Time block")}
       titleAccessory={
         <IconButton
           icon={Ellipsis}

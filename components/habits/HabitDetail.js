@@ -10,13 +10,13 @@ import { formatRate } from "../../domain/habits/habitStats";
 import { LinkedBlocks } from "../calendar";
 import { ConflictNotice } from "../conflicts";
 import { LinkedReminders } from "../reminders";
-import { Banner, Icon, ScreenScrollView, StatsCard, Text } from "../ui";
+import { Banner, FullTitle, Icon, ScreenScrollView, StatsCard, Text } from "../ui";
 import { DayGridCard } from "./DayGridCard";
 import { LinkedProjectCard } from "./LinkedProjectCard";
 import { WeekdayChartCard } from "./WeekdayChartCard";
 import { YearHeatmapCard } from "./YearHeatmapCard";
 
-export function HabitDetail({ detail, showsName, onPressDay, onRestore }) {
+export function HabitDetail({ detail, onPressDay, onRestore }) {
   const { habit, history, stats, project } = detail;
   const { firstWeekday, uses24HourClock } = useClock();
   const days = formatWeekdays(habit.weekdays, firstWeekday);
@@ -31,11 +31,7 @@ export function HabitDetail({ detail, showsName, onPressDay, onRestore }) {
 
   return (
     <ScreenScrollView contentContainerStyle={styles.content}>
-      {showsName && (
-        <Text align="center" role="heading" variant="cardTitle">
-          {habit.name}
-        </Text>
-      )}
+      <FullTitle align="center" title={habit.name} />
       <View
         accessible
         aria-label={`${stats.currentStreak} day streak, ${schedule}`}

@@ -17,7 +17,7 @@ export { EmptyState } from "./EmptyState";
 export { FieldError } from "./FieldError";
 export { FormSheet } from "./FormSheet";
 export { FormTextField } from "./FormTextField";
-export { FullTitle } from "./FullTitle";
+export { FullTitle, getHeaderTitle } from "./FullTitle";
 export { GateIllustration } from "./GateIllustration";
 export { HighlightedText } from "./HighlightedText";
 export { Icon } from "./Icon";

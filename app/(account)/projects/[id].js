@@ -1,12 +1,19 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 
 import { CanvasFooter, ProjectCanvas } from "../../../components/canvas";
-import { IconButton, NavigationHeader, QueryBoundary, Screen } from "../../../components/ui";
+import {
+  getHeaderTitle,
+  IconButton,
+  NavigationHeader,
+  QueryBoundary,
+  Screen,
+} from "../../../components/ui";
 import { useProjectCanvasController } from "../../../hooks/projects/useProjectCanvasController";
 
 export default function ProjectCanvasScreen() {
   const { projectQuery, project, section, actions, selectSection, editTreePart, addTask } =
     useProjectCanvasController();
+  const title = getHeaderTitle(project?.title, "Project");
   const menuButton = project && (
     <IconButton icon={Ellipsis} label="Project menu" onPress={actions.project.openMenu} />
   );
@@ -16,7 +23,7 @@ export default function ProjectCanvasScreen() {
       footer={
         project && <CanvasFooter actions={actions.project} onAddTask={addTask} project={project} />
       }
-      header={<NavigationHeader action={menuButton} title={project?.title} />}
+      header={<NavigationHeader action={menuButton} title={title} />}
     >
       <QueryBoundary query={projectQuery}>
         {() => (
