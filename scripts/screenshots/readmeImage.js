@@ -5,6 +5,7 @@ import { test } from "../../e2e/support/fixtures";
 import { openProject } from "../../e2e/support/projectSteps";
 import { pressControl } from "../../e2e/support/steps";
 import { captureImageTag, openDemoAccount } from "./support";
+import { switchTheme } from "./theme";
 
 const OUTPUT_PATH = path.join(__dirname, "../../docs/images/screens.png");
 const VIEWPORT = { width: 390, height: 800 };
@@ -17,7 +18,7 @@ const STYLE_SHEET = `
     border-radius: 48px; overflow: hidden; }`;
 
 async function captureFigure(page, themeName) {
-  await page.emulateMedia({ colorScheme: themeName });
+  await switchTheme(page, themeName);
   const imageTag = await captureImageTag(page);
   return `<figure style="background: ${palettes[themeName].background}">${imageTag}</figure>`;
 }

@@ -6,6 +6,7 @@ import { createApiClient, createSession } from "../../api/apiClient";
 import { listAccessibilityViolations } from "../../e2e/support/accessibility";
 import { createEmail, expect, test } from "../../e2e/support/fixtures";
 import { waitForIdleDocument } from "./idleDocument";
+import { switchTheme } from "./theme";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const TRANSIENT_TIMEOUT_MS = 400;
@@ -58,7 +59,7 @@ export async function saveScreenshot(page, name, { isTransient = false } = {}) {
   const projectName = test.info().project.name;
   const isPhone = projectName === "phone";
   for (const directoryName of isPhone ? await listThemeNames(page) : [projectName]) {
-    if (isPhone) await page.emulateMedia({ colorScheme: directoryName });
+    if (isPhone) await switchTheme(page, directoryName);
     await waitForIdleDocument(page, isTransient ? TRANSIENT_TIMEOUT_MS : undefined);
     await writeScreenshot(page, directoryName, name);
     // The other sizes repeat the phone's colors.

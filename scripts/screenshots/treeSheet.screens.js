@@ -65,11 +65,12 @@ test("the tree for every kind of input", async ({ openDevice }) => {
   const page = await openAccountWithRecords(openDevice, builder.records);
 
   const figuresByTheme = { dark: [], light: [] };
-  for (const project of projects) {
-    await page.goto(`/projects/${project.id}`);
-    await page.getByRole("img", { name: /points/ }).waitFor();
-    for (const [colorScheme, figures] of Object.entries(figuresByTheme)) {
-      await page.emulateMedia({ colorScheme });
+  for (const [colorScheme, figures] of Object.entries(figuresByTheme)) {
+    // A page that loads in `colorScheme` cannot be captured before it has switched themes.
+    await page.emulateMedia({ colorScheme });
+    for (const project of projects) {
+      await page.goto(`/projects/${project.id}`);
+      await page.getByRole("img", { name: /points/ }).waitFor();
       figures.push(await captureImageTag(page, { clip: { x: 0, y: 0, width: 390, height: 385 } }));
     }
   }
