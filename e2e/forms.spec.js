@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures";
+import { waitForIdleDocument } from "./support/idleDocument";
 import { fillField, getControl, pressControl } from "./support/steps";
 
 // The part of a 667 pt phone that its keyboard leaves.
@@ -27,6 +28,8 @@ test("a sheet that shrinks keeps its focused field above its button", async ({ p
   await pressControl(page, "Save to Inbox");
   await pressControl(page, /^Sort example/);
   await pressControl(page, "Title", "textbox");
+  // A sheet can miss a resize of the window that coincides with its opening animation.
+  await waitForIdleDocument(page);
 
   await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
 

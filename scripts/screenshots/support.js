@@ -5,7 +5,7 @@ import { chunk } from "es-toolkit/array/chunk";
 import { createApiClient, createSession } from "../../api/apiClient";
 import { listAccessibilityViolations } from "../../e2e/support/accessibility";
 import { createEmail, expect, test } from "../../e2e/support/fixtures";
-import { waitForIdleDocument } from "./idleDocument";
+import { waitForIdleDocument } from "../../e2e/support/idleDocument";
 import { switchTheme } from "./theme";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
