@@ -1,3 +1,4 @@
+import { sortBy } from "es-toolkit/array/sortBy";
 import { v5 as createNameUuid } from "uuid";
 
 import { addLocalDays, toLocalDate } from "../domain/dates";
@@ -115,6 +116,20 @@ export async function moveTask(transaction, { id, projectId, branchId }) {
   await assertProjectEditable(transaction, projectId);
   const order = await getNextOrder(transaction, { projectId, branchId });
   return updateRecord(transaction, "tasks", id, { projectId, branchId, order });
+}
+
+/** Puts the tasks in the order of `ids`. They exchange `order` values, so only moved ones are written. */
+export async function reorderTasks(transaction, ids) {
+  const tasks = sortBy(await findRecords(transaction, "tasks", ids), ["order"]);
+  const orderedTasks = sortBy(tasks, [(task) => ids.indexOf(task.id)]);
+  let order = -Infinity;
+  for (const [index, task] of orderedTasks.entries()) {
+    // Tasks that two devices added can have equal values.
+    order = Math.max(order + 1, tasks[index].order);
+    if (order === task.order) continue;
+    await assertProjectEditable(transaction, task.projectId);
+    await saveRecord(transaction, "tasks", { ...task, order });
+  }
 }
 
 export async function deleteTask(transaction, id) {

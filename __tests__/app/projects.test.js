@@ -77,6 +77,27 @@ describe("the canvas", () => {
     expect(await database.listRecords("tasks")).toHaveLength(2);
   });
 
+  test("moves a task down its branch", async () => {
+    await pressControl("Menu for Task 1");
+
+    await pressControl("Move down");
+    await advanceTime(1000);
+
+    expect(screen.getAllByRole("checkbox")[0]).toHaveAccessibleName("Task 2");
+  });
+
+  test("adds a bare host as a link resource", async () => {
+    await pressControl("Roots", "tab");
+    await pressControl("Add a link");
+    await fillField("Address", "example.org/beds");
+
+    await pressControl("Add");
+
+    expect(await database.listRecords("resources")).toMatchObject([
+      { kind: "link", url: "https://example.org/beds" },
+    ]);
+  });
+
   test("completes a task from its sheet", async () => {
     await pressControl("Task 1");
 

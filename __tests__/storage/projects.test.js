@@ -10,7 +10,7 @@ import {
 } from "../../storage/projects";
 import { findProjectSummary, listProjectPage } from "../../storage/projectSummaries";
 import { createResource } from "../../storage/resources";
-import { createTask, deleteTask, moveTask, setTaskDone } from "../../storage/tasks";
+import { createTask, deleteTask, moveTask, reorderTasks, setTaskDone } from "../../storage/tasks";
 import { createTestDatabase } from "../../test/database";
 import { createProjectWithTasks } from "../../test/factories";
 
@@ -96,6 +96,32 @@ test("a moved branch takes its new index", async () => {
     { name: "Paths" },
     { name: "Beds" },
   ]);
+});
+
+test("reordering two tasks writes no other task", async () => {
+  const { tasks } = await createProjectWithTasks(database, { openCount: 3 });
+
+  const changes = await database.recordChanges(reorderTasks, [
+    tasks[1].id,
+    tasks[0].id,
+    tasks[2].id,
+  ]);
+
+  expect(changes.map(({ after }) => after.title)).toEqual(["Task 2", "Task 1"]);
+});
+
+test("tasks with an equal order can be reordered", async () => {
+  const { project, tasks } = await createProjectWithTasks(database, { openCount: 1 });
+  const task = await database.saveRecord("tasks", {
+    projectId: project.id,
+    title: "Dig",
+    order: 0,
+  });
+
+  await database.runWrite(reorderTasks, [task.id, tasks[0].id]);
+
+  const { branches } = await database.runRead(findProjectDetail, project.id);
+  expect(branches[0].tasks).toMatchObject([{ title: "Dig" }, { title: "Task 1" }]);
 });
 
 test("two editors that change different answers both keep theirs", async () => {

@@ -1,10 +1,14 @@
 import { router } from "expo-router";
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import { Keyboard } from "react-native";
 
 import { ITEM_ICONS } from "../../constants/itemIcons";
 import { ITEM_TYPES } from "../../constants/itemTypes";
 import { closeUneditedSheets, openSheet } from "../../context/sheets";
 
 function openScreen(pathname, id) {
+  Keyboard.dismiss();
   closeUneditedSheets();
   router.push({ pathname, params: { id } });
 }
@@ -40,4 +44,14 @@ export function buildRemindAction({ type, id, title }) {
     icon: ITEM_ICONS.reminder,
     onPress: () => openSheet("reminderForm", { linkedItem: { type, id, title } }),
   };
+}
+
+/** The "Move up" and "Move down" entries for `id` among `siblingIds`. `onMove` gets the new index. */
+export function buildReorderActions(siblingIds, id, onMove) {
+  const index = siblingIds.indexOf(id);
+  const isLast = index === siblingIds.length - 1;
+  return [
+    index > 0 && { label: "Move up", icon: ArrowUp, onPress: () => onMove(index - 1) },
+    !isLast && { label: "Move down", icon: ArrowDown, onPress: () => onMove(index + 1) },
+  ];
 }

@@ -1,5 +1,3 @@
-import ArrowDown from "lucide-react-native/icons/arrow-down";
-import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import Trash2 from "lucide-react-native/icons/trash-2";
@@ -9,6 +7,7 @@ import { useServices } from "../../context/services";
 import { openMenu, openSheet } from "../../context/sheets";
 import { formatTaskCount } from "../../domain/projectText";
 import { deleteBranch, moveBranch } from "../../storage/branches";
+import { buildReorderActions } from "../common/itemActions";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
 
 export function useBranchActions(project) {
@@ -48,16 +47,7 @@ export function useBranchActions(project) {
       actions: [
         { label: "Add leaf", icon: Plus, onPress: () => addTask(branch) },
         { label: "Rename", icon: Pencil, onPress: () => openRenameForm(branch, index) },
-        index > 0 && {
-          label: "Move up",
-          icon: ArrowUp,
-          onPress: () => moveToIndex(branch, index - 1),
-        },
-        index < branchIds.length - 1 && {
-          label: "Move down",
-          icon: ArrowDown,
-          onPress: () => moveToIndex(branch, index + 1),
-        },
+        ...buildReorderActions(branchIds, branch.id, (toIndex) => moveToIndex(branch, toIndex)),
         {
           label: "Delete",
           icon: Trash2,

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 
-import { useTaskActions } from "../tasks/useTaskActions";
+import { useProjectTaskActions } from "../tasks/useProjectTaskActions";
 import { useProjectDetailQuery } from "./projectQueries";
 import { useBranchActions } from "./useBranchActions";
 import { useProjectActions } from "./useProjectActions";
@@ -16,7 +16,7 @@ export function useProjectCanvasController() {
     project: useProjectActions(project),
     branch: useBranchActions(project),
     resource: useResourceActions(id),
-    task: useTaskActions(),
+    task: useProjectTaskActions(project),
   };
 
   /** `part` is a result of `findTreePartAt`. */

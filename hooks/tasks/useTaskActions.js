@@ -33,7 +33,7 @@ export function useTaskActions() {
       return runReschedule({ ids: [task.id], dueDate: addLocalDays(today, 1), timeZone });
     }
 
-    function openTaskMenu(task) {
+    function openTaskMenu(task, reorderActions = []) {
       openMenu({
         title: task.title,
         actions: [
@@ -46,6 +46,7 @@ export function useTaskActions() {
               onPress: () => runClearRepeat(task.id),
             },
           { label: "Move", icon: FolderInput, onPress: () => openSheet("moveTask", { task }) },
+          ...reorderActions,
           buildScheduleAction({ title: task.title, taskId: task.id }),
           !task.done && {
             label: "Start focus",
