@@ -165,6 +165,17 @@ test("a session that ends on another screen announces its points", async () => {
   expect(await screen.findByText("Session finished. +25 for Garden")).toBeOnTheScreen();
 });
 
+test("capturing a thought during a session returns to the timer", async () => {
+  await startSession();
+  await app.renderAt("/focus");
+  await pressControl("Capture a thought");
+  await fillField("Thought", "Buy twine");
+
+  await pressControl("Save");
+
+  expect(await screen.findByRole("button", { name: "Pause" })).toBeOnTheScreen();
+});
+
 test("a tap on the timer's notification opens Focus", async () => {
   app.services.notifier.sendResponse({ action: "open", target: { type: "focus", id: "1" } });
 

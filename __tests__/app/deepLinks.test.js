@@ -26,6 +26,27 @@ test.each([
   expect(redirectSystemPath({ path })).toBe(expectedPath);
 });
 
+test.each([
+  "/projects/unknown",
+  "/notes/unknown",
+  "/habits/unknown",
+  "/capture",
+  "/today",
+  "/review",
+  "/focus",
+  "/search",
+  "/reminders",
+  "/profile",
+  "/profile/import",
+])("Back leads from a cold start at %s to the Forest", async (url) => {
+  const { renderAt } = await createTestApp();
+  await renderAt(url);
+
+  await pressControl("Back");
+
+  expect(screen).toHavePathname("/");
+});
+
 test("a link that launched the app signed out opens after sign-in", async () => {
   Linking.getInitialURL.mockResolvedValue("heartwood://capture");
   const { renderAt, signIn } = await createTestApp({ isSignedIn: false });

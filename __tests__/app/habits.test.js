@@ -31,6 +31,35 @@ test("after resuming on the next day, a check-off logs that day", async () => {
   expect(await app.database.listRecords("habitLogs")).toMatchObject([{ date: "2027-01-12" }]);
 });
 
+test("after midnight in the open app, a check-off logs the new day", async () => {
+  await app.renderAt("/habits");
+  await advanceTime(3 * 60_000);
+
+  await pressControl("Water", "checkbox");
+
+  expect(await app.database.listRecords("habitLogs")).toMatchObject([{ date: "2027-01-12" }]);
+});
+
+test("a check-off logs the day that the week strip selects", async () => {
+  await app.renderAt("/habits");
+  await pressControl("Saturday, 9 January", "radio");
+
+  await pressControl("Water", "checkbox");
+
+  expect(await app.database.listRecords("habitLogs")).toMatchObject([{ date: "2027-01-09" }]);
+});
+
+test.each([
+  [{ weekdays: [2] }, "Other days"],
+  [{ archived: true }, "Archived · 1"],
+])("on Monday, a habit with %j has the section %j", async (fields, expectedTitle) => {
+  await app.database.saveRecord("habits", { ...habit, ...fields });
+
+  await app.renderAt("/habits");
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
 test("an earlier day can be marked as a rest day", async () => {
   await app.renderAt(`/habits/${habit.id}`);
   await pressControl("Tuesday, 5 January, missed");

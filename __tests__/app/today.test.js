@@ -2,6 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { SHOWS_DEVICE_EVENTS_KEY } from "../../storage/calendarSettings";
 import { setDeviceState } from "../../storage/deviceState";
+import { createProjectWithTasks } from "../../test/factories";
 import { advanceTime, createTestApp, fillField, pressControl } from "../../test/renderApp";
 
 async function openToday(taskFields, options) {
@@ -35,6 +36,27 @@ test("Move all to today reschedules overdue tasks", async () => {
   await pressControl("Move all to today");
 
   expect(await database.listRecords("tasks")).toMatchObject([{ dueDate: "2027-01-12" }]);
+});
+
+test("Stop repeating clears a task's repeat", async () => {
+  const { database } = await openToday({ repeat: "daily" });
+  await pressControl("Menu for Dig");
+
+  await pressControl("Stop repeating");
+
+  expect(await database.listRecords("tasks")).toMatchObject([{ repeat: "none" }]);
+});
+
+test("Book time in the review links a block to the inactive project's first task", async () => {
+  const { database, renderAt } = await createTestApp();
+  const { tasks } = await createProjectWithTasks(database, { openCount: 2 });
+  jest.setSystemTime(new Date("2027-01-26T09:00:00.000Z"));
+  await renderAt("/review");
+  await pressControl("Book time, Garden");
+
+  await pressControl("Add block");
+
+  expect(await database.listRecords("calendarBlocks")).toMatchObject([{ taskId: tasks[0].id }]);
 });
 
 test("a habit is checked in place", async () => {

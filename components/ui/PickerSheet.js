@@ -3,6 +3,7 @@ import { useState } from "react";
 
 import { useServices } from "../../context/services";
 import { useCloseSheet } from "../../context/sheets";
+import { foldText } from "../../domain/search/searchText";
 import { Icon } from "./Icon";
 import { ListGroup } from "./ListGroup";
 import { ListRow } from "./ListRow";
@@ -18,8 +19,8 @@ export function PickerSheet({ title, options, selectedValue, onSelect }) {
   const { haptics } = useServices();
   const closeSheet = useCloseSheet();
   const [searchText, setSearchText] = useState("");
-  const searchTerm = searchText.trim().toLowerCase();
-  const matches = options.filter((option) => option.label.toLowerCase().includes(searchTerm));
+  const searchTerm = foldText(searchText.trim());
+  const matches = options.filter((option) => foldText(option.label).includes(searchTerm));
 
   function selectOption(option) {
     haptics.playSelection();
