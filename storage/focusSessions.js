@@ -12,6 +12,15 @@ export function listFocusableTasks(reader, projectId) {
   );
 }
 
+export async function countTaskFocusMinutes(reader, taskId) {
+  const { minuteCount } = await reader.selectRow(
+    `SELECT coalesce(sum(plannedMin), 0) AS minuteCount FROM focusSessions
+     WHERE taskId = ? AND completed`,
+    [taskId],
+  );
+  return minuteCount;
+}
+
 /** Returns the start of the day of the `limit`th newest session, so that a page holds whole days. */
 async function findPageStart(reader, { periodStart, limit, timeZone }) {
   const row = await reader.selectRow(

@@ -53,3 +53,12 @@ export async function detachNote(transaction, { projectId, noteId }) {
   if (note.projectId === projectId)
     await updateRecord(transaction, "notes", noteId, { projectId: null });
 }
+
+/** Returns the `{id, title}` of each project that has the note as a resource. */
+export function listAttachedProjects(reader, noteId) {
+  return reader.selectRows(
+    `SELECT id, title FROM projects WHERE id IN (SELECT projectId FROM resources WHERE noteId = ?)
+     ORDER BY title COLLATE NOCASE`,
+    [noteId],
+  );
+}

@@ -4,7 +4,7 @@ import { readCalendarPage } from "../../storage/calendarPage";
 import { listCapturePage } from "../../storage/captures";
 import { readPlanInputs } from "../../storage/dayPlan";
 import { readFocusPage } from "../../storage/focusPage";
-import { readFocusHistory } from "../../storage/focusSessions";
+import { countTaskFocusMinutes, readFocusHistory } from "../../storage/focusSessions";
 import { findHabitDetail, listHabitSummaries } from "../../storage/habitSummaries";
 import { findNoteDetail, listBacklinks } from "../../storage/noteDetail";
 import { listNotePage, listNoteSuggestions, listProjectNotes } from "../../storage/noteLists";
@@ -12,6 +12,7 @@ import { findProjectDetail } from "../../storage/projectDetail";
 import { listProjectLinks } from "../../storage/projectLinks";
 import { listProjectPage } from "../../storage/projectSummaries";
 import { listReminderPage } from "../../storage/reminderLists";
+import { listAttachedProjects } from "../../storage/resources";
 import { searchItems } from "../../storage/search";
 import { listDoneTasks, listDueTasks, listUndatedTasks } from "../../storage/taskLists";
 import { readWeeklyReview } from "../../storage/weeklyReview";
@@ -51,6 +52,8 @@ test.each([
   ["a search of a category", listNotePage, [{ ...PAGE, searchText: "kale", category: "Food" }]],
   ["the link picker", listNoteSuggestions, [{ ...PAGE, searchText: "kale" }]],
   ["a note", findNoteDetail, [ID]],
+  ["a note's projects", listAttachedProjects, [ID]],
+  ["a task's focus time", countTaskFocusMinutes, [ID]],
   ["backlinks", listBacklinks, [{ noteId: ID, limit: 20 }]],
   ["a search of all items", searchItems, [{ ...PAGE, searchText: "kale" }]],
   ["the habit list", listHabitSummaries, [TODAY]],

@@ -1,26 +1,22 @@
-import Link from "lucide-react-native/icons/link";
 import Repeat from "lucide-react-native/icons/repeat";
 import { useController } from "react-hook-form";
 
-import { ITEM_ICONS } from "../../constants/itemIcons";
 import { MAX_LENGTH } from "../../constants/limits";
-import { openSheet } from "../../context/sheets";
 import { formatLocalDate } from "../../domain/dateFormat";
-import { useLinkedItemTitle } from "../../hooks/calendar/calendarQueries";
 import { useBlockForm } from "../../hooks/calendar/useBlockForm";
-import { FormSheet, FormTextField, ListGroup, ListRow, SwitchRow } from "../ui";
+import { LinkedItemRow } from "../reminders";
+import { FormSheet, FormTextField, ListGroup, SwitchRow } from "../ui";
 import { BlockTimeFields } from "./BlockTimeFields";
 
 const LINKABLE_TYPES = ["task", "habit"];
 
-/** Edits `occurrence`, or creates a block from any of `title`, `taskId`, `habitId` and `start`. */
+/** Edits `occurrence`, or creates a block at `start` or for the `title` of a `taskId` or `habitId`. */
 export function BlockFormSheet(props) {
   const { occurrence, title } = props;
   const form = useBlockForm(props);
   const { field: times } = useController({ control: form.control, name: "times" });
   const { field: repeat } = useController({ control: form.control, name: "repeatWeekly" });
   const { field: link } = useController({ control: form.control, name: "linkedItem" });
-  const linkedTitle = useLinkedItemTitle(link.value);
 
   function selectItem(item) {
     link.onChange(item);
@@ -54,18 +50,7 @@ export function BlockFormSheet(props) {
           label="Repeat weekly"
           onChange={repeat.onChange}
         />
-        <ListRow
-          icon={link.value ? ITEM_ICONS[link.value.type] : Link}
-          label="Linked to"
-          onPress={() =>
-            openSheet("itemPicker", {
-              types: LINKABLE_TYPES,
-              selectedItem: link.value,
-              onSelect: selectItem,
-            })
-          }
-          value={linkedTitle ?? "Nothing"}
-        />
+        <LinkedItemRow onChange={selectItem} types={LINKABLE_TYPES} value={link.value} />
       </ListGroup>
     </FormSheet>
   );

@@ -1,4 +1,4 @@
-import { Keyboard, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { BACKLINK_PAGE_SIZE } from "../../constants/notes";
 import { spacing } from "../../design";
@@ -8,11 +8,6 @@ import { openItem } from "../../hooks/common/itemActions";
 import { usePageLimit } from "../../hooks/common/usePageLimit";
 import { useBacklinksQuery } from "../../hooks/notes/noteQueries";
 import { HighlightedText, ListGroup, Text, TextButton, Touchable } from "../ui";
-
-function openNote(id) {
-  Keyboard.dismiss();
-  openItem({ type: "note", id });
-}
 
 export function BacklinksPanel({ noteId }) {
   const { limit, raiseLimit } = usePageLimit(BACKLINK_PAGE_SIZE);
@@ -25,7 +20,7 @@ export function BacklinksPanel({ noteId }) {
         <Touchable
           key={id}
           label={`${title}, ${joinSpanText(sentenceSpans)}`}
-          onPress={() => openNote(id)}
+          onPress={() => openItem({ type: "note", id })}
           style={styles.row}
         >
           <Text numberOfLines={2} variant="bodyStrong">

@@ -5,6 +5,7 @@ import { useNoteEditor } from "../../hooks/notes/useNoteEditor";
 import { SourceCapture } from "../captures";
 import { LinkedReminders } from "../reminders";
 import { Screen } from "../ui";
+import { AttachedProjects } from "./AttachedProjects";
 import { BacklinksPanel } from "./BacklinksPanel";
 import { BlockList } from "./BlockList";
 import { EditorAccessory } from "./EditorAccessory";
@@ -36,6 +37,7 @@ export function NoteEditor({ note, onChangeNewNote }) {
         editor={editor}
         footer={
           <>
+            <AttachedProjects noteId={note.id} />
             <LinkedReminders itemId={note.id} />
             <SourceCapture targetId={note.id} />
             <BacklinksPanel noteId={note.id} />

@@ -1,9 +1,7 @@
 import Trees from "lucide-react-native/icons/trees";
 
-import { useProjectOptions } from "../../hooks/projects/projectQueries";
+import { NO_PROJECT_OPTION, useProjectOptions } from "../../hooks/projects/projectQueries";
 import { PickerRow } from "../ui";
-
-const NO_PROJECT_OPTION = { value: null, label: "No project" };
 
 /** A `ListGroup` row that picks an unharvested project, or none. */
 export function ProjectPickerRow({ label = "Project", value, onChange }) {

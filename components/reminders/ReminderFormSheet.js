@@ -1,11 +1,9 @@
 import Calendar from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
-import Link from "lucide-react-native/icons/link";
 import { useController } from "react-hook-form";
 
-import { ITEM_ICONS } from "../../constants/itemIcons";
 import { MAX_LENGTH } from "../../constants/limits";
-import { openSheet, useCloseSheet } from "../../context/sheets";
+import { useCloseSheet } from "../../context/sheets";
 import { REPEAT_LABELS } from "../../domain/reminders";
 import { useReminderForm } from "../../hooks/reminders/useReminderForm";
 import { ConflictNotice } from "../conflicts";
@@ -15,9 +13,10 @@ import {
   FormSheet,
   FormTextField,
   ListGroup,
-  ListRow,
   SegmentedControl,
 } from "../ui";
+import { LinkedItemRow } from "./LinkedItemRow";
+import { ReminderMenuButton } from "./ReminderMenuButton";
 
 const REPEAT_OPTIONS = Object.entries(REPEAT_LABELS).map(([value, label]) => ({ value, label }));
 // Whether the time has passed also depends on these fields.
@@ -44,6 +43,7 @@ export function ReminderFormSheet({ reminder, linkedItem }) {
       form={form}
       submitLabel={reminder ? "Save" : "Add reminder"}
       title={reminder ? "Edit reminder" : "New reminder"}
+      titleAccessory={reminder && <ReminderMenuButton form={form} reminder={reminder} />}
     >
       {reminder && (
         <ConflictNotice onRestored={form.isDirty ? undefined : closeSheet} recordId={reminder.id} />
@@ -74,14 +74,7 @@ export function ReminderFormSheet({ reminder, linkedItem }) {
       <FieldError form={form} name="time" />
       <SegmentedControl onChange={repeat.onChange} options={REPEAT_OPTIONS} value={repeat.value} />
       <ListGroup>
-        <ListRow
-          icon={link.value ? ITEM_ICONS[link.value.type] : Link}
-          label="Linked to"
-          onPress={() =>
-            openSheet("itemPicker", { selectedItem: link.value, onSelect: link.onChange })
-          }
-          value={link.value?.title ?? "Nothing"}
-        />
+        <LinkedItemRow onChange={link.onChange} value={link.value} />
       </ListGroup>
     </FormSheet>
   );

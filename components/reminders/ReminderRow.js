@@ -4,24 +4,17 @@ import { StyleSheet, View } from "react-native";
 import { ITEM_ICONS } from "../../constants/itemIcons";
 import { useClock } from "../../context/clock";
 import { layout, spacing } from "../../design";
-import { describeFireTime, getNextFireTime, getOccurrenceOnDate } from "../../domain/reminders";
+import { describeFireTime, getNextFireTime } from "../../domain/reminders";
 import { useNow } from "../../hooks/common/useNow";
 import { useReminderActions } from "../../hooks/reminders/useReminderActions";
 import { Checkbox, Icon, memoizeRow, MenuButton, Text, Touchable } from "../ui";
 
-/**
- * A repeating reminder can be checked only on a day that it fires, and only for that day.
- * A link to `parentItemId`, the item whose screen lists the row, is not shown.
- */
+/** A link to `parentItemId`, the item whose screen lists the row, is not shown. */
 export const ReminderRow = memoizeRow(function ReminderRow({ reminder, parentItemId }) {
   const { text } = reminder;
   const linkedItem = reminder.linkedId === parentItemId ? null : reminder.linkedItem;
   const clock = { ...useClock(), now: useNow() };
-  const actions = useReminderActions({ ...reminder, linkedItem });
-  const occurrence =
-    reminder.repeat === "none"
-      ? { isDone: Boolean(reminder.completedAt) }
-      : getOccurrenceOnDate(reminder, clock.today, clock.timeZone);
+  const { occurrence, ...actions } = useReminderActions({ ...reminder, linkedItem });
   const isOverdue = !reminder.completedAt && !getNextFireTime(reminder, clock);
   const fireTime = describeFireTime(reminder, clock);
 

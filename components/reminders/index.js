@@ -1,3 +1,4 @@
+export { LinkedItemRow } from "./LinkedItemRow";
 export { LinkedReminders } from "./LinkedReminders";
 export { NotificationPermissionBanner } from "./NotificationPermissionBanner";
 export { ReminderList } from "./ReminderList";

@@ -2,12 +2,9 @@ import Lock from "lucide-react-native/icons/lock";
 
 import { useClock } from "../../context/clock";
 import { describeDue } from "../../domain/taskDue";
-import { LinkedBlocks } from "../calendar";
-import { SourceCapture } from "../captures";
 import { ConflictNotice } from "../conflicts";
-import { LinkedReminders } from "../reminders";
 import { Banner, Sheet, Text } from "../ui";
-import { TaskProjectLink } from "./TaskProjectLink";
+import { TaskLinks } from "./TaskLinks";
 
 export function ReadOnlyTaskSheet({ task, project }) {
   const due = describeDue(task, useClock());
@@ -26,10 +23,7 @@ export function ReadOnlyTaskSheet({ task, project }) {
           Due: {due.label}
         </Text>
       )}
-      <TaskProjectLink project={project} />
-      <LinkedBlocks itemId={task.id} />
-      <LinkedReminders itemId={task.id} />
-      <SourceCapture targetId={task.id} />
+      <TaskLinks project={project} taskId={task.id} />
       <ConflictNotice recordId={task.id} />
       <Banner icon={Lock} message="Harvested. Reopen to make changes." />
     </Sheet>

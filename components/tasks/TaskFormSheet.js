@@ -1,35 +1,26 @@
 import Check from "lucide-react-native/icons/check";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 
 import { MAX_LENGTH } from "../../constants/limits";
 import { useCloseSheet } from "../../context/sheets";
 import { useTaskForm } from "../../hooks/tasks/taskForms";
 import { useTaskSheetActions } from "../../hooks/tasks/useTaskSheetActions";
-import { LinkedBlocks } from "../calendar";
-import { SourceCapture } from "../captures";
 import { ConflictNotice } from "../conflicts";
-import { LinkedReminders } from "../reminders";
-import { FormSheet, FormTextField, IconButton, ListGroup, ListRow } from "../ui";
+import { FormMenuButton, FormSheet, FormTextField, ListGroup, ListRow } from "../ui";
 import { TaskDueRows } from "./TaskDueRows";
-import { TaskProjectLink } from "./TaskProjectLink";
+import { TaskLinks } from "./TaskLinks";
 import { TaskRepeatRow } from "./TaskRepeatRow";
 
 export function TaskFormSheet({ task, project }) {
   const form = useTaskForm({ task, project });
   const closeSheet = useCloseSheet();
-  const { isDone, toggleDone, openMenu } = useTaskSheetActions({
-    loadedTask: task,
-    isDirty: form.isDirty,
-  });
+  const { isDone, toggleDone, openMenu } = useTaskSheetActions(task);
   return (
     <FormSheet
       form={form}
       submitLabel="Save"
       title="Edit leaf"
-      titleAccessory={
-        <IconButton icon={Ellipsis} label="Leaf menu" onPress={openMenu} variant="plain" />
-      }
+      titleAccessory={<FormMenuButton form={form} label="Leaf menu" onOpenMenu={openMenu} />}
     >
       <ConflictNotice onRestored={form.isDirty ? undefined : closeSheet} recordId={task.id} />
       <FormTextField
@@ -59,10 +50,7 @@ export function TaskFormSheet({ task, project }) {
           onPress={toggleDone}
         />
       </ListGroup>
-      <TaskProjectLink isDirty={form.isDirty} project={project} />
-      <LinkedBlocks itemId={task.id} />
-      <LinkedReminders itemId={task.id} />
-      <SourceCapture targetId={task.id} />
+      <TaskLinks isDirty={form.isDirty} project={project} taskId={task.id} />
     </FormSheet>
   );
 }

@@ -15,6 +15,7 @@ export { Divider } from "./Divider";
 export { DoubleTapGuard } from "./DoubleTapGuard";
 export { EmptyState } from "./EmptyState";
 export { FieldError } from "./FieldError";
+export { FormMenuButton } from "./FormMenuButton";
 export { FormSheet } from "./FormSheet";
 export { FormTextField } from "./FormTextField";
 export { FullTitle, getHeaderTitle } from "./FullTitle";

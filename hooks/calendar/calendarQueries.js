@@ -7,7 +7,6 @@ import {
   OCCURRENCE_TABLES,
 } from "../../storage/calendarOccurrences";
 import { readCalendarPage } from "../../storage/calendarPage";
-import { findItems } from "../../storage/items";
 import { useDatabaseQuery } from "../common/useDatabaseQuery";
 
 export function useCalendarPageQuery(range) {
@@ -41,14 +40,4 @@ export function useLinkedOccurrences(itemId) {
     gcTime: 0,
   });
   return occurrences;
-}
-
-/** Returns the title of the task or habit `item`, which is `{type, id}` or null. */
-export function useLinkedItemTitle(item) {
-  const { data: items } = useDatabaseQuery({
-    queryKey: ["calendar", "linkedItem", item?.id],
-    tables: ["tasks", "habits"],
-    read: (reader) => findItems(reader, item ? [item] : []),
-  });
-  return items?.[0]?.title;
 }

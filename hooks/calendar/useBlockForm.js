@@ -37,7 +37,7 @@ function getNewValues({ title = "", taskId, habitId, start: requestedStart }, { 
     title,
     repeatWeekly: false,
     times: toTimeValues({ start, end }, timeZone),
-    linkedItem: linkedId ? { type: taskId ? "task" : "habit", id: linkedId } : null,
+    linkedItem: linkedId ? { type: taskId ? "task" : "habit", id: linkedId, title } : null,
   };
 }
 

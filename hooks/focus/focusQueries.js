@@ -2,7 +2,7 @@ import { keepPreviousData } from "@tanstack/react-query";
 
 import { getDeviceStateTable } from "../../storage/deviceState";
 import { readFocusPage } from "../../storage/focusPage";
-import { readFocusHistory } from "../../storage/focusSessions";
+import { countTaskFocusMinutes, readFocusHistory } from "../../storage/focusSessions";
 import { FOCUS_TIMER_KEY, readFocusState } from "../../storage/focusTimer";
 import { useDatabaseQuery } from "../common/useDatabaseQuery";
 import { PROJECT_SUMMARY_TABLES } from "../projects/projectQueries";
@@ -38,4 +38,13 @@ export function useFocusHistoryQuery(options) {
     read: (reader) => readFocusHistory(reader, options),
     placeholderData: keepPreviousData,
   });
+}
+
+export function useTaskFocusMinutes(taskId) {
+  const { data: minuteCount = 0 } = useDatabaseQuery({
+    queryKey: ["focus", "taskMinutes", taskId],
+    tables: ["focusSessions"],
+    read: (reader) => countTaskFocusMinutes(reader, taskId),
+  });
+  return minuteCount;
 }

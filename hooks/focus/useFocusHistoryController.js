@@ -5,6 +5,7 @@ import { useCallback, useState } from "react";
 import { useClock } from "../../context/clock";
 import { openMenu, openSheet } from "../../context/sheets";
 import { deleteFocusSession, moveFocusSession } from "../../storage/focusSessions";
+import { buildOpenAction } from "../common/itemActions";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
 import { usePageLimit } from "../common/usePageLimit";
 import { useProjectOptions } from "../projects/projectQueries";
@@ -23,7 +24,7 @@ export function useFocusHistoryController() {
   const runDelete = useDatabaseAction(deleteFocusSession, { undoMessage: "Session deleted" });
 
   const openSessionMenu = useCallback(
-    ({ id, projectId, plannedMin }) => {
+    ({ id, projectId, plannedMin, taskId, taskTitle }) => {
       const options = projectOptions.filter((option) => option.value !== projectId);
       const picker = {
         title: "Move to",
@@ -33,6 +34,7 @@ export function useFocusHistoryController() {
       openMenu({
         title: `${plannedMin}-minute session`,
         actions: [
+          taskTitle && buildOpenAction({ type: "task", id: taskId }),
           options.length > 0 && {
             label: "Move",
             icon: FolderInput,

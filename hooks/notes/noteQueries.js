@@ -3,6 +3,7 @@ import { keepPreviousData } from "@tanstack/react-query";
 import { NOTE_SUGGESTION_COUNT } from "../../constants/notes";
 import { findNoteDetail, listBacklinks } from "../../storage/noteDetail";
 import { listCategories, listNotePage, listNoteSuggestions } from "../../storage/noteLists";
+import { listAttachedProjects } from "../../storage/resources";
 import { useDatabaseQuery } from "../common/useDatabaseQuery";
 
 /** The previous result stays on screen while a read with new `options` runs. */
@@ -38,4 +39,13 @@ export function useNoteDetailQuery(noteId) {
     tables: ["notes"],
     read: (reader) => findNoteDetail(reader, noteId),
   });
+}
+
+export function useAttachedProjects(noteId) {
+  const { data: projects = [] } = useDatabaseQuery({
+    queryKey: ["notes", "attachedProjects", noteId],
+    tables: ["projects", "resources"],
+    read: (reader) => listAttachedProjects(reader, noteId),
+  });
+  return projects;
 }

@@ -9,7 +9,7 @@ import { openMenu, openSheet } from "../../context/sheets";
 import { deleteNote, moveNote, setNoteCategory } from "../../storage/notes";
 import { buildOpenAction, buildRemindAction } from "../common/itemActions";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
-import { useProjectOptions } from "../projects/projectQueries";
+import { NO_PROJECT_OPTION, useProjectOptions, useProjectTitles } from "../projects/projectQueries";
 
 /** `fields` may hold the new note's `category` and `projectId`. */
 export function openNewNote(fields) {
@@ -18,6 +18,7 @@ export function openNewNote(fields) {
 
 /** The actions on a note, in the list and in the editor. The result is stable, so rows can be memoized. */
 export function useNoteActions() {
+  const projects = useProjectTitles();
   const projectOptions = useProjectOptions();
   const runSetCategory = useDatabaseAction(setNoteCategory);
   const runMove = useDatabaseAction(moveNote, { undoMessage: "Note moved" });
@@ -31,13 +32,15 @@ export function useNoteActions() {
     function pickProject({ id, projectId }, onPick = runMove) {
       openSheet("picker", {
         title: "Project",
-        options: [{ value: null, label: "No project" }, ...projectOptions],
+        options: [NO_PROJECT_OPTION, ...projectOptions],
         selectedValue: projectId,
         onSelect: (value) => onPick({ id, projectId: value }),
       });
     }
 
     function openNoteMenu(note, { onDelete } = {}) {
+      const project = projects.find(({ id }) => id === note.projectId);
+
       function handleDelete() {
         onDelete?.();
         return runDelete(note.id);
@@ -46,7 +49,7 @@ export function useNoteActions() {
       openMenu({
         title: note.title,
         actions: [
-          note.projectId && buildOpenAction({ type: "project", id: note.projectId }),
+          project && buildOpenAction({ type: "project", id: project.id }),
           { label: "Category", icon: Tag, onPress: () => pickCategory(note) },
           { label: "Move", icon: FolderInput, onPress: () => pickProject(note) },
           buildRemindAction({ type: "note", id: note.id, title: note.title }),
@@ -56,5 +59,5 @@ export function useNoteActions() {
     }
 
     return { pickCategory, pickProject, openMenu: openNoteMenu };
-  }, [projectOptions, runDelete, runMove, runSetCategory]);
+  }, [projectOptions, projects, runDelete, runMove, runSetCategory]);
 }

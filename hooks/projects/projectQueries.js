@@ -8,6 +8,8 @@ import { listProjectPage } from "../../storage/projectSummaries";
 import { useDatabaseQuery } from "../common/useDatabaseQuery";
 
 export const PROJECT_SUMMARY_TABLES = ["projects", "branches", "tasks", "focusSessions"];
+export const NO_PROJECT_OPTION = { value: null, label: "No project" };
+const NO_PROJECTS = [];
 
 export function useProjectPageQuery(options) {
   return useDatabaseQuery({
@@ -28,13 +30,18 @@ export function useProjectDetailQuery(projectId) {
   });
 }
 
-/** Returns picker options for the unharvested projects, and for `selectedId` even if harvested. */
-export function useProjectOptions(selectedId) {
-  const { data: projects = [] } = useDatabaseQuery({
+export function useProjectTitles() {
+  const { data: projects = NO_PROJECTS } = useDatabaseQuery({
     queryKey: ["projects", "titles"],
     tables: ["projects"],
     read: listProjectTitles,
   });
+  return projects;
+}
+
+/** Returns picker options for the unharvested projects, and for `selectedId` even if harvested. */
+export function useProjectOptions(selectedId) {
+  const projects = useProjectTitles();
   return useMemo(
     () =>
       projects

@@ -5,7 +5,7 @@ import Unlink from "lucide-react-native/icons/unlink";
 import { openMenu, openSheet } from "../../context/sheets";
 import { formatDisplayUrl } from "../../domain/urls";
 import { deleteResource, detachNote } from "../../storage/resources";
-import { openItem } from "../common/itemActions";
+import { buildRemindAction, openItem } from "../common/itemActions";
 import { openExternalUrl } from "../common/navigation";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
 
@@ -37,6 +37,7 @@ export function useResourceActions(projectId) {
       title: note.title,
       actions: [
         { label: "Edit", icon: Pencil, onPress: () => openNote(note) },
+        buildRemindAction({ type: "note", id: note.id, title: note.title }),
         {
           label: "Remove from project",
           icon: Unlink,

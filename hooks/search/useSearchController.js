@@ -1,6 +1,5 @@
 import { keepPreviousData } from "@tanstack/react-query";
 import { useState } from "react";
-import { Keyboard } from "react-native";
 
 import { ITEM_TYPES } from "../../constants/itemTypes";
 import { SEARCH_GROUP_SIZE, SEARCH_PAGE_SIZE } from "../../constants/notes";
@@ -38,7 +37,6 @@ export function useSearchController() {
   function openResult(result) {
     const searches = new Set([options.searchText, ...recentSearches.value]);
     recentSearches.setValue([...searches].slice(0, MAX_RECENT_SEARCH_COUNT));
-    Keyboard.dismiss();
     openItem(result);
   }
 

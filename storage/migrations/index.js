@@ -1,4 +1,5 @@
 import { CREATE_DEVICE_STATE_TABLE } from "./createDeviceStateTable";
+import { CREATE_FOCUS_SESSION_TASK_INDEX } from "./createFocusSessionTaskIndex";
 import { CREATE_MEDIA_FILES_TABLE } from "./createMediaFilesTable";
 import { CREATE_NOTE_INDEX_TABLES } from "./createNoteIndexTables";
 import { CREATE_NOTE_TITLE_SEARCH_TABLE } from "./createNoteTitleSearchTable";
@@ -18,6 +19,7 @@ export const USER_MIGRATIONS = [
   CREATE_NOTE_INDEX_TABLES,
   CREATE_SEARCH_TABLES,
   CREATE_NOTE_TITLE_SEARCH_TABLE,
+  CREATE_FOCUS_SESSION_TASK_INDEX,
 ];
 
 export async function applyMigrations(driver, migrations) {
