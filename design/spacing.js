@@ -5,7 +5,6 @@ export const spacing = {
   lg: 16,
   xl: 20,
   xxl: 24,
-  xxxl: 32,
   section: 40,
   hero: 48,
 };

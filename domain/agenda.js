@@ -8,6 +8,7 @@ import {
 } from "./dateFormat";
 import { countDaysBetween, toLocalDate } from "./dates";
 import { parseDueDate } from "./dueDateParser";
+import { formatTaskCount } from "./projectText";
 import { getLocalDue, toDueFields } from "./taskDue";
 import { formatCount, joinCaption } from "./text";
 
@@ -20,7 +21,7 @@ export function findUpcomingOccurrence(occurrences, now) {
 export function describeAgenda({ openTaskCount, openHabitCount, occurrences }, clock) {
   const next = occurrences.find(({ start, isDone }) => start > clock.now && !isDone);
   const caption = joinCaption([
-    openTaskCount > 0 && formatCount(openTaskCount, "leaf", "leaves"),
+    openTaskCount > 0 && formatTaskCount(openTaskCount),
     openHabitCount > 0 && formatCount(openHabitCount, "habit"),
     next && `next at ${formatInstantTime(next.start, clock)}`,
   ]);

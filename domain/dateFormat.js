@@ -2,7 +2,7 @@ import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { memoize } from "es-toolkit/function/memoize";
 
-import { countDaysBetween, toLocalTime } from "./dates";
+import { countDaysBetween, toLocalDate, toLocalTime } from "./dates";
 
 const RELATIVE_DAY_NAMES = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" };
 
@@ -47,4 +47,10 @@ export function formatMinutes(totalMinutes) {
   const minutes = totalMinutes % 60;
   if (hours === 0) return `${minutes}m`;
   return minutes === 0 ? `${hours}h` : `${hours}h ${minutes}m`;
+}
+
+/** Returns, for example, "4 Jan, 10:00". */
+export function formatInstant(instant, clock) {
+  const date = formatShortDate(toLocalDate(instant, clock.timeZone), clock.today);
+  return `${date}, ${formatInstantTime(instant, clock)}`;
 }

@@ -1,7 +1,9 @@
 import { mapValues } from "es-toolkit/object/mapValues";
 import { z } from "zod/v3";
 
+import { INVALID_LINK_MESSAGE } from "../constants/messages";
 import { countCodePoints, formatCount } from "./text";
+import { normalizeUrl } from "./urls";
 
 // With the `u` flag, the surrogate range matches only a surrogate that has no partner.
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
@@ -48,6 +50,10 @@ export const localTime = z.string().time().length("HH:mm".length);
 export const mediaPath = z
   .string()
   .regex(/^media\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}\.[a-z0-9]{1,8}$/);
+export const openableUrl = z
+  .string()
+  .refine(normalizeUrl, INVALID_LINK_MESSAGE)
+  .transform(normalizeUrl);
 export const weekdays = z.array(z.number().int().min(0).max(6)).max(7);
 export const flag = z.boolean().default(false);
 export const jsonObject = z

@@ -1,7 +1,7 @@
+import { CAPTURE_KIND_LABELS } from "./captures/captureText";
 import { truncateText } from "./text";
 
 const MAX_TITLE_LENGTH = 200;
-const CAPTURE_TITLES = { image: "Photo", audio: "Recording" };
 
 export const COLLECTION_LABELS = {
   projects: "Project",
@@ -22,6 +22,6 @@ export const COLLECTION_LABELS = {
 /** Returns a short name for a record of any collection. `record` is null for a deleted one. */
 export function getRecordTitle(collection, record) {
   const { title, name, label, text, url, kind } = record ?? {};
-  const ownTitle = title || name || label || text || url || CAPTURE_TITLES[kind];
+  const ownTitle = title || name || label || text || url || CAPTURE_KIND_LABELS[kind];
   return ownTitle ? truncateText(ownTitle, MAX_TITLE_LENGTH) : COLLECTION_LABELS[collection];
 }

@@ -1,6 +1,6 @@
 import { millisecondsInMinute, minutesInHour } from "date-fns/constants";
 
-import { formatInstant } from "./conflicts/fieldTexts";
+import { formatInstant } from "./dateFormat";
 import { formatCount, formatNumber, joinCaption } from "./text";
 
 // A cycle with fewer records ends before its progress could be read.

@@ -1,18 +1,12 @@
 import { saveEditedFields } from "./editorWrites";
-import { assertProjectEditable } from "./projects";
-import { deleteRecord, deleteRecords, requireRecord, saveRecord, updateRecord } from "./writePath";
+import { assertProjectEditable, requireEditableRecord } from "./projects";
+import { deleteMatchingRecords, deleteRecord, saveRecord, updateRecord } from "./writePath";
 
 export function listBranches(reader, projectId) {
   return reader.selectRows(
     'SELECT * FROM branches WHERE projectId = ? ORDER BY "order", createdAt, id',
     [projectId],
   );
-}
-
-async function requireEditableBranch(reader, id) {
-  const branch = await requireRecord(reader, "branches", id);
-  await assertProjectEditable(reader, branch.projectId);
-  return branch;
 }
 
 export async function createBranch(transaction, { projectId, name }) {
@@ -26,12 +20,12 @@ export async function createBranch(transaction, { projectId, name }) {
 }
 
 export async function editBranch(transaction, { id, values, loadedValues }) {
-  await requireEditableBranch(transaction, id);
+  await requireEditableRecord(transaction, "branches", id);
   return saveEditedFields(transaction, "branches", { id, values, loadedValues });
 }
 
 export async function moveBranch(transaction, { id, toIndex }) {
-  const branch = await requireEditableBranch(transaction, id);
+  const branch = await requireEditableRecord(transaction, "branches", id);
   const branches = (await listBranches(transaction, branch.projectId)).filter(
     (other) => other.id !== id,
   );
@@ -43,15 +37,10 @@ export async function moveBranch(transaction, { id, toIndex }) {
 
 /** Also deletes the branch's tasks. */
 export async function deleteBranch(transaction, id) {
-  const { projectId } = await requireEditableBranch(transaction, id);
-  const tasks = await transaction.selectRows(
-    "SELECT id FROM tasks WHERE projectId = ? AND branchId = ?",
-    [projectId, id],
-  );
-  await deleteRecords(
-    transaction,
-    "tasks",
-    tasks.map((task) => task.id),
-  );
+  const { projectId } = await requireEditableRecord(transaction, "branches", id);
+  await deleteMatchingRecords(transaction, "tasks", "projectId = ? AND branchId = ?", [
+    projectId,
+    id,
+  ]);
   await deleteRecord(transaction, "branches", id);
 }

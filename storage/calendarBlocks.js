@@ -2,6 +2,7 @@
 // occurrence and the later ones. `timeZone` is the device's.
 import { pickBy } from "es-toolkit/object/pickBy";
 
+import { NOT_FOUND_MESSAGE } from "../constants/messages";
 import {
   findNextOccurrence,
   findOccurrenceOnDate,
@@ -27,10 +28,7 @@ export function createCalendarBlock(transaction, fields) {
 function requireOccurrence(block, date, timeZone) {
   const occurrence = findOccurrenceOnDate(block, date, timeZone);
   if (occurrence) return occurrence;
-  throw new RuleError(
-    `Block ${block.id} has no occurrence on date ${date}`,
-    "This one is no longer here.",
-  );
+  throw new RuleError(`Block ${block.id} has no occurrence on date ${date}`, NOT_FOUND_MESSAGE);
 }
 
 /** Returns the series without the occurrences in `scope`, or null if none would remain. */

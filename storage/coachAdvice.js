@@ -1,10 +1,11 @@
 import { isAttemptAllowed, isCoachTriggered, MAX_PROMPT_TITLE_COUNT } from "../domain/coach";
 import { addLocalDays, getWeekStart, toInstant, toLocalDate } from "../domain/dates";
+import { countCaptures } from "./captures";
 import { getDeviceState, getDeviceStateTable, setDeviceState } from "./deviceState";
 import { listInactiveProjects } from "./projectActivity";
 import { selectRecords } from "./recordTables";
 import { countDueTasks, listDueTasks } from "./taskLists";
-import { deleteRecords, saveRecord, updateRecord } from "./writePath";
+import { deleteMatchingRecords, saveRecord, updateRecord } from "./writePath";
 
 const LAST_ATTEMPT_KEY = "coachLastAttemptAt";
 
@@ -16,9 +17,7 @@ async function readCoachInput(reader, { today, timeZone, firstWeekday }) {
   const week = { firstDate, lastDate: addLocalDays(firstDate, 6), timeZone };
   const dueTasks = await listDueTasks(reader, week, MAX_PROMPT_TITLE_COUNT);
   const inactiveProjects = await listInactiveProjects(reader, { today, timeZone });
-  const { openCaptureCount } = await reader.selectRow(
-    "SELECT count(*) AS openCaptureCount FROM captures WHERE status = 'open'",
-  );
+  const openCaptureCount = await countCaptures(reader, "open");
   return {
     counts: {
       dueTaskCount: await countDueTasks(reader, week),
@@ -59,12 +58,7 @@ export async function startCoachAttempt(transaction, { timeZone, firstWeekday })
 }
 
 export async function replaceAdvice(transaction, { text, basis }) {
-  const rows = await transaction.selectRows("SELECT id FROM coachAdvice");
-  await deleteRecords(
-    transaction,
-    "coachAdvice",
-    rows.map((row) => row.id),
-  );
+  await deleteMatchingRecords(transaction, "coachAdvice", "true");
   return saveRecord(transaction, "coachAdvice", { text, basis });
 }
 

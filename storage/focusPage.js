@@ -1,9 +1,9 @@
 import { canReceivePoints } from "../domain/focus/focusTimer";
-import { listFocusableTasks } from "./focusSessions";
 import { getFocusTimer, getLastFocusSetup } from "./focusTimer";
 import { listProjectTitles } from "./projects";
 import { findProjectSummary } from "./projectSummaries";
 import { findRecord } from "./recordTables";
+import { listFocusableTasks } from "./taskLists";
 
 /** Falls back to the newest project, and drops a task that is done or belongs to another project. */
 async function resolveChoice(reader, { projectId, taskId }) {

@@ -1,16 +1,8 @@
 import { addLocalDays, toInstant, toLocalDate } from "../domain/dates";
 import { assertProjectReceivesPoints } from "./focusTimer";
-import { assertProjectEditable } from "./projects";
+import { requireEditableRecord } from "./projects";
 import { selectRecords } from "./recordTables";
-import { deleteRecord, requireRecord, updateRecord } from "./writePath";
-
-/** Returns the `{id, title}` of the tasks that a session on the project can be about. */
-export function listFocusableTasks(reader, projectId) {
-  return reader.selectRows(
-    `SELECT id, title FROM tasks WHERE projectId = ? AND NOT done ORDER BY dueDate NULLS LAST, "order", id`,
-    [projectId],
-  );
-}
+import { deleteRecord, updateRecord } from "./writePath";
 
 export async function countTaskFocusMinutes(reader, taskId) {
   const { minuteCount } = await reader.selectRow(
@@ -60,19 +52,14 @@ export async function readFocusHistory(reader, { dayCount, limit, today, timeZon
   return { projectTotals, sessions, hasMore: pageStart > periodStart };
 }
 
-async function assertSessionEditable(reader, id) {
-  const session = await requireRecord(reader, "focusSessions", id);
-  await assertProjectEditable(reader, session.projectId);
-}
-
 /** Its points move with it. */
 export async function moveFocusSession(transaction, { id, projectId }) {
-  await assertSessionEditable(transaction, id);
+  await requireEditableRecord(transaction, "focusSessions", id);
   await assertProjectReceivesPoints(transaction, projectId);
   return updateRecord(transaction, "focusSessions", id, { projectId, taskId: null });
 }
 
 export async function deleteFocusSession(transaction, id) {
-  await assertSessionEditable(transaction, id);
+  await requireEditableRecord(transaction, "focusSessions", id);
   await deleteRecord(transaction, "focusSessions", id);
 }

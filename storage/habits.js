@@ -4,7 +4,13 @@ import { addLocalDays, getWeekday, toDayNumber } from "../domain/dates";
 import { appendSchedule } from "../domain/habits/habitSchedule";
 import { saveEditedFields } from "./editorWrites";
 import { readLogDays } from "./habitLogs";
-import { deleteRecord, deleteRecords, requireRecord, saveRecord, updateRecord } from "./writePath";
+import {
+  deleteMatchingRecords,
+  deleteRecord,
+  requireRecord,
+  saveRecord,
+  updateRecord,
+} from "./writePath";
 
 export function createHabit(transaction, fields) {
   const scheduleHistory = [{ effectiveFrom: fields.startDate, weekdays: fields.weekdays }];
@@ -44,11 +50,6 @@ export async function setHabitArchived(transaction, { id, archived, today }) {
 
 /** Also deletes the habit's logs. */
 export async function deleteHabit(transaction, id) {
-  const logs = await transaction.selectRows("SELECT id FROM habitLogs WHERE habitId = ?", [id]);
-  await deleteRecords(
-    transaction,
-    "habitLogs",
-    logs.map((log) => log.id),
-  );
+  await deleteMatchingRecords(transaction, "habitLogs", "habitId = ?", [id]);
   await deleteRecord(transaction, "habits", id);
 }

@@ -1,7 +1,6 @@
 // Writes every note as a zipped Obsidian vault (docs/data-formats.md), a page of notes at a time.
 import { chunk } from "es-toolkit/array/chunk";
-import { sumBy } from "es-toolkit/math/sumBy";
-import { strToU8, Zip, ZipDeflate, ZipPassThrough } from "fflate";
+import { strToU8, ZipDeflate, ZipPassThrough } from "fflate";
 
 import { parsePath } from "../domain/import/paths";
 import { rewriteLinkTitles } from "../domain/notes/wikiLinks";
@@ -11,6 +10,7 @@ import {
   formatNoteFile,
   getAttachmentPath,
 } from "../domain/vault/vaultExport";
+import { createZipWriter } from "../domain/vault/zipWriter";
 import { resolveNoteLinks } from "./noteLinks";
 import { findRecords } from "./recordTables";
 
@@ -39,38 +39,6 @@ export async function readNoteFiles(reader, ids, pathsById) {
     const mediaPaths = blocks.map((block) => block.mediaPath).filter(Boolean);
     return { id: note.id, path, mediaPaths, text: formatNoteFile({ ...note, blocks }, path) };
   });
-}
-
-function concatenateChunks(chunks) {
-  const bytes = new Uint8Array(sumBy(chunks, ({ length }) => length));
-  let offset = 0;
-  for (const part of chunks) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
-}
-
-/** Uses fflate's synchronous streams, since Hermes has no workers. */
-function createZipWriter(appendChunk) {
-  const chunks = [];
-  const zip = new Zip((error, bytes) => {
-    if (error) throw error;
-    chunks.push(bytes);
-  });
-  const flushChunks = () => appendChunk(concatenateChunks(chunks.splice(0)));
-
-  return {
-    flushChunks,
-    addEntry(stream, bytes) {
-      zip.add(stream);
-      stream.push(bytes, true);
-    },
-    endArchive() {
-      zip.end();
-      return flushChunks();
-    },
-  };
 }
 
 /** Passes the zip to `appendChunk` in pieces. Images that are not on this device are counted. */

@@ -10,8 +10,8 @@ import { addFormerTitles, bindNoteLinks } from "./noteLinks";
 import { assertProjectEditable } from "./projects";
 import { findRecord, selectRecords } from "./recordTables";
 import {
+  deleteMatchingRecords,
   deleteRecord,
-  deleteRecords,
   requireRecord,
   saveRecord,
   saveRecords,
@@ -135,8 +135,6 @@ export async function renameCategory(transaction, { category, name }) {
 
 /** Also deletes the resources that attach the note. Links to it stay, as broken links. */
 export async function deleteNote(transaction, id) {
-  const resources = await transaction.selectRows("SELECT id FROM resources WHERE noteId = ?", [id]);
-  const resourceIds = resources.map((resource) => resource.id);
-  await deleteRecords(transaction, "resources", resourceIds);
+  await deleteMatchingRecords(transaction, "resources", "noteId = ?", [id]);
   await deleteRecord(transaction, "notes", id);
 }

@@ -49,11 +49,3 @@ export async function listInactiveProjects(reader, { today, timeZone }) {
     ["desc", "asc"],
   );
 }
-
-/** Returns the `{id, title}` of the project's first open task, or null. */
-export function findFirstOpenTask(reader, projectId) {
-  return reader.selectRow(
-    'SELECT id, title FROM tasks WHERE projectId = ? AND NOT done ORDER BY "order", id LIMIT 1',
-    [projectId],
-  );
-}

@@ -1,10 +1,17 @@
+import { READ_ONLY_MESSAGE } from "../constants/messages";
 import { RuleError } from "../domain/errors";
 import { canHarvestProject } from "../domain/growth";
 import { describeHarvestRequirement } from "../domain/projectText";
 import { harvestReflectionSchema } from "../domain/recordSchemas";
 import { overwritesUnseenValue, saveConflictCopy, saveEditedFields } from "./editorWrites";
 import { findProjectSummary } from "./projectSummaries";
-import { deleteRecord, deleteRecords, requireRecord, saveRecord, updateRecord } from "./writePath";
+import {
+  deleteMatchingRecords,
+  deleteRecord,
+  requireRecord,
+  saveRecord,
+  updateRecord,
+} from "./writePath";
 
 export const CHILD_COLLECTIONS = ["branches", "tasks", "resources"];
 
@@ -14,11 +21,15 @@ export async function assertProjectEditable(reader, projectId) {
     projectId ?? null,
   ]);
   if (project?.harvestedAt) {
-    throw new RuleError(
-      `Project ${projectId} is harvested and read-only`,
-      "Harvested. Reopen to make changes.",
-    );
+    throw new RuleError(`Project ${projectId} is harvested and read-only`, READ_ONLY_MESSAGE);
   }
+}
+
+/** Returns a record that has a `projectId`. Throws if it is missing or its project is harvested. */
+export async function requireEditableRecord(reader, collection, id) {
+  const record = await requireRecord(reader, collection, id);
+  await assertProjectEditable(reader, record.projectId);
+  return record;
 }
 
 /** Returns the `{id, title, harvestedAt, archivedAt}` of every project, for pickers. */
@@ -96,15 +107,7 @@ export function reopenProject(transaction, id) {
 /** Also deletes its branches, tasks and resources. Notes, habits, reminders and sessions stay. */
 export async function deleteProject(transaction, id) {
   for (const collection of CHILD_COLLECTIONS) {
-    const children = await transaction.selectRows(
-      `SELECT id FROM ${collection} WHERE projectId = ?`,
-      [id],
-    );
-    await deleteRecords(
-      transaction,
-      collection,
-      children.map((child) => child.id),
-    );
+    await deleteMatchingRecords(transaction, collection, "projectId = ?", [id]);
   }
   await deleteRecord(transaction, "projects", id);
 }

@@ -1,5 +1,5 @@
 import { saveEditedFields } from "./editorWrites";
-import { assertProjectEditable } from "./projects";
+import { assertProjectEditable, requireEditableRecord } from "./projects";
 import { deleteRecord, deleteRecords, requireRecord, saveRecord, updateRecord } from "./writePath";
 
 export function listResources(reader, projectId) {
@@ -8,23 +8,18 @@ export function listResources(reader, projectId) {
   ]);
 }
 
-async function assertResourceEditable(reader, id) {
-  const { projectId } = await requireRecord(reader, "resources", id);
-  await assertProjectEditable(reader, projectId);
-}
-
 export async function createResource(transaction, fields) {
   await assertProjectEditable(transaction, fields.projectId);
   return saveRecord(transaction, "resources", fields);
 }
 
 export async function editResource(transaction, { id, values, loadedValues }) {
-  await assertResourceEditable(transaction, id);
+  await requireEditableRecord(transaction, "resources", id);
   return saveEditedFields(transaction, "resources", { id, values, loadedValues });
 }
 
 export async function deleteResource(transaction, id) {
-  await assertResourceEditable(transaction, id);
+  await requireEditableRecord(transaction, "resources", id);
   await deleteRecord(transaction, "resources", id);
 }
 

@@ -1,4 +1,4 @@
-// Reads tasks across projects. A task whose project is missing has a null `projectTitle`.
+// Reads lists of tasks. A task whose project is missing has a null `projectTitle`.
 import { sortBy } from "es-toolkit/array/sortBy";
 
 import { addLocalDays, toInstant } from "../domain/dates";
@@ -100,4 +100,20 @@ export function listDoneTasks(reader, limit) {
   return selectRecords(reader, `${SELECT_TASKS} WHERE done = 1 ORDER BY doneAt DESC LIMIT ?`, [
     limit,
   ]);
+}
+
+/** Returns the `{id, title}` of the tasks that a session on the project can be about. */
+export function listFocusableTasks(reader, projectId) {
+  return reader.selectRows(
+    `SELECT id, title FROM tasks WHERE projectId = ? AND NOT done ORDER BY dueDate NULLS LAST, "order", id`,
+    [projectId],
+  );
+}
+
+/** Returns the `{id, title}` of the project's first open task, or null. */
+export function findFirstOpenTask(reader, projectId) {
+  return reader.selectRow(
+    'SELECT id, title FROM tasks WHERE projectId = ? AND NOT done ORDER BY "order", id LIMIT 1',
+    [projectId],
+  );
 }

@@ -5,13 +5,12 @@ import { addLocalDays, toLocalDate } from "../domain/dates";
 import { getLocalDue, toDueFields } from "../domain/taskDue";
 import { buildNextInstance } from "../domain/taskRepeat";
 import { saveEditedFields } from "./editorWrites";
-import { assertProjectEditable } from "./projects";
+import { assertProjectEditable, requireEditableRecord } from "./projects";
 import { findRecord, findRecords } from "./recordTables";
 import { listDueTasks } from "./taskLists";
 import {
   deleteRecord,
   isUneditedGeneratedRecord,
-  requireRecord,
   saveGeneratedRecord,
   saveRecord,
   saveRecords,
@@ -23,12 +22,6 @@ const NEXT_INSTANCE_NAMESPACE = "5b9d7c1e-3a48-4f62-b0d5-9e27c4a1f836";
 /** Two devices that complete the same task create the same record (docs/sync.md, A8). */
 export function getNextInstanceId(taskId) {
   return createNameUuid(taskId, NEXT_INSTANCE_NAMESPACE);
-}
-
-async function requireEditableTask(reader, id) {
-  const task = await requireRecord(reader, "tasks", id);
-  await assertProjectEditable(reader, task.projectId);
-  return task;
 }
 
 async function getNextOrder(reader, { projectId = null, branchId = null }) {
@@ -49,7 +42,7 @@ export async function createTask(transaction, fields) {
 
 /** A new date or repeat clears the anchor, so the series continues from the task's own date. */
 export async function editTask(transaction, { id, values, loadedValues }) {
-  await requireEditableTask(transaction, id);
+  await requireEditableRecord(transaction, "tasks", id);
   const task = await saveEditedFields(transaction, "tasks", { id, values, loadedValues });
   if (values.dueDate === loadedValues.dueDate && values.repeat === loadedValues.repeat) return task;
   return updateRecord(transaction, "tasks", id, { repeatAnchorDate: null });
@@ -73,7 +66,7 @@ async function deleteUneditedNextInstance(transaction, task) {
 
 /** `timeZone`, the device's, dates the next instance of a repeating task. */
 export async function setTaskDone(transaction, { id, done, timeZone }) {
-  const task = await requireEditableTask(transaction, id);
+  const task = await requireEditableRecord(transaction, "tasks", id);
   if (task.done === done) return task;
   if (!done) await deleteUneditedNextInstance(transaction, task);
   else if (task.repeat !== "none") await createNextInstance(transaction, task, timeZone);
@@ -81,7 +74,7 @@ export async function setTaskDone(transaction, { id, done, timeZone }) {
 }
 
 export async function clearTaskRepeat(transaction, id) {
-  await requireEditableTask(transaction, id);
+  await requireEditableRecord(transaction, "tasks", id);
   return updateRecord(transaction, "tasks", id, { repeat: "none", repeatAnchorDate: null });
 }
 
@@ -111,7 +104,7 @@ export async function rescheduleOverdueTasks(transaction, { today, timeZone }) {
 
 /** Moves the task to the end of another branch or project. Its points move with it. */
 export async function moveTask(transaction, { id, projectId, branchId }) {
-  const task = await requireEditableTask(transaction, id);
+  const task = await requireEditableRecord(transaction, "tasks", id);
   if (task.projectId === projectId && task.branchId === branchId) return task;
   await assertProjectEditable(transaction, projectId);
   const order = await getNextOrder(transaction, { projectId, branchId });
@@ -133,6 +126,6 @@ export async function reorderTasks(transaction, ids) {
 }
 
 export async function deleteTask(transaction, id) {
-  await requireEditableTask(transaction, id);
+  await requireEditableRecord(transaction, "tasks", id);
   await deleteRecord(transaction, "tasks", id);
 }

@@ -4,6 +4,7 @@ import { isEqual } from "es-toolkit/predicate/isEqual";
 import { v7 as createTimeOrderedUuid } from "uuid";
 
 import { MAX_RECORD_BYTES } from "../constants/limits";
+import { NOT_FOUND_MESSAGE } from "../constants/messages";
 import { GENERATED_UPDATED_AT } from "../constants/versions";
 import { RuleError } from "../domain/errors";
 import { RECORD_SCHEMAS } from "../domain/recordSchemas";
@@ -45,8 +46,7 @@ function parseContent(collection, fields) {
 /** Returns the record, or throws a `RuleError` if it does not exist. */
 export async function requireRecord(reader, collection, id) {
   const record = await findRecord(reader, collection, id);
-  if (!record)
-    throw new RuleError(`${collection} has no record with id ${id}`, "This one is no longer here.");
+  if (!record) throw new RuleError(`${collection} has no record with id ${id}`, NOT_FOUND_MESSAGE);
   return record;
 }
 
@@ -132,4 +132,14 @@ export async function deleteRecords(transaction, collection, ids) {
 
 export function deleteRecord(transaction, collection, id) {
   return deleteRecords(transaction, collection, [id]);
+}
+
+/** Deletes the records that match the SQL `condition`. */
+export async function deleteMatchingRecords(transaction, collection, condition, parameters) {
+  const rows = await transaction.selectRows(
+    `SELECT id FROM ${collection} WHERE ${condition}`,
+    parameters,
+  );
+  const ids = rows.map((row) => row.id);
+  await deleteRecords(transaction, collection, ids);
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { FIRST_PULL_MESSAGE } from "../../constants/messages";
 import { spacing } from "../../design";
 import { useIsFirstPull } from "../../hooks/common/useIsFirstPull";
 import { Card, Text } from "../ui";
@@ -15,9 +16,7 @@ export function EmptyGridHint({ periodName }) {
       <Card style={styles.card}>
         {periodName === "week" ? <FenceIllustration /> : <SundialIllustration />}
         <Text align="center" color="textSecondary" variant="supporting">
-          {isFirstPull
-            ? "Bringing your forest over…"
-            : `A clear ${periodName}. Tap a time to plan.`}
+          {isFirstPull ? FIRST_PULL_MESSAGE : `A clear ${periodName}. Tap a time to plan.`}
         </Text>
       </Card>
     </View>

@@ -4,6 +4,7 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Timer from "lucide-react-native/icons/timer";
 import { StyleSheet, View } from "react-native";
 
+import { READ_ONLY_MESSAGE } from "../../constants/messages";
 import { spacing } from "../../design";
 import { canHarvestProject } from "../../domain/growth";
 import { openFocus } from "../../hooks/focus/focusActions";
@@ -14,7 +15,7 @@ export function CanvasFooter({ project, actions, onAddTask }) {
     return (
       <>
         <Text align="center" color="textMuted" variant="caption">
-          Harvested. Reopen to make changes.
+          {READ_ONLY_MESSAGE}
         </Text>
         <Button
           icon={RotateCcw}

@@ -3,6 +3,7 @@ import Plus from "lucide-react-native/icons/plus";
 
 import { ITEM_ICONS } from "../../constants/itemIcons";
 import { ITEM_TYPES } from "../../constants/itemTypes";
+import { LOAD_FAILED_MESSAGE } from "../../constants/messages";
 import { useClock } from "../../context/clock";
 import { openSheet } from "../../context/sheets";
 import { formatWeekdays } from "../../domain/habits/habitSchedule";
@@ -36,7 +37,7 @@ export function LinkedSection({ project, isReadOnly }) {
       <Banner
         action={{ label: "Try again", onPress: query.refetch }}
         icon={CircleAlert}
-        message="That didn't load."
+        message={LOAD_FAILED_MESSAGE}
       />
     );
   if (query.isPending) return null;

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../design";
-import { formatInstant } from "../../domain/conflicts/fieldTexts";
 import { listDifferences } from "../../domain/conflicts/versionDifferences";
+import { formatInstant } from "../../domain/dateFormat";
 import { Badge, Text } from "../ui";
 import { FieldDifference } from "./FieldDifference";
 

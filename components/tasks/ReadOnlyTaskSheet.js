@@ -1,5 +1,6 @@
 import Lock from "lucide-react-native/icons/lock";
 
+import { READ_ONLY_MESSAGE } from "../../constants/messages";
 import { useClock } from "../../context/clock";
 import { describeDue } from "../../domain/taskDue";
 import { ConflictNotice } from "../conflicts";
@@ -25,7 +26,7 @@ export function ReadOnlyTaskSheet({ task, project }) {
       )}
       <TaskLinks project={project} taskId={task.id} />
       <ConflictNotice recordId={task.id} />
-      <Banner icon={Lock} message="Harvested. Reopen to make changes." />
+      <Banner icon={Lock} message={READ_ONLY_MESSAGE} />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { LOAD_FAILED_MESSAGE } from "../../constants/messages";
 import { RainIllustration } from "./RainIllustration";
 import { ScreenScrollView } from "./ScreenScrollView";
 import { StateMessage } from "./StateMessage";
@@ -8,7 +9,7 @@ export function LoadFailedState({ onRetry }) {
       <StateMessage
         action={{ label: "Try again", onPress: onRetry }}
         illustration={<RainIllustration />}
-        title="That didn't load."
+        title={LOAD_FAILED_MESSAGE}
       />
     </ScreenScrollView>
   );

@@ -1,3 +1,4 @@
+import { NOT_FOUND_MESSAGE } from "../../constants/messages";
 import { navigateBack } from "../../hooks/common/navigation";
 import { EmptyState } from "./EmptyState";
 import { ScreenScrollView } from "./ScreenScrollView";
@@ -10,7 +11,7 @@ export function NotFoundState() {
         action={{ label: "Go back", onPress: navigateBack }}
         illustration={<StumpIllustration />}
         message="It may have been deleted on another device."
-        title="This one is no longer here."
+        title={NOT_FOUND_MESSAGE}
       />
     </ScreenScrollView>
   );

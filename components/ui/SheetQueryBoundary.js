@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
+import { LOAD_FAILED_MESSAGE, NOT_FOUND_MESSAGE } from "../../constants/messages";
 import { useCloseSheet } from "../../context/sheets";
 import { showToast } from "../../context/toast";
 
@@ -14,7 +15,7 @@ export function SheetQueryBoundary({ query, children }) {
 
   const isUnavailable = !firstData && !query.data && !query.isPending;
   const closeWithMessage = useEffectEvent(() => {
-    showToast({ message: query.isError ? "That didn't load." : "This one is no longer here." });
+    showToast({ message: query.isError ? LOAD_FAILED_MESSAGE : NOT_FOUND_MESSAGE });
     closeSheet();
   });
   useEffect(() => {

@@ -1,8 +1,8 @@
+import { INVALID_LINK_MESSAGE } from "../../constants/messages";
 import { RuleError } from "../errors";
 import { isUnlikelyHost, normalizeUrl } from "../urls";
 
 export const BLANK_TEXT_MESSAGE = "Type something first.";
-export const INVALID_LINK_MESSAGE = "That doesn't look like a link.";
 export const EMPTY_RECORDING_MESSAGE = "Nothing was recorded.";
 
 const WEB_SCHEME_PATTERN = /^https?:\/\//i;

@@ -1,6 +1,5 @@
 // Renders the fields of a record of any collection as text, for comparing two versions.
-import { formatInstantTime, formatLocalTime, formatMinutes, formatShortDate } from "../dateFormat";
-import { toLocalDate } from "../dates";
+import { formatInstant, formatLocalTime, formatMinutes, formatShortDate } from "../dateFormat";
 import { formatWeekday } from "../habits/habitSchedule";
 import { getMediaId } from "../media";
 import { QUESTION_TEXTS } from "../projectText";
@@ -20,12 +19,6 @@ function formatDate(localDate, { today }) {
 
 function formatTime(localTime, { uses24HourClock }) {
   return formatLocalTime(localTime, uses24HourClock);
-}
-
-/** Returns, for example, "4 Jan, 10:00". */
-export function formatInstant(instant, clock) {
-  const date = formatDate(toLocalDate(instant, clock.timeZone), clock);
-  return `${date}, ${formatInstantTime(instant, clock)}`;
 }
 
 function formatFlag(isSet) {

@@ -1,9 +1,9 @@
 import { useState } from "react";
 
-import { SAVE_FAILED_MESSAGE } from "../../constants/messages";
+import { INVALID_LINK_MESSAGE, SAVE_FAILED_MESSAGE } from "../../constants/messages";
 import { useServices } from "../../context/services";
 import { openSheet } from "../../context/sheets";
-import { INVALID_LINK_MESSAGE, parseCaptureText } from "../../domain/captures/captureContent";
+import { parseCaptureText } from "../../domain/captures/captureContent";
 import { createCaptureFromDraft } from "../../storage/captures";
 import { useDatabaseMutation } from "../common/useDatabaseMutation";
 import { useSingleFlight } from "../common/useSingleFlight";

@@ -1,8 +1,7 @@
 import { z } from "zod/v3";
 
-import { BLANK_TEXT_MESSAGE, INVALID_LINK_MESSAGE } from "../../domain/captures/captureContent";
-import { trimmedText } from "../../domain/fieldSchemas";
-import { normalizeUrl } from "../../domain/urls";
+import { BLANK_TEXT_MESSAGE } from "../../domain/captures/captureContent";
+import { openableUrl, trimmedText } from "../../domain/fieldSchemas";
 import { editCapture } from "../../storage/captures";
 import { useRecordForm } from "../common/useRecordForm";
 
@@ -10,7 +9,7 @@ const captionFormSchema = z.object({ text: trimmedText });
 const FORM_SCHEMAS = {
   text: z.object({ text: trimmedText.refine((value) => value !== "", BLANK_TEXT_MESSAGE) }),
   link: captionFormSchema.extend({
-    url: z.string().refine(normalizeUrl, INVALID_LINK_MESSAGE).transform(normalizeUrl),
+    url: openableUrl,
   }),
   image: captionFormSchema,
   audio: captionFormSchema,

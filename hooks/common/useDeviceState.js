@@ -12,5 +12,5 @@ export function useDeviceState(key, defaultValue = null) {
   const setValue = useDatabaseAction((transaction, value) =>
     setDeviceState(transaction, key, value),
   );
-  return { value: query.data ?? defaultValue, isLoaded: query.isSuccess, setValue };
+  return { value: query.data ?? defaultValue, setValue };
 }

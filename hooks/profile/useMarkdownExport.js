@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 
+import { EXPORT_FAILED_MESSAGE } from "../../constants/messages";
 import { useAccount } from "../../context/account";
 import { useClock } from "../../context/clock";
 import { useServices } from "../../context/services";
@@ -30,7 +31,7 @@ export function useMarkdownExport() {
 
   const { mutate, isPending } = useMutation({
     mutationFn: shareNotes,
-    onError: () => showToast({ message: "Couldn't export. Check this phone's free space." }),
+    onError: () => showToast({ message: EXPORT_FAILED_MESSAGE }),
   });
   return { exportMarkdown: () => mutate(), isExporting: isPending };
 }

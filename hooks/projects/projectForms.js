@@ -2,13 +2,13 @@
 import { z } from "zod/v3";
 
 import { useServices } from "../../context/services";
+import { openableUrl } from "../../domain/fieldSchemas";
 import {
   branchSchema,
   harvestReflectionSchema,
   projectSchema,
   resourceSchema,
 } from "../../domain/recordSchemas";
-import { normalizeUrl } from "../../domain/urls";
 import { createBranch, editBranch } from "../../storage/branches";
 import {
   createProject,
@@ -25,7 +25,7 @@ const projectFormSchema = projectSchema.pick({ title: true });
 const branchFormSchema = branchSchema.pick({ name: true });
 const harvestFormSchema = z.object({ harvestReflection: harvestReflectionSchema });
 const linkFormSchema = resourceSchema.pick({ label: true }).extend({
-  url: z.string().refine(normalizeUrl, "That doesn't look like a link.").transform(normalizeUrl),
+  url: openableUrl,
 });
 
 export function useProjectForm({ project, onCreated }) {

@@ -1,3 +1,4 @@
+import { keepPreviousData } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { useAccount } from "../../context/account";
@@ -5,8 +6,8 @@ import { useClock } from "../../context/clock";
 import { openSheet } from "../../context/sheets";
 import { showErrorToast } from "../../context/toast";
 import { addLocalDays, getWeekStart } from "../../domain/dates";
-import { findFirstOpenTask } from "../../storage/projectActivity";
 import { archiveProject } from "../../storage/projects";
+import { findFirstOpenTask } from "../../storage/taskLists";
 import { readWeeklyReview, REVIEW_TABLES } from "../../storage/weeklyReview";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
 import { useDatabaseQuery } from "../common/useDatabaseQuery";
@@ -20,7 +21,7 @@ export function useReviewController() {
     queryKey: ["review", startDate, today, timeZone],
     tables: REVIEW_TABLES,
     read: (reader) => readWeeklyReview(reader, { startDate, today, timeZone }),
-    placeholderData: (previousData) => previousData,
+    placeholderData: keepPreviousData,
   });
   const runArchive = useDatabaseAction(archiveProject, { undoMessage: "Project is resting" });
 

@@ -1,3 +1,5 @@
+import { keepPreviousData } from "@tanstack/react-query";
+
 import { useClock } from "../../context/clock";
 import { describeAgenda } from "../../domain/agenda";
 import { addLocalDays } from "../../domain/dates";
@@ -29,7 +31,7 @@ export function useTodayPageQuery({ view, limits }) {
         tasks: await listViewTasks(reader, { view, limit: limits.tasks, today, timeZone }),
       };
     },
-    placeholderData: (previousData) => previousData,
+    placeholderData: keepPreviousData,
     gcTime: 0,
   });
 }

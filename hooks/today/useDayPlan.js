@@ -1,3 +1,4 @@
+import { keepPreviousData } from "@tanstack/react-query";
 import { xor } from "es-toolkit/array/xor";
 import { useState } from "react";
 
@@ -29,7 +30,7 @@ export function useDayPlan() {
     queryKey: ["dayPlan", today, now, timeZone],
     tables: ["tasks", "projects", "calendarBlocks"],
     read: (reader) => readPlanInputs(reader, { today, now, timeZone }),
-    placeholderData: (previousData) => previousData,
+    placeholderData: keepPreviousData,
     gcTime: 0,
   });
   const runSave = useDatabaseMutation(savePlan, { undoMessage: "Added to your calendar" });

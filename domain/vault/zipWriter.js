@@ -1,0 +1,34 @@
+import { sumBy } from "es-toolkit/math/sumBy";
+import { Zip } from "fflate";
+
+function concatenateChunks(chunks) {
+  const bytes = new Uint8Array(sumBy(chunks, ({ length }) => length));
+  let offset = 0;
+  for (const part of chunks) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}
+
+/** Uses fflate's synchronous streams, since Hermes has no workers. */
+export function createZipWriter(appendChunk) {
+  const chunks = [];
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error;
+    chunks.push(bytes);
+  });
+  const flushChunks = () => appendChunk(concatenateChunks(chunks.splice(0)));
+
+  return {
+    flushChunks,
+    addEntry(stream, bytes) {
+      zip.add(stream);
+      stream.push(bytes, true);
+    },
+    endArchive() {
+      zip.end();
+      return flushChunks();
+    },
+  };
+}
