@@ -215,8 +215,10 @@ test("saving an unedited form does not restore a deleted record", async () => {
 });
 
 describe("the Sort Wizard with two captures", () => {
+  let capture;
+
   beforeEach(async () => {
-    const capture = await act(() => database.saveRecord("captures", { kind: "text", text: "Sow" }));
+    capture = await act(() => database.saveRecord("captures", { kind: "text", text: "Sow" }));
     act(() => openSheet("conversion", { captureIds: [capture.id, records.captures.id] }));
   });
 
@@ -229,6 +231,37 @@ describe("the Sort Wizard with two captures", () => {
     await pressControl("Add task");
 
     expect((await database.findRecord("captures", records.captures.id)).status).toBe("sorted");
+  });
+
+  test("reopens on the same step", async () => {
+    await pressControl("Skip");
+    await screen.findByDisplayValue("Buy twine");
+    await fillField("Title", "Half typed");
+
+    await relaunchApp();
+
+    expect(screen.getByText("2 of 2")).toBeOnTheScreen();
+  });
+
+  test("continues with the next capture after it is reopened", async () => {
+    await fillField("Title", "Half typed");
+    await relaunchApp();
+
+    await pressControl("Add task");
+
+    expect(await screen.findByDisplayValue("Buy twine")).toBeOnTheScreen();
+  });
+
+  test("drops a title typed for a capture that was sorted elsewhere", async () => {
+    await fillField("Title", "Half typed");
+    screen.unmount();
+    await database.write((transaction) =>
+      updateRecord(transaction, "captures", capture.id, { status: "sorted" }),
+    );
+
+    await app.renderAt("/");
+
+    expect(await screen.findByLabelText("Title")).toHaveDisplayValue("Buy twine");
   });
 
   test("asks before skipping a capture whose title was typed", async () => {

@@ -14,9 +14,10 @@ const SUBMIT_LABELS = { note: "Add note", task: "Add task", project: "Plant proj
 const VISIBLE_TITLE_LENGTH = 50;
 
 export function ConversionFormSheet({ queue, onConverted }) {
-  const { capture, stepNumber, stepCount, skipCapture } = queue;
+  const { capture, resumeProps, stepNumber, stepCount, skipCapture } = queue;
   const { form, targetType, duePhrase, selectTargetType } = useConversionForm({
     capture,
+    resumeProps,
     onConverted,
   });
   const showsCapture = capture.kind !== "text" || capture.text?.length > VISIBLE_TITLE_LENGTH;

@@ -16,7 +16,7 @@ import { useDatabaseMutation } from "../common/useDatabaseMutation";
 import { useSaveForm } from "../common/useSaveForm";
 
 /** The Sort Wizard's form. It starts over whenever `capture` is another one. */
-export function useConversionForm({ capture, onConverted }) {
+export function useConversionForm({ capture, resumeProps, onConverted }) {
   const clock = useClock();
   const { haptics } = useServices();
   const defaultValues = useMemo(() => suggestConversion(capture, clock), [capture, clock]);
@@ -26,7 +26,7 @@ export function useConversionForm({ capture, onConverted }) {
   const form = useSaveForm({
     schema: conversionSchema,
     defaultValues,
-    draftSheet: { name: "conversion", props: { captureIds: [capture.id] } },
+    draftSheet: { name: "conversion", props: resumeProps },
     async onSave(values) {
       await runConvert({ id: capture.id, values, timeZone: clock.timeZone });
       haptics.playSuccess();

@@ -1,16 +1,18 @@
-import { useEffect, useEffectEvent, useMemo, useState } from "react";
+import { use, useEffect, useEffectEvent, useLayoutEffect, useMemo, useState } from "react";
 
-import { useCloseSheet } from "../../context/sheets";
+import { clearFormDraft } from "../../context/formDrafts";
+import { SheetEntryContext, useCloseSheet } from "../../context/sheets";
 import { showErrorToast } from "../../context/toast";
 import { useFirstOpenCaptureQuery } from "./captureQueries";
 
 /**
- * Steps through the open ones of `captureIds`, and closes the sheet after the last. The current
- * capture is read from the database, so undoing a sort steps back to it.
+ * Steps through the open ones of `captureIds` from `startIndex`, and closes the sheet after the
+ * last. The current capture is read from the database, so undoing a sort steps back to it.
  */
-export function useConversionQueue(captureIds) {
+export function useConversionQueue(captureIds, startIndex = 0) {
+  const { id: sheetId } = use(SheetEntryContext);
   const closeSheet = useCloseSheet();
-  const [skippedIds, setSkippedIds] = useState(() => new Set());
+  const [skippedIds, setSkippedIds] = useState(() => new Set(captureIds.slice(0, startIndex)));
   const remainingIds = useMemo(
     () => captureIds.filter((id) => !skippedIds.has(id)),
     [captureIds, skippedIds],
@@ -30,9 +32,18 @@ export function useConversionQueue(captureIds) {
     if (isFinished) finishQueue();
   }, [isFinished]);
 
+  // A reopened draft belongs to the capture at `startIndex`, which another device may have sorted.
+  const captureIndex = captureIds.indexOf(capture?.id);
+  const isPastStart = captureIndex > startIndex;
+  useLayoutEffect(() => {
+    if (isPastStart) clearFormDraft(sheetId);
+  }, [isPastStart, sheetId]);
+
   return {
     capture,
-    stepNumber: captureIds.indexOf(capture?.id) + 1,
+    /** The props of a sheet that continues from the current capture. */
+    resumeProps: { captureIds, startIndex: captureIndex },
+    stepNumber: captureIndex + 1,
     stepCount: captureIds.length,
     skipCapture: () => setSkippedIds(new Set(skippedIds).add(capture.id)),
   };
