@@ -29,6 +29,8 @@ test("the project list and the canvas", { tag: "@main" }, async ({ openDevice })
   await saveScreenshot(page, "canvas");
   await pressControl(page, "Back");
   await pressControl(page, "Harvest", "radio");
+  await getControl(page, /^Kitchen remodel/).waitFor();
+  await saveScreenshot(page, "projects-harvested");
   await openProject(page, "Kitchen remodel");
   await saveScreenshot(page, "canvas-harvested");
   await pressControl(page, "Set the budget");
