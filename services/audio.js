@@ -11,9 +11,12 @@ import { Linking } from "react-native";
 
 import { MAX_RECORDING_SECONDS } from "../constants/limits";
 
-// Mono AAC, about 5 MB for ten minutes.
+// Mono AAC, about 5 MB for ten minutes. An ADTS stream survives the death of the process, where an
+// unfinished M4A file is unreadable. iOS selects the container by the extension.
 const RECORDING_OPTIONS = {
   ...RecordingPresets.HIGH_QUALITY,
+  extension: ".aac",
+  android: { outputFormat: "aac_adts", audioEncoder: "aac" },
   numberOfChannels: 1,
   bitRate: 64_000,
   isMeteringEnabled: true,
@@ -34,12 +37,14 @@ function useRecorder() {
   useKeepAwake("recorder", { suppressDeactivateWarnings: true });
 
   return {
+    /** Resolves to the `{uri}` of the file that is being written. */
     async startRecording() {
       activePlayer?.pause();
       await setAllowsRecording(true);
       // Without the options, iOS reuses the file of the previous recording.
       await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
       recorder.record({ forDuration: MAX_RECORDING_SECONDS });
+      return { uri: recorder.uri };
     },
 
     /** `isRecording` turns false when the system pauses or ends it. `durationMs` is 0 once ended. */
@@ -91,7 +96,6 @@ function createPlayer(uri, onStatus) {
 }
 
 export const audio = {
-  recordingExtension: "m4a",
   hasPermission: async () => (await getRecordingPermissionsAsync()).granted,
   requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
   openSettings: () => Linking.openSettings(),

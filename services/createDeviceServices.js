@@ -16,6 +16,7 @@ import { incomingShares } from "./incomingShares";
 import { locale } from "./locale";
 import { mediaFiles } from "./mediaFiles";
 import { createNotifier } from "./notifier";
+import { recordingFiles } from "./recordingFiles";
 import { secretStore } from "./secretStore";
 import { sharing } from "./sharing";
 import { sqlite } from "./sqlite";
@@ -41,6 +42,7 @@ export function createDeviceServices(apiUrl) {
     locale,
     notifier: createNotifier(),
     mediaFiles,
+    recordingFiles,
     secretStore,
     sharing,
     SheetTextInput: BottomSheetTextInput,

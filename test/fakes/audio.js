@@ -1,25 +1,44 @@
+const RECORDING_URI = "file:///cache/recording.aac";
+
 /** Records for as long as the clock runs. `pauseRecording` acts as an interruption by the system. */
 function createFakeRecorder() {
   let startTime = null;
-  let pauseTime = null;
+  let endTime = null;
+
+  function getDurationMs() {
+    return (endTime ?? Date.now()) - startTime;
+  }
 
   return {
     startRecording: jest.fn(async () => {
       startTime = Date.now();
-      pauseTime = null;
+      endTime = null;
+      return { uri: RECORDING_URI };
     }),
     getStatus: () => ({
-      isRecording: startTime !== null && pauseTime === null,
-      durationMs: startTime === null ? 0 : (pauseTime ?? Date.now()) - startTime,
+      isRecording: endTime === null,
+      durationMs: getDurationMs(),
       decibels: -22,
     }),
     stopRecording: jest.fn(async () => {
-      startTime = null;
-      return { uri: "file:///cache/recording.m4a" };
+      endTime ??= Date.now();
+      return { uri: RECORDING_URI };
     }),
     pauseRecording() {
-      pauseTime = Date.now();
+      endTime = Date.now();
     },
+  };
+}
+
+/** A file is as long as the latest recording of `recorder`. */
+export function createFakeRecordingFiles(recorder) {
+  return {
+    convertFile: jest.fn(async (uri) => ({
+      uri: `${uri}.m4a`,
+      extension: "m4a",
+      durationSec: recorder.getStatus().durationMs / 1000,
+    })),
+    deleteFiles: jest.fn(async () => {}),
   };
 }
 
@@ -34,7 +53,6 @@ export function createFakeAudio() {
   return {
     recorder,
     player,
-    recordingExtension: "m4a",
     hasPermission: jest.fn(async () => true),
     openSettings: jest.fn(),
     requestPermission: jest.fn(async () => true),
