@@ -25,6 +25,7 @@ function AndroidDatePicker({ mode, value, defaultValue, uses24HourClock, onChang
       timeZoneName: TIME_ZONE,
       is24Hour: uses24HourClock,
       onDismiss: onClose,
+      onError: onClose,
       onValueChange(_event, date) {
         onClose();
         onChange(fromPickerDate(mode, date));

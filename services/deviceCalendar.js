@@ -68,6 +68,11 @@ function isMirrored(nativeEvent) {
   return Boolean(nativeEvent.notes?.includes(MIRROR_NOTE));
 }
 
+/** iOS spells the status with two Ls, unlike Android and the library's `EventStatus`. */
+function isCancelled({ status }) {
+  return status === "canceled" || status === "cancelled";
+}
+
 function toEvent({ title, startDate, endDate }) {
   return {
     title: title || "Busy",
@@ -100,7 +105,7 @@ export const deviceCalendar = {
       new Date(end),
     );
     return nativeEvents
-      .filter((nativeEvent) => !isMirrored(nativeEvent) && nativeEvent.status !== "canceled")
+      .filter((nativeEvent) => !isMirrored(nativeEvent) && !isCancelled(nativeEvent))
       .map((nativeEvent) => toShownEvent(nativeEvent, timeZone))
       .filter((event) => event.start < end && event.end > start);
   },

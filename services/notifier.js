@@ -12,9 +12,15 @@ const ACTIONS = [
   { identifier: "snooze", buttonTitle: "Snooze", options: { opensAppToForeground: true } },
 ];
 
+/** iOS drops the milliseconds, which would fire early or put the date in the past. */
+function toTriggerDate(instant) {
+  const time = Date.parse(instant);
+  return new Date(Platform.OS === "ios" ? Math.ceil(time / 1000) * 1000 : time);
+}
+
 function toNativeTrigger(trigger) {
   if (trigger.type === "date")
-    return { ...trigger, date: new Date(trigger.date), channelId: CHANNEL_ID };
+    return { ...trigger, date: toTriggerDate(trigger.date), channelId: CHANNEL_ID };
   // expo-notifications numbers Sunday 1; the app numbers it 0.
   if (trigger.type === "weekly")
     return { ...trigger, weekday: trigger.weekday + 1, channelId: CHANNEL_ID };

@@ -199,8 +199,11 @@ test("deleting a hidden mirror keeps a calendar that holds an event of the user"
   expect(calendar.delete).not.toHaveBeenCalled();
 });
 
-test("a cancelled event is not among the phone's other events", async () => {
-  Calendar.listEvents.mockResolvedValue([buildNativeEvent({ status: "canceled" })]);
+test.each(["canceled", "cancelled"])(
+  "an event with the status %s is not listed",
+  async (status) => {
+    Calendar.listEvents.mockResolvedValue([buildNativeEvent({ status })]);
 
-  expect(await deviceCalendar.listOtherEvents(NEW_YORK_DAY)).toEqual([]);
-});
+    expect(await deviceCalendar.listOtherEvents(NEW_YORK_DAY)).toEqual([]);
+  },
+);

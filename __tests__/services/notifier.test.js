@@ -64,6 +64,18 @@ test.each([
   });
 });
 
+test("on iOS, a date is rounded up to a whole second", async () => {
+  jest.replaceProperty(Platform, "OS", "ios");
+
+  await notifier.schedule({
+    ...NOTIFICATION,
+    trigger: { type: "date", date: "2999-01-01T00:00:00.400Z" },
+  });
+
+  const [{ trigger }] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  expect(trigger.date).toEqual(new Date("2999-01-01T00:00:01.000Z"));
+});
+
 test("a past date is not sent", async () => {
   await notifier.schedule({
     ...NOTIFICATION,

@@ -26,7 +26,7 @@ test("a missing secret is null", async () => {
 });
 
 test("a secret that cannot be decrypted is null", async () => {
-  getGenericPassword.mockRejectedValue({ code: "E_CRYPTO_FAILED" });
+  getGenericPassword.mockRejectedValue({ code: "E_INTERNAL_ERROR" });
 
   expect(await secretStore.getSecret("restored")).toBeNull();
 });
