@@ -1,8 +1,9 @@
 import { memo } from "react";
-import { PixelRatio, View } from "react-native";
+import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { ITEM_ICONS } from "../../constants/itemIcons";
+import { useFontScale } from "../../context/fontScale";
 import { createThemedStyles } from "../../context/theme";
 import { spacing } from "../../design";
 import { isBlankBlock } from "../../domain/notes/blocks";
@@ -14,6 +15,7 @@ import { BlockText } from "./BlockText";
 
 export const BlockRow = memo(function BlockRow({ id, editor, actions, inputRef }) {
   const styles = useStyles();
+  const fontScale = useFontScale();
   const block = useStore(editor.store, (state) => state.blocks.find((item) => item.id === id));
   const isActive = useStore(editor.store, (state) => state.activeBlockId === id);
   // The previous input stays until the next one has the focus, so the keyboard does not close.
@@ -22,7 +24,7 @@ export const BlockRow = memo(function BlockRow({ id, editor, actions, inputRef }
 
   const isChecklist = block.type === "checklist";
   // Keeps a control centered on the first line of text at any font scale.
-  const firstLineStyle = { marginTop: spacing.md * (PixelRatio.getFontScale() - 1) };
+  const firstLineStyle = { marginTop: spacing.md * (fontScale - 1) };
 
   return (
     // A flattened view would reparent the input, and blur it, when the block's type changes.

@@ -1,7 +1,8 @@
-import { PixelRatio, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { ITEM_ICONS } from "../../constants/itemIcons";
 import { ITEM_TYPES } from "../../constants/itemTypes";
+import { useFontScale } from "../../context/fontScale";
 import { layout, spacing, typography } from "../../design";
 import { joinCaption } from "../../domain/text";
 import { joinSpanText } from "../../domain/textSpans";
@@ -9,7 +10,7 @@ import { HighlightedText, Icon, Text, Touchable } from "../ui";
 
 export function SearchResultRow({ result, onPress }) {
   const { type, titleSpans, snippetSpans, projectTitle, isDone } = result;
-  const titleLineHeight = typography.bodyStrong.lineHeight * PixelRatio.getFontScale();
+  const titleLineHeight = typography.bodyStrong.lineHeight * useFontScale();
   const caption = joinCaption([projectTitle, isDone && "Done"]);
 
   return (

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { ClockProvider } from "../../context/clock";
+import { FontScaleProvider } from "../../context/fontScale";
 import { ThemeNameProvider, useThemeName } from "../../context/theme";
 import { palettes } from "../../design";
 
@@ -33,7 +34,9 @@ function ThemedProviders({ children }) {
 export function RootProviders({ children }) {
   return (
     <ThemeNameProvider>
-      <ThemedProviders>{children}</ThemedProviders>
+      <FontScaleProvider>
+        <ThemedProviders>{children}</ThemedProviders>
+      </FontScaleProvider>
     </ThemeNameProvider>
   );
 }

@@ -1,9 +1,12 @@
 import Svg, { Path } from "react-native-svg";
 
+import { useIconSize } from "../ui/Icon";
+
 /** Google's "G", in the colors that its branding guidelines require. */
 export function GoogleMark() {
+  const size = useIconSize(20);
   return (
-    <Svg aria-hidden height={20} viewBox="0 0 48 48" width={20}>
+    <Svg aria-hidden height={size} viewBox="0 0 48 48" width={size}>
       <Path
         d="M24 9.5c3.54 0 6.71 1.22 9.21 3.6l6.85-6.85C35.9 2.38 30.47 0 24 0 14.62 0 6.51 5.38 2.56 13.22l7.98 6.19C12.43 13.72 17.74 9.5 24 9.5z"
         fill="#EA4335"

@@ -35,7 +35,7 @@ export function Button({
       isDisabled={isDisabled}
       label={label}
       onPress={isLoading ? undefined : onPress}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant], leading && styles.wrapping, style]}
     >
       {isLoading ? <ActivityIndicator aria-label="Working" color={colors[color]} /> : mark}
       <Text align="center" color={color} style={styles.label} variant="bodyStrong">
@@ -55,6 +55,13 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: layout.buttonHeight,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
+  },
+  // A label that needs two lines would push the mark to the edge, so the mark moves above it.
+  wrapping: {
+    alignContent: "center",
+    flexWrap: "wrap",
+    paddingVertical: spacing.md,
+    rowGap: spacing.xs,
   },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary },

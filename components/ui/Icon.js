@@ -1,11 +1,15 @@
 import { memo } from "react";
-import { PixelRatio } from "react-native";
 
+import { useFontScale } from "../../context/fontScale";
 import { useColors } from "../../context/theme";
 
 // An icon grows with the text beside it, up to what a 44 pt button holds.
 const MAX_SCALE = 1.3;
 const FIXED_SIZE_STYLE = { flexShrink: 0 };
+
+export function useIconSize(size) {
+  return size * Math.min(useFontScale(), MAX_SCALE);
+}
 
 /** `icon` is imported from `lucide-react-native/icons/<name>`; `color` is a key of the palette. */
 export const Icon = memo(function Icon({
@@ -15,11 +19,12 @@ export const Icon = memo(function Icon({
   strokeWidth = 1.8,
 }) {
   const colors = useColors();
+  const scaledSize = useIconSize(size);
   return (
     <LucideIcon
       aria-hidden
       color={colors[color]}
-      size={size * Math.min(PixelRatio.getFontScale(), MAX_SCALE)}
+      size={scaledSize}
       strokeWidth={strokeWidth}
       style={FIXED_SIZE_STYLE}
     />
