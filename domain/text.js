@@ -1,4 +1,5 @@
 const ELLIPSIS = "…";
+const NO_BREAK_SPACE = "\u00a0";
 // `toLocaleString` would build a formatter on every call.
 const NUMBER_FORMAT = new Intl.NumberFormat("en");
 
@@ -31,7 +32,13 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
-/** Joins the non-empty `parts` of a caption with a middle dot. */
+/**
+ * Joins the non-empty `parts` of a caption with a middle dot. No-break spaces keep a number with the
+ * word after it, and a dot off the start of a line.
+ */
 export function joinCaption(parts) {
-  return parts.filter(Boolean).join(" · ");
+  return parts
+    .filter(Boolean)
+    .join(`${NO_BREAK_SPACE}· `)
+    .replace(/(\d) (?=[a-z])/gi, `$1${NO_BREAK_SPACE}`);
 }
