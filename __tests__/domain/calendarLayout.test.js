@@ -1,3 +1,4 @@
+import { sum } from "es-toolkit/math/sum";
 import * as fc from "fast-check";
 
 import {
@@ -7,6 +8,7 @@ import {
   snapDragMinutes,
 } from "../../domain/calendar/blockTimes";
 import { countPlannedMinutes, layOutDays, layOutTargets } from "../../domain/calendar/dayLayout";
+import { findPressedSegment, layOutTitles, shortenWords } from "../../domain/calendar/titleLayout";
 
 const DAY = { startDate: "2027-01-12", dayCount: 1, timeZone: "UTC" };
 const EPSILON = 1e-9;
@@ -137,6 +139,87 @@ test.each([
     expect(targets.map((target) => target.segments.length)).toEqual(expected);
   },
 );
+
+test.each([
+  [
+    "a later block's title starts with it",
+    [
+      ["10:00", "12:00"],
+      ["11:00", "12:30"],
+    ],
+    [
+      { top: 600, bottom: 660 },
+      { top: 660, bottom: 750 },
+    ],
+  ],
+  [
+    "blocks that start together stack their titles",
+    [
+      ["10:00", "11:00"],
+      ["10:00", "11:00"],
+    ],
+    [
+      { top: 600, bottom: 630 },
+      { top: 630, bottom: 660 },
+    ],
+  ],
+  [
+    "a block without room for its title is counted",
+    [
+      ["10:00", "10:30"],
+      ["10:00", "10:30"],
+    ],
+    [{ top: 600, bottom: 630, hiddenCount: 1 }],
+  ],
+])("%s", (_title, times, expected) => {
+  const items = times.map(([startTime, endTime]) => buildItem(startTime, endTime));
+
+  expect(layOutTitles(layOutDays(items, DAY)[0].segments)).toMatchObject(expected);
+});
+
+test.each([
+  [50, 660],
+  [300, 600],
+])(
+  "in a column of %i pt, a press on the left at 11:10 finds the block from minute %i",
+  (dayWidth, expected) => {
+    const [{ segments }] = layOutDays(
+      [buildItem("10:00", "12:00"), buildItem("11:00", "12:30")],
+      DAY,
+    );
+
+    const segment = findPressedSegment(segments, { minute: 670, widthRatio: 0.3, dayWidth });
+
+    expect(segment.startMinute).toBe(expected);
+  },
+);
+
+test("every block has a title or is counted", () => {
+  const property = fc.property(weekLayout, ([, { segments }]) => {
+    const blockCounts = layOutTitles(segments).map((title) => 1 + title.hiddenCount);
+    expect(sum(blockCounts)).toBe(segments.length);
+  });
+  fc.assert(property, { seed: 1, numRuns: 300 });
+});
+
+test("each title has a line that no other covers", () => {
+  const property = fc.property(weekLayout, ([, { segments }]) => {
+    const coveredTitles = layOutTitles(segments).filter(
+      ({ top, bottom }, index, titles) => bottom - top < 15 || bottom > titles[index + 1]?.top,
+    );
+    expect(coveredTitles).toEqual([]);
+  });
+  fc.assert(property, { seed: 1, numRuns: 300 });
+});
+
+test.each([
+  ["Draft the methods chapter", "Draft the methods chapter"],
+  ["Department seminar", "Depart… seminar"],
+  ["Check-in follow-up", "Check-in follow-up"],
+  ["週次レビューの準備をする", "週次レビューの準備をする"],
+])("in 45 pt, %s is shown as %s", (title, expected) => {
+  expect(shortenWords(title, 45, { fontSize: 10, letterSpacing: -0.35 })).toBe(expected);
+});
 
 test("planned time counts an overlap once", () => {
   const days = layOutDays([buildItem("10:00", "12:00"), buildItem("11:00", "12:30")], DAY);

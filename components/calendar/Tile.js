@@ -3,44 +3,35 @@ import { View } from "react-native";
 import { useClock } from "../../context/clock";
 import { createThemedStyles, useColors } from "../../context/theme";
 import { radius, shadows } from "../../design";
-import { formatTimeRange, listItemDetails } from "../../domain/calendar/blockText";
+import { formatTimeRange, getItemTitle, listItemDetails } from "../../domain/calendar/blockText";
 import { joinCaption } from "../../domain/text";
+import { getTileColors } from "./tileColors";
+import { COMPACT_TILE_RADIUS, isCompactFrame } from "./tileFrame";
 import { TileLabel } from "./TileLabel";
 
 const MIN_HANDLE_TILE_HEIGHT = 56;
-
-function getTone({ task, habit }) {
-  if (task) return "growth";
-  return habit ? "habit" : "calendarBlock";
-}
 
 /** Draws `item`, an occurrence or a device event. `TileTarget` takes its touches. */
 export function Tile({ item, frame, isResizable, isDimmed }) {
   const styles = useStyles();
   const colors = useColors();
   const caption = joinCaption(listItemDetails(item, useClock()));
+  const { color, surface } = getTileColors(item, isDimmed);
+  const shape = [styles.tile, isCompactFrame(frame) && styles.compactTile];
+  const hasHandle =
+    item.block && isResizable && !isDimmed && frame.height >= MIN_HANDLE_TILE_HEIGHT;
 
-  if (!item.block) {
-    return (
-      <View style={[styles.tile, styles.deviceEvent, frame]}>
-        <TileLabel caption={caption} color="textSecondary" frame={frame} title={item.title} />
-      </View>
-    );
-  }
-  const tone = getTone(item);
-  const backgroundColor = colors[isDimmed ? "raised" : `${tone}Soft`];
   return (
-    <View style={[styles.tile, frame, { backgroundColor }]}>
+    <View style={[shape, frame, { backgroundColor: colors[surface] }]}>
+      {!item.block && <View style={[shape, styles.deviceEventOutline]} />}
       <TileLabel
         caption={caption}
-        color={isDimmed ? "textMuted" : tone}
+        color={color}
         frame={frame}
         isDone={item.isDone}
-        title={item.block.title}
+        title={getItemTitle(item)}
       />
-      {isResizable && !isDimmed && frame.height >= MIN_HANDLE_TILE_HEIGHT && (
-        <View style={[styles.handle, { backgroundColor: colors[tone] }]} />
-      )}
+      {hasHandle && <View style={[styles.handle, { backgroundColor: colors[color] }]} />}
     </View>
   );
 }
@@ -50,10 +41,9 @@ export function DraggedTile({ occurrence, frame, isWeek }) {
   const styles = useStyles();
   const colors = useColors();
   const clock = useClock();
+  const backgroundColor = colors[getTileColors(occurrence).color];
   return (
-    <View
-      style={[styles.tile, styles.lifted, frame, { backgroundColor: colors[getTone(occurrence)] }]}
-    >
+    <View style={[styles.tile, styles.lifted, frame, { backgroundColor }]}>
       <TileLabel
         caption={joinCaption(listItemDetails(occurrence, clock))}
         color="onPrimary"
@@ -66,11 +56,14 @@ export function DraggedTile({ occurrence, frame, isWeek }) {
 
 const useStyles = createThemedStyles((colors) => ({
   tile: { borderRadius: radius.sm, overflow: "hidden" },
-  deviceEvent: {
-    backgroundColor: colors.card,
+  // The shadow hides the grid's lines in the gaps, which would join adjacent tiles.
+  compactTile: { borderRadius: COMPACT_TILE_RADIUS, boxShadow: `0 0 0 1px ${colors.background}` },
+  deviceEventOutline: {
     borderColor: colors.controlBorder,
     borderStyle: "dashed",
     borderWidth: 1,
+    inset: 0,
+    position: "absolute",
   },
   lifted: { boxShadow: shadows.floating, zIndex: 1 },
   handle: {

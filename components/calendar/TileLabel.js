@@ -1,62 +1,66 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { useFontScale } from "../../context/fontScale";
 import { fonts, typography } from "../../design";
+import { shortenWords } from "../../domain/calendar/titleLayout";
 import { MAX_GRID_FONT_SCALE } from "../../hooks/calendar/useGridMetrics";
 import { GridText } from "./GridText";
+import { isCompactFrame } from "./tileFrame";
 
-const MIN_UPRIGHT_WIDTH = 34;
-const MIN_CAPTION_WIDTH = 84;
 const VERTICAL_PADDING = 4;
-const COMPACT_CHARACTER_WIDTH = 5.7;
+const COMPACT_PADDING = 2.5;
+const COMPACT_FONT = { fontSize: 10, letterSpacing: -0.35, lineHeight: 12 };
+// A week's columns do not widen with the text, and beyond this they hold few whole words.
+const MAX_COMPACT_FONT_SCALE = 1.15;
 
-/** Estimates the width at which no word of `title` is broken across lines. */
-function estimateUprightWidth(title) {
-  const wordWidths = title.split(/\s+/).map((word) => word.length * COMPACT_CHARACTER_WIDTH);
-  return Math.max(MIN_UPRIGHT_WIDTH, ...wordWidths);
+function countLines(frame, lineHeight) {
+  return Math.max(1, Math.floor((frame.height - VERTICAL_PADDING) / lineHeight));
 }
 
-/** As much of `title` and `caption` as fits `frame`. In a narrow lane the title runs downward. */
-export function TileLabel({ title, caption, color, isDone = false, frame }) {
-  const { width, height } = frame;
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_GRID_FONT_SCALE);
-  const isCompact = width < MIN_CAPTION_WIDTH;
-  const variant = isCompact ? "tab" : "label";
-  const lineHeight = typography[variant].lineHeight * fontScale;
-  const countLines = (length) => Math.max(1, Math.floor((length - VERTICAL_PADDING) / lineHeight));
-  const lineCount = countLines(height);
+/** The title of a narrow tile, and below it the number of titles that are left out. */
+export function CompactLabel({ title, color, isDone, frame, hiddenCount = 0 }) {
+  const fontScale = Math.min(useFontScale(), MAX_COMPACT_FONT_SCALE);
+  const lineCount = countLines(frame, COMPACT_FONT.lineHeight * fontScale);
+  const font = { ...COMPACT_FONT, fontSize: COMPACT_FONT.fontSize * fontScale };
+  const textProps = { color, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE, variant: "tab" };
 
-  function renderTitle(numberOfLines) {
-    return (
+  return (
+    <View style={styles.compact}>
       <GridText
-        color={color}
-        numberOfLines={numberOfLines}
-        style={[isCompact ? styles.compactTitle : styles.title, isDone && styles.doneTitle]}
-        variant={variant}
+        {...textProps}
+        numberOfLines={hiddenCount > 0 ? Math.max(1, lineCount - 1) : lineCount}
+        style={[styles.compactText, isDone && styles.doneTitle]}
       >
-        {title}
+        {shortenWords(title, frame.width - COMPACT_PADDING, font)}
       </GridText>
-    );
-  }
+      {hiddenCount > 0 && (
+        <GridText {...textProps} style={[styles.compactText, styles.hiddenCount]}>
+          +{hiddenCount}
+        </GridText>
+      )}
+    </View>
+  );
+}
 
-  const uprightWidth = estimateUprightWidth(title) * fontScale;
-  if (isCompact && width < uprightWidth && height > width) {
-    // One line ends in an ellipsis, where two would break a word.
-    const rotatedLineCount = height - 2 * VERTICAL_PADDING < uprightWidth ? 1 : countLines(width);
-    const rotatedFrame = {
-      width: height,
-      height: width,
-      left: (width - height) / 2,
-      top: (height - width) / 2,
-    };
-    return <View style={[styles.rotated, rotatedFrame]}>{renderTitle(rotatedLineCount)}</View>;
-  }
-  if (isCompact) return <View style={styles.compact}>{renderTitle(lineCount)}</View>;
+/** As much of `title` and `caption` as fits `frame`. */
+export function TileLabel({ title, caption, color, isDone = false, frame }) {
+  const fontScale = Math.min(useFontScale(), MAX_GRID_FONT_SCALE);
+  if (isCompactFrame(frame))
+    return <CompactLabel color={color} frame={frame} isDone={isDone} title={title} />;
 
+  const lineCount = countLines(frame, typography.label.lineHeight * fontScale);
   const isInline = lineCount === 1;
   const captionLineCount = lineCount > 3 ? 2 : 1;
   return (
     <View style={isInline ? styles.inline : styles.stacked}>
-      {renderTitle(Math.max(1, lineCount - captionLineCount))}
+      <GridText
+        color={color}
+        numberOfLines={Math.max(1, lineCount - captionLineCount)}
+        style={[styles.title, isDone && styles.doneTitle]}
+        variant="label"
+      >
+        {title}
+      </GridText>
       <GridText
         color={color}
         numberOfLines={captionLineCount}
@@ -73,14 +77,10 @@ const styles = StyleSheet.create({
   stacked: { paddingLeft: 10, paddingRight: 4, paddingTop: VERTICAL_PADDING },
   inline: { alignItems: "center", flex: 1, flexDirection: "row", gap: 6, paddingHorizontal: 10 },
   inlineCaption: { flex: 1 },
-  compact: { paddingLeft: 2, paddingTop: 3 },
-  rotated: {
-    justifyContent: "center",
-    paddingHorizontal: VERTICAL_PADDING,
-    position: "absolute",
-    transform: [{ rotate: "90deg" }],
-  },
+  // The margin absorbs an error in the estimated width of a word.
+  compact: { marginRight: -1, paddingLeft: COMPACT_PADDING, paddingTop: COMPACT_PADDING },
+  compactText: COMPACT_FONT,
   title: { flexShrink: 1, fontFamily: fonts.semiBold },
-  compactTitle: { fontSize: 10, letterSpacing: -0.35 },
   doneTitle: { textDecorationLine: "line-through" },
+  hiddenCount: { fontFamily: fonts.bold },
 });

@@ -3,9 +3,12 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { useClock } from "../../context/clock";
 import { describeGridItem } from "../../domain/calendar/blockText";
 import { applyDrag, DRAG_STEP_MINUTES } from "../../domain/calendar/blockTimes";
+import { groupOverlapping } from "../../domain/calendar/dayLayout";
+import { hasNarrowLane } from "../../domain/calendar/titleLayout";
 import { openGridItems } from "../../hooks/calendar/blockActions";
 import { useBlockDrag } from "../../hooks/calendar/useBlockDrag";
 import { memoizeRow, Touchable } from "../ui";
+import { OverlapTile } from "./OverlapTile";
 import { DraggedTile, Tile } from "./Tile";
 import { getAreaFrame, getTileFrame } from "./tileFrame";
 
@@ -45,6 +48,31 @@ export const TileTarget = memoizeRow(function TileTarget({ target, date, dayInde
   const items = target.segments.map((segment) => segment.item);
   const isWeek = grid.dayCount > 1;
   const isSingleBlock = items.length === 1 && Boolean(items[0].block);
+  const draggedKey = drag?.origin.item.key;
+
+  function renderTiles(segments) {
+    if (hasNarrowLane(segments, grid.dayWidth)) {
+      const bottom = Math.max(...segments.map((segment) => segment.bottom));
+      return (
+        <OverlapTile
+          dimmedKey={draggedKey}
+          frame={getInnerFrame({ top: segments[0].top, bottom, left: 0, width: 1 }, target, grid)}
+          key={segments[0].item.key}
+          minuteHeight={grid.minuteHeight}
+          segments={segments}
+        />
+      );
+    }
+    return segments.map((segment) => (
+      <Tile
+        frame={getInnerFrame(segment, target, grid)}
+        isDimmed={segment.item.key === draggedKey}
+        isResizable={segment.includesEnd && !isWeek}
+        item={segment.item}
+        key={segment.item.key}
+      />
+    ));
+  }
 
   return (
     <>
@@ -58,15 +86,7 @@ export const TileTarget = memoizeRow(function TileTarget({ target, date, dayInde
           onPress={drag ? undefined : () => openGridItems(items, date, clock)}
           style={getAreaFrame(target, dayIndex, grid)}
         >
-          {target.segments.map((segment) => (
-            <Tile
-              frame={getInnerFrame(segment, target, grid)}
-              isDimmed={segment.item.key === drag?.origin.item.key}
-              isResizable={segment.includesEnd && !isWeek}
-              item={segment.item}
-              key={segment.item.key}
-            />
-          ))}
+          {groupOverlapping(target.segments).flatMap(renderTiles)}
         </Touchable>
       </GestureDetector>
       {drag && (

@@ -36,7 +36,9 @@ export function TimeGrid({ days, isEmpty, scrollTarget, onChangePage, onPressSlo
       firstMinute + viewportHeight / grid.minuteHeight - SCROLL_MARGIN_MINUTES.after;
     if (firstMinute > 0 && minute >= firstMinute && minute <= lastMinute) return;
     const firstHour = Math.floor(Math.max(0, minute - SCROLL_MARGIN_MINUTES.before) / 60);
-    const y = firstHour * 60 * grid.minuteHeight;
+    // The scroll event can arrive after a switch of the view, which needs this minute.
+    firstMinuteRef.current = firstHour * 60;
+    const y = firstMinuteRef.current * grid.minuteHeight;
     scrollViewRef.current.scrollTo({ y, animated: false });
   });
   useEffect(() => {

@@ -1,4 +1,12 @@
-const TILE_GAP = 2;
+export const TILE_GAP = 2;
+export const COMPACT_TILE_RADIUS = 5;
+
+const MIN_CAPTION_WIDTH = 84;
+
+/** A compact tile has room only for a small title. */
+export function isCompactFrame(frame) {
+  return frame.width < MIN_CAPTION_WIDTH;
+}
 
 /** Returns the position and size, in points, of `area` in the column `dayIndex` of `grid`. */
 export function getAreaFrame({ top, bottom, left, width }, dayIndex, { dayWidth, minuteHeight }) {

@@ -31,7 +31,7 @@ function buildSegment(item, bounds, timeZone) {
 }
 
 /** Splits `segments`, sorted by `top`, into groups that do not overlap each other. */
-function groupOverlapping(segments) {
+export function groupOverlapping(segments) {
   const groups = [];
   let groupBottom = 0;
   for (const segment of segments) {

@@ -5,7 +5,7 @@ import { Gesture } from "react-native-gesture-handler";
 
 import { useServices } from "../../context/services";
 import { snapDragMinutes } from "../../domain/calendar/blockTimes";
-import { findNearestSegment } from "../../domain/calendar/dayLayout";
+import { findPressedSegment } from "../../domain/calendar/titleLayout";
 
 const LONG_PRESS_MS = 300;
 const MAX_END_HANDLE_HEIGHT = 24;
@@ -18,7 +18,6 @@ const MAX_END_HANDLE_HEIGHT = 24;
 export function useBlockDrag({ target, dayIndex, grid, onDrop }) {
   const { haptics } = useServices();
   const [drag, setDrag] = useState(null);
-  const blockSegments = target.segments.filter((segment) => segment.item.block);
 
   function showDrag(nextDrag) {
     if (isEqual(nextDrag, drag)) return;
@@ -28,7 +27,9 @@ export function useBlockDrag({ target, dayIndex, grid, onDrop }) {
 
   function startDrag({ x, y }) {
     const minute = target.top + y / grid.minuteHeight;
-    const origin = findNearestSegment(blockSegments, minute, target.left + x / grid.dayWidth);
+    const { dayWidth } = grid;
+    const widthRatio = target.left + x / dayWidth;
+    const origin = findPressedSegment(target.segments, { minute, widthRatio, dayWidth });
     const { top, bottom, includesEnd } = origin;
     const handleMinutes = Math.min(MAX_END_HANDLE_HEIGHT / grid.minuteHeight, (bottom - top) / 3);
     const isOnEnd = includesEnd && minute > bottom - handleMinutes;
@@ -53,7 +54,7 @@ export function useBlockDrag({ target, dayIndex, grid, onDrop }) {
   }
 
   const gesture = Gesture.Pan()
-    .enabled(blockSegments.length > 0)
+    .enabled(target.segments.some((segment) => segment.item.block))
     .activateAfterLongPress(LONG_PRESS_MS)
     .runOnJS(true)
     .onStart(startDrag)

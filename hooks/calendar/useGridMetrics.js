@@ -7,7 +7,7 @@ import { usePageLayout } from "../common/usePageLayout";
 export const MAX_GRID_FONT_SCALE = 1.35;
 
 const HOUR_HEIGHTS = { day: 90, week: 60 };
-const GUTTER_WIDTHS = { day: 48, week: 38 };
+const GUTTER_WIDTHS = { day: 48, week: 35 };
 
 /**
  * Returns the sizes of a time grid. On a phone, a week also takes the page's padding. Where its
