@@ -54,6 +54,10 @@ export function isSheetOpen(id) {
   return useSheetStore.getState().sheets.some((sheet) => sheet.id === id && !sheet.isClosing);
 }
 
+export function useHasOpenSheet() {
+  return useSheetStore((state) => state.sheets.some((sheet) => !sheet.isClosing));
+}
+
 function removeSheet(id) {
   useSheetStore.setState(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet.id !== id) }));
 }

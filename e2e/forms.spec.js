@@ -1,14 +1,15 @@
 import { expect, test } from "./support/fixtures";
 import { waitForIdleDocument } from "./support/idleDocument";
-import { fillField, getControl, pressControl } from "./support/steps";
+import { fillField, getControl, measureGap, pressControl } from "./support/steps";
 
 // The part of a 667 pt phone that its keyboard leaves.
 const VIEWPORT_ABOVE_KEYBOARD = { width: 375, height: 400 };
 
-async function measureGap(upperControl, lowerControl) {
-  const upperBox = await upperControl.boundingBox();
-  const lowerBox = await lowerControl.boundingBox();
-  return lowerBox.y - (upperBox.y + upperBox.height);
+async function openConversionForm(page) {
+  await pressControl(page, "Inbox", "tab");
+  await fillField(page, "Thought", "https://example.org/seeds");
+  await pressControl(page, "Save to Inbox");
+  await pressControl(page, /^Sort example/);
 }
 
 test("a reload reopens a form with its typed text", async ({ page }) => {
@@ -23,13 +24,8 @@ test("a reload reopens a form with its typed text", async ({ page }) => {
 });
 
 test("a sheet that shrinks keeps its focused field above its button", async ({ page }) => {
-  await pressControl(page, "Inbox", "tab");
-  await fillField(page, "Thought", "https://example.org/seeds");
-  await pressControl(page, "Save to Inbox");
-  await pressControl(page, /^Sort example/);
+  await openConversionForm(page);
   await pressControl(page, "Title", "textbox");
-  // A sheet can miss a resize of the window that coincides with its opening animation.
-  await waitForIdleDocument(page);
 
   await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
 
@@ -37,4 +33,13 @@ test("a sheet that shrinks keeps its focused field above its button", async ({ p
   const button = getControl(page, "Add note");
   await expect(button).toBeInViewport({ ratio: 1 });
   await expect.poll(() => measureGap(field, button)).toBeGreaterThan(0);
+});
+
+test("an open sheet follows a window that becomes shorter than the sheet", async ({ page }) => {
+  await openConversionForm(page);
+  await waitForIdleDocument(page);
+
+  await page.setViewportSize({ ...page.viewportSize(), height: 400 });
+
+  await expect(getControl(page, "Add note")).toBeInViewport({ ratio: 1 });
 });

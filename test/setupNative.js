@@ -18,6 +18,7 @@ jest.mock("react-native-reorderable-list", () => ({
   default: require("react-native").FlatList,
   useReorderableDrag: jest.fn(),
 }));
+jest.mock("../components/ui/SheetPositionGuard", () => ({ SheetPositionGuard: () => null }));
 jest.mock("@gorhom/bottom-sheet", () => {
   const { ScrollView, TextInput, View } = require("react-native");
   function BottomSheet({ handleComponent: Handle, footerComponent: Footer, children }) {

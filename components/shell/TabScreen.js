@@ -6,12 +6,12 @@ import { TabHeader } from "./TabHeader";
 export function TabScreen({ title, subtitle, headerAction, createAction, footer, children }) {
   return (
     <Screen
+      floatingButtons={createAction && <FloatingButtons createAction={createAction} />}
       footer={footer}
       header={<TabHeader action={headerAction} subtitle={subtitle} title={title} />}
       isAboveTabBar
     >
       {children}
-      {createAction && <FloatingButtons createAction={createAction} />}
     </Screen>
   );
 }

@@ -5,11 +5,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { confirmDiscard } from "../../context/dialog";
 import { SheetEntryContext, useCloseSheet, useDirtySheetGuard } from "../../context/sheets";
-import { useToastStore } from "../../context/toast";
 import { layout, motion, spacing } from "../../design";
 import { useBackButton } from "../../hooks/common/useBackButton";
 import { useInputScroll } from "../../hooks/common/useInputScroll";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
+import { useToastClearance } from "../../hooks/common/useToastClearance";
 import {
   SheetBackdrop,
   SheetBackground,
@@ -17,8 +17,8 @@ import {
   SheetHeader,
   SheetPartsContext,
 } from "./SheetParts";
+import { SheetPositionGuard } from "./SheetPositionGuard";
 
-const TOAST_CLEARANCE = 56;
 const ANIMATION_CONFIG = { duration: motion.durationMs.standard };
 // On Android, a pan that activates in any direction takes the touches of a horizontal list.
 const PAN_OFFSET_Y = [-layout.touchSlop, layout.touchSlop];
@@ -43,8 +43,7 @@ export function Sheet({
   const [footerHeight, setFooterHeight] = useState(0);
   const { scrollRef, contentRef, revealInput, trackViewport, trackFocus, trackBlur } =
     useInputScroll(footerHeight);
-  // A toast moves to the top of the screen, where it would cover the header of a tall sheet.
-  const [toastClearance] = useState(() => (useToastStore.getState().toast ? TOAST_CLEARANCE : 0));
+  const { animatedPosition, topInset } = useToastClearance();
   const bottomSpace = footer ? Math.max(footerHeight - spacing.sm, 0) : insets.bottom + spacing.sm;
 
   async function dismissSheet() {
@@ -76,6 +75,7 @@ export function Sheet({
         accessibilityRole={null}
         accessible={false}
         activeOffsetY={PAN_OFFSET_Y}
+        animatedPosition={animatedPosition}
         animationConfigs={ANIMATION_CONFIG}
         backdropComponent={SheetBackdrop}
         backgroundComponent={SheetBackground}
@@ -85,8 +85,9 @@ export function Sheet({
         keyboardBlurBehavior="restore"
         onClose={closeSheet}
         ref={sheetRef}
-        topInset={insets.top + spacing.md + toastClearance}
+        topInset={topInset}
       >
+        <SheetPositionGuard />
         <BottomSheetScrollView
           keyboardShouldPersistTaps="handled"
           onContentSizeChange={revealInput}

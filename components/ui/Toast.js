@@ -1,26 +1,17 @@
-import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
-import { TOAST_DURATION_MS, UNDO_DURATION_MS } from "../../constants/timing";
 import { createThemedStyles } from "../../context/theme";
-import { hideToast, useToastStore } from "../../context/toast";
+import { hideToast, setToastHeight, useToastStore } from "../../context/toast";
 import { motion, radius, shadows, spacing } from "../../design";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { Text } from "./Text";
 import { TextButton } from "./TextButton";
 
-/** Shows the message of the latest `showToast` call. */
-export function Toast() {
+/** Shows the message of the latest `showToast` call at `position`, `{top}` or `{bottom}`. */
+export function Toast({ position }) {
   const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
-
-  useEffect(() => {
-    if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(hideToast, toast.action ? UNDO_DURATION_MS : TOAST_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [toast]);
-
+  const { pagePadding } = usePageLayout();
   if (!toast) return null;
 
   function runAction() {
@@ -31,8 +22,9 @@ export function Toast() {
   return (
     <Animated.View
       entering={FadeIn.duration(motion.durationMs.fast)}
+      onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)}
       role="status"
-      style={styles.toast}
+      style={[styles.toast, position, { left: pagePadding, right: pagePadding }]}
     >
       <Text style={styles.message} variant="supporting">
         {toast.message}
@@ -53,6 +45,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: "row",
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
+    position: "absolute",
   },
   message: { flex: 1, paddingVertical: 14 },
 }));

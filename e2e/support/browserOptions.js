@@ -37,6 +37,12 @@ const LAUNCH_OPTIONS = {
   ],
 };
 
+// The preview takes its font scale from the browser's font size, which is 16 by default.
+const LARGE_TEXT_LAUNCH_OPTIONS = {
+  ...LAUNCH_OPTIONS,
+  args: [...LAUNCH_OPTIONS.args, "--blink-settings=defaultFontSize=32"],
+};
+
 const PHONE_OPTIONS = { viewport: { width: 390, height: 844 }, locale: "en-GB", timezoneId: "UTC" };
 
-module.exports = { LAUNCH_OPTIONS, PHONE_OPTIONS };
+module.exports = { LARGE_TEXT_LAUNCH_OPTIONS, LAUNCH_OPTIONS, PHONE_OPTIONS };

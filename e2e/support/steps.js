@@ -17,6 +17,12 @@ export function fillField(page, label, text) {
   return getControl(page, label, "textbox").fill(text);
 }
 
+export async function measureGap(upperControl, lowerControl) {
+  const upperBox = await upperControl.boundingBox();
+  const lowerBox = await lowerControl.boundingBox();
+  return lowerBox.y - (upperBox.y + upperBox.height);
+}
+
 export async function signIn(page) {
   await pressControl(page, "Continue with Google");
   await expect(getControl(page, "Forest", "heading")).toBeVisible();

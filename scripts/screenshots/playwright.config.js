@@ -1,13 +1,7 @@
 const { defineConfig } = require("@playwright/test");
 
-const { LAUNCH_OPTIONS } = require("../../e2e/support/browserOptions");
+const { LARGE_TEXT_LAUNCH_OPTIONS } = require("../../e2e/support/browserOptions");
 const e2eConfig = require("../../playwright.config");
-
-// The preview takes its font scale from the browser's font size, which is 16 by default.
-const LARGE_TEXT_OPTIONS = {
-  ...LAUNCH_OPTIONS,
-  args: [...LAUNCH_OPTIONS.args, "--blink-settings=defaultFontSize=32"],
-};
 
 // "phone" writes to screenshots/dark/ and screenshots/light/. Tests tagged @main also run at the
 // other sizes, which write to screenshots/<name>/.
@@ -22,7 +16,7 @@ module.exports = defineConfig({
   projects: [
     { name: "narrow", grep: /@main/, use: { viewport: { width: 320, height: 640 } } },
     { name: "tablet", grep: /@main/, use: { viewport: { width: 834, height: 1112 } } },
-    { name: "large-text", grep: /@main/, use: { launchOptions: LARGE_TEXT_OPTIONS } },
+    { name: "large-text", grep: /@main/, use: { launchOptions: LARGE_TEXT_LAUNCH_OPTIONS } },
     { name: "readme", testMatch: "readmeImage.js" },
     { name: "phone" },
   ],

@@ -29,7 +29,7 @@ test("the project list and the canvas", { tag: "@main" }, async ({ openDevice })
   await saveScreenshot(page, "canvas");
   await pressControl(page, "Back");
   await pressControl(page, "Harvest", "radio");
-  await getControl(page, /^Kitchen remodel/).waitFor();
+  await getControl(page, /^Kitchen remodel/).scrollIntoViewIfNeeded();
   await saveScreenshot(page, "projects-harvested");
   await openProject(page, "Kitchen remodel");
   await saveScreenshot(page, "canvas-harvested");
