@@ -10,6 +10,9 @@ export const MAX_LENGTH = {
   calendarBlockTitle: 200,
 };
 
+/** A field shows its counter from this share of its maximum length. */
+export const LENGTH_COUNTER_RATIO = 0.8;
+
 export const MAX_RECORD_BYTES = 1_000_000;
 export const MAX_RECORDING_SECONDS = 600;
 export const MAX_AUDIO_LEVEL_COUNT = 48;

@@ -1,5 +1,4 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import Plus from "lucide-react-native/icons/plus";
 
 import { ITEM_ICONS } from "../../constants/itemIcons";
 import { ITEM_TYPES } from "../../constants/itemTypes";
@@ -11,7 +10,7 @@ import { buildRemindAction, openItem } from "../../hooks/common/itemActions";
 import { useProjectLinksQuery } from "../../hooks/projects/useProjectLinksQuery";
 import { OccurrenceGroup } from "../calendar";
 import { ReminderRow } from "../reminders";
-import { Banner, ListGroup, ListRow } from "../ui";
+import { AddRow, Banner, ListGroup, ListRow } from "../ui";
 
 function renderItemRow(type, record, description) {
   return (
@@ -23,10 +22,6 @@ function renderItemRow(type, record, description) {
       onPress={() => openItem({ type, id: record.id })}
     />
   );
-}
-
-function renderAddRow(label, onPress) {
-  return <ListRow color="growth" hasChevron={false} icon={Plus} label={label} onPress={onPress} />;
 }
 
 export function LinkedSection({ project, isReadOnly }) {
@@ -55,8 +50,12 @@ export function LinkedSection({ project, isReadOnly }) {
               habit.archived ? "Archived" : formatWeekdays(habit.weekdays, clock.firstWeekday),
             ),
           )}
-          {!isReadOnly &&
-            renderAddRow("Add a habit", () => openSheet("habitForm", { projectId: project.id }))}
+          {!isReadOnly && (
+            <AddRow
+              label="Add a habit"
+              onPress={() => openSheet("habitForm", { projectId: project.id })}
+            />
+          )}
         </ListGroup>
       )}
       {notes.length > 0 && (
@@ -68,7 +67,7 @@ export function LinkedSection({ project, isReadOnly }) {
         {reminders.map((reminder) => (
           <ReminderRow key={reminder.id} parentItemId={project.id} reminder={reminder} />
         ))}
-        {renderAddRow("Add a reminder", remindAction.onPress)}
+        <AddRow label="Add a reminder" onPress={remindAction.onPress} />
       </ListGroup>
       <OccurrenceGroup occurrences={occurrences} />
     </>

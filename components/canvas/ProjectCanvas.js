@@ -5,7 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../design";
 import { useHasPainted } from "../../hooks/common/useHasPainted";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
-import { useGrowthEvents } from "../../hooks/projects/useGrowthEvents";
+import { useReachedStage } from "../../hooks/projects/useReachedStage";
+import { useRecentlyDoneIds } from "../../hooks/projects/useRecentlyDoneIds";
 import { SourceCapture } from "../captures";
 import { ConflictNotice } from "../conflicts";
 import { InteractiveTree, StageCelebration } from "../tree";
@@ -22,7 +23,8 @@ const MAX_TABLET_TREE_WIDTH = 460;
 
 export function ProjectCanvas({ project, section, actions, onSelectSection, onPressTreePart }) {
   const { contentWidth, isTablet } = usePageLayout();
-  const { recentlyDoneIds, reachedStage } = useGrowthEvents(project);
+  const recentlyDoneIds = useRecentlyDoneIds(project);
+  const reachedStage = useReachedStage(project.stage);
   const isFirstFrame = !useHasPainted() && !isTablet;
   const isReadOnly = Boolean(project.harvestedAt);
   const showsBranches = section === "branches";

@@ -1,9 +1,8 @@
 import Link from "lucide-react-native/icons/link";
-import Plus from "lucide-react-native/icons/plus";
 
 import { ITEM_ICONS } from "../../constants/itemIcons";
 import { formatDisplayUrl } from "../../domain/urls";
-import { ListGroup, ListRow, MenuButton } from "../ui";
+import { AddRow, ListGroup, ListRow, MenuButton } from "../ui";
 
 export function ResourcesSection({ resources, notes, actions, isReadOnly }) {
   const links = resources.filter((resource) => resource.kind === "link" && resource.url);
@@ -44,24 +43,8 @@ export function ResourcesSection({ resources, notes, actions, isReadOnly }) {
           }
         />
       ))}
-      {!isReadOnly && (
-        <ListRow
-          color="growth"
-          hasChevron={false}
-          icon={Plus}
-          label="Add a link"
-          onPress={actions.addLink}
-        />
-      )}
-      {!isReadOnly && (
-        <ListRow
-          color="growth"
-          hasChevron={false}
-          icon={Plus}
-          label="Add a note"
-          onPress={() => actions.addNote(notes)}
-        />
-      )}
+      {!isReadOnly && <AddRow label="Add a link" onPress={actions.addLink} />}
+      {!isReadOnly && <AddRow label="Add a note" onPress={() => actions.addNote(notes)} />}
     </ListGroup>
   );
 }

@@ -1,7 +1,6 @@
 import { CAPTURE_KIND_LABELS } from "../../domain/captures/captureText";
 import { useCaptureForm } from "../../hooks/captures/useCaptureForm";
-import { FormSheet, FormTextField } from "../ui";
-import { URL_INPUT_PROPS } from "./DraftInput";
+import { FormSheet, FormTextField, FormUrlField } from "../ui";
 
 export function CaptureFormSheet({ capture }) {
   const form = useCaptureForm(capture);
@@ -11,17 +10,7 @@ export function CaptureFormSheet({ capture }) {
       submitLabel="Save"
       title={`Edit ${CAPTURE_KIND_LABELS[capture.kind].toLowerCase()}`}
     >
-      {capture.kind === "link" && (
-        <FormTextField
-          {...URL_INPUT_PROPS}
-          form={form}
-          label="Link"
-          name="url"
-          onSubmitEditing={() => form.setFocus("text")}
-          returnKeyType="next"
-          submitBehavior="submit"
-        />
-      )}
+      {capture.kind === "link" && <FormUrlField form={form} label="Link" nextFieldName="text" />}
       <FormTextField
         autoFocus
         form={form}

@@ -1,6 +1,4 @@
-import { TextInput } from "../ui";
-
-export const URL_INPUT_PROPS = { autoCapitalize: "none", autoCorrect: false, inputMode: "url" };
+import { TextInput, URL_INPUT_PROPS } from "../ui";
 
 const LINK_MODE_PROPS = { ...URL_INPUT_PROPS, label: "Link", placeholder: "Paste or type a link…" };
 const TEXT_MODE_PROPS = { label: "Thought", placeholder: "Capture a thought…" };

@@ -5,7 +5,7 @@ import { radius, spacing } from "../../design";
 import { describeTree } from "../../domain/projectText";
 import { interpolateNumber } from "../../domain/tree/shapes";
 import { buildTreeGeometry } from "../../domain/tree/treeGeometry";
-import { useReachedStage } from "../../hooks/focus/useReachedStage";
+import { useReachedStage } from "../../hooks/projects/useReachedStage";
 import { GrowingTree, StageCelebration } from "../tree";
 
 // A small tree is magnified, and the crown of a large one stays inside the ring.
@@ -14,7 +14,7 @@ const FULL_SIZE_WIDTH_RATIO = 0.95;
 
 export function DialTree({ project, size }) {
   const geometry = useMemo(() => buildTreeGeometry(project), [project]);
-  const reachedStage = useReachedStage(project);
+  const reachedStage = useReachedStage(project.stage);
   const width =
     size * interpolateNumber(SEED_WIDTH_RATIO, FULL_SIZE_WIDTH_RATIO, geometry.sizeRatio);
 

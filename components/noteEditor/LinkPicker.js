@@ -1,4 +1,3 @@
-import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import { useEffect } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
@@ -6,7 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { shadows, spacing } from "../../design";
 import { useNoteSuggestionsQuery } from "../../hooks/notes/noteQueries";
 import { NoteSuggestionRow } from "../notes";
-import { Card, IconButton, ListRow, Text } from "../ui";
+import { AddRow, Card, IconButton, Text } from "../ui";
 
 // Leaves room for the keyboard and for the line that is being typed.
 const MAX_HEIGHT_RATIO = 0.21;
@@ -45,13 +44,7 @@ export function LinkPicker({ editor, searchText, onCreateNote }) {
           <NoteSuggestionRow key={note.id} note={note} onSelect={editor.linkToNote} />
         ))}
         {newTitle && (
-          <ListRow
-            color="growth"
-            hasChevron={false}
-            icon={Plus}
-            label={`Create “${newTitle}”`}
-            onPress={() => onCreateNote(newTitle)}
-          />
+          <AddRow label={`Create “${newTitle}”`} onPress={() => onCreateNote(newTitle)} />
         )}
       </ScrollView>
     </Card>

@@ -1,12 +1,12 @@
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
-import { MAX_LENGTH } from "../../constants/limits";
+import { LENGTH_COUNTER_RATIO, MAX_LENGTH } from "../../constants/limits";
 import { DEFAULT_NOTE_TITLE } from "../../domain/notes/titles";
 import { countCodePoints } from "../../domain/text";
 import { Text, TextInput } from "../ui";
 
-const MIN_COUNTED_LENGTH = MAX_LENGTH.noteTitle * 0.8;
+const MIN_COUNTED_LENGTH = MAX_LENGTH.noteTitle * LENGTH_COUNTER_RATIO;
 
 export function NoteTitleInput({ editor, isNew }) {
   const title = useStore(editor.store, (state) => state.title);

@@ -1,7 +1,5 @@
-import Plus from "lucide-react-native/icons/plus";
-
 import { useAttachNoteController } from "../../hooks/notes/noteForms";
-import { ListGroup, ListRow, PickerEmptyState, SearchField, Sheet } from "../ui";
+import { AddRow, ListGroup, PickerEmptyState, SearchField, Sheet } from "../ui";
 import { NoteSuggestionRow } from "./NoteSuggestionRow";
 
 export function AttachNoteSheet({ projectId, excludedIds }) {
@@ -17,13 +15,7 @@ export function AttachNoteSheet({ projectId, excludedIds }) {
         <PickerEmptyState message={`No notes match “${searchText}”.`} />
       )}
       <ListGroup>
-        <ListRow
-          color="growth"
-          hasChevron={false}
-          icon={Plus}
-          label="Write a new note"
-          onPress={createNote}
-        />
+        <AddRow label="Write a new note" onPress={createNote} />
         {notes?.map((note) => (
           <NoteSuggestionRow key={note.id} note={note} onSelect={attachNote} />
         ))}

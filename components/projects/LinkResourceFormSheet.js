@@ -1,5 +1,5 @@
 import { useLinkResourceForm } from "../../hooks/projects/projectForms";
-import { FormSheet, FormTextField } from "../ui";
+import { FormSheet, FormTextField, FormUrlField } from "../ui";
 
 export function LinkResourceFormSheet({ projectId, resource }) {
   const form = useLinkResourceForm({ projectId, resource });
@@ -9,18 +9,12 @@ export function LinkResourceFormSheet({ projectId, resource }) {
       submitLabel={resource ? "Save" : "Add"}
       title={resource ? "Edit link" : "Add a link"}
     >
-      <FormTextField
-        autoCapitalize="none"
-        autoCorrect={false}
+      <FormUrlField
         autoFocus
         form={form}
-        inputMode="url"
         label="Address"
-        name="url"
-        onSubmitEditing={() => form.setFocus("label")}
+        nextFieldName="label"
         placeholder="example.org/guide"
-        returnKeyType="next"
-        submitBehavior="submit"
       />
       <FormTextField
         form={form}

@@ -1,11 +1,11 @@
 import Leaf from "lucide-react-native/icons/leaf";
 import Plus from "lucide-react-native/icons/plus";
 
-import { MAX_LENGTH } from "../../constants/limits";
 import { useBranchOptions } from "../../hooks/projects/projectQueries";
 import { useAddTaskForm } from "../../hooks/tasks/taskForms";
-import { Badge, Chip, ChipRow, FormSheet, FormTextField, ListGroup } from "../ui";
+import { Badge, Chip, ChipRow, FormSheet, ListGroup } from "../ui";
 import { NO_BRANCH_OPTION } from "./TaskLocationRows";
+import { TaskTitleField } from "./TaskTitleField";
 import { TypedDueRow } from "./TypedDueRow";
 
 export function AddTaskSheet({ projectId, branchId: initialBranchId = null }) {
@@ -32,13 +32,9 @@ export function AddTaskSheet({ projectId, branchId: initialBranchId = null }) {
         addedTitles.length > 0 && <Badge icon={Leaf} label={`${addedTitles.length} added`} />
       }
     >
-      <FormTextField
+      <TaskTitleField
         autoFocus
         form={form}
-        label="Leaf"
-        lengthLimit={MAX_LENGTH.taskTitle}
-        name="title"
-        onSubmitEditing={form.submitForm}
         placeholder={addedTitles.length > 0 ? "And after that?" : "What's the next small step?"}
         returnKeyType="next"
         submitBehavior="submit"

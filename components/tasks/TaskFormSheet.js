@@ -1,7 +1,6 @@
 import Check from "lucide-react-native/icons/check";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 
-import { MAX_LENGTH } from "../../constants/limits";
 import { useCloseSheet } from "../../context/sheets";
 import { useTaskForm } from "../../hooks/tasks/taskForms";
 import { useTaskSheetActions } from "../../hooks/tasks/useTaskSheetActions";
@@ -10,6 +9,7 @@ import { FormMenuButton, FormSheet, FormTextField, ListGroup, ListRow } from "..
 import { TaskDueRows } from "./TaskDueRows";
 import { TaskLinks } from "./TaskLinks";
 import { TaskRepeatRow } from "./TaskRepeatRow";
+import { TaskTitleField } from "./TaskTitleField";
 
 export function TaskFormSheet({ task, project }) {
   const form = useTaskForm({ task, project });
@@ -23,13 +23,7 @@ export function TaskFormSheet({ task, project }) {
       titleAccessory={<FormMenuButton form={form} label="Leaf menu" onOpenMenu={openMenu} />}
     >
       <ConflictNotice onRestored={form.isDirty ? undefined : closeSheet} recordId={task.id} />
-      <FormTextField
-        form={form}
-        label="Title"
-        lengthLimit={MAX_LENGTH.taskTitle}
-        name="title"
-        onSubmitEditing={form.submitForm}
-      />
+      <TaskTitleField form={form} label="Title" />
       <FormTextField
         form={form}
         label="Description"

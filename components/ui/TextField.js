@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import { LENGTH_COUNTER_RATIO } from "../../constants/limits";
 import { createThemedStyles } from "../../context/theme";
 import { radius, spacing, typography } from "../../design";
 import { formatExcessLength } from "../../domain/fieldSchemas";
@@ -8,7 +9,6 @@ import { countCodePoints } from "../../domain/text";
 import { Text } from "./Text";
 import { TextInput } from "./TextInput";
 
-const COUNTER_THRESHOLD = 0.8;
 const LABEL_TOP = 10;
 
 /** Only a multiline input wraps. These props make one submit on Return and take no line break. */
@@ -34,7 +34,7 @@ export function TextField({ label, value, error, lengthLimit, onBlur, style, ...
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const length = lengthLimit ? countCodePoints(value.trim()) : 0;
-  const hasCounter = Boolean(lengthLimit) && length >= lengthLimit * COUNTER_THRESHOLD;
+  const hasCounter = Boolean(lengthLimit) && length >= lengthLimit * LENGTH_COUNTER_RATIO;
   const message = length > lengthLimit ? formatExcessLength(length - lengthLimit) : error;
   // The input fills the box under the label, so that a tap anywhere in the box focuses it.
   const paddingTop = LABEL_TOP + typography.caption.lineHeight * fontScale;

@@ -1,3 +1,4 @@
+export { AddRow } from "./AddRow";
 export { Badge } from "./Badge";
 export { Banner } from "./Banner";
 export { BelowFold } from "./BelowFold";
@@ -18,6 +19,7 @@ export { FieldError } from "./FieldError";
 export { FormMenuButton } from "./FormMenuButton";
 export { FormSheet } from "./FormSheet";
 export { FormTextField } from "./FormTextField";
+export { FormUrlField, URL_INPUT_PROPS } from "./FormUrlField";
 export { FullTitle, getHeaderTitle } from "./FullTitle";
 export { GateIllustration } from "./GateIllustration";
 export { HighlightedText } from "./HighlightedText";

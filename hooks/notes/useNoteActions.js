@@ -7,9 +7,13 @@ import { useMemo } from "react";
 import { NEW_NOTE_PARAMETER } from "../../constants/notes";
 import { openMenu, openSheet } from "../../context/sheets";
 import { deleteNote, moveNote, setNoteCategory } from "../../storage/notes";
-import { buildOpenAction, buildRemindAction } from "../common/itemActions";
+import { buildOpenAction, buildRemindAction, openItem } from "../common/itemActions";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
 import { NO_PROJECT_OPTION, useProjectOptions, useProjectTitles } from "../projects/projectQueries";
+
+export function openNote({ id }) {
+  openItem({ type: "note", id });
+}
 
 /** `fields` may hold the new note's `category` and `projectId`. */
 export function openNewNote(fields) {

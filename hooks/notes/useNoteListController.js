@@ -3,19 +3,14 @@ import { useState } from "react";
 import { NOTE_PAGE_SIZE } from "../../constants/notes";
 import { openSheet } from "../../context/sheets";
 import { createNote, findNoteIdByTitle } from "../../storage/notes";
-import { openItem } from "../common/itemActions";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
 import { usePageLimit } from "../common/usePageLimit";
 import { useCategories, useNotePageQuery } from "./noteQueries";
-import { openNewNote, useNoteActions } from "./useNoteActions";
+import { openNewNote, openNote, useNoteActions } from "./useNoteActions";
 
 async function findOrCreateNoteId(transaction, fields) {
   const id = await findNoteIdByTitle(transaction, fields.title);
   return id ?? (await createNote(transaction, fields)).id;
-}
-
-function openNote({ id }) {
-  openItem({ type: "note", id });
 }
 
 export function useNoteListController() {

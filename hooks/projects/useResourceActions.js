@@ -5,13 +5,10 @@ import Unlink from "lucide-react-native/icons/unlink";
 import { openMenu, openSheet } from "../../context/sheets";
 import { formatDisplayUrl } from "../../domain/urls";
 import { deleteResource, detachNote } from "../../storage/resources";
-import { buildRemindAction, openItem } from "../common/itemActions";
+import { buildRemindAction } from "../common/itemActions";
 import { openExternalUrl } from "../common/navigation";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
-
-function openNote({ id }) {
-  openItem({ type: "note", id });
-}
+import { openNote } from "../notes/useNoteActions";
 
 export function useResourceActions(projectId) {
   const runDelete = useDatabaseAction(deleteResource, { undoMessage: "Link deleted" });
