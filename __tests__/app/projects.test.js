@@ -171,3 +171,13 @@ test("the canvas shows a long title in full", async () => {
 
   expect(await screen.findByRole("heading", { name: title })).not.toHaveProp("numberOfLines");
 });
+
+test("the canvas announces a new stage", async () => {
+  const { database, renderAt } = await createTestApp();
+  const { project } = await createProjectWithTasks(database, { doneCount: 9, openCount: 1 });
+  await renderAt(`/projects/${project.id}`);
+
+  await pressControl("Task 10", "checkbox");
+
+  expect(await screen.findByText("It's a Sapling now")).toBeOnTheScreen();
+});
