@@ -16,35 +16,41 @@ function toTimestamps({ start, end }) {
  * outside `busyIntervals`. A task with a due time gets that time of day if it is free. The others
  * take the earliest free time, in the order of `tasks`.
  *
- * @returns {{blocks: {task: object, start: string, end: string}[], unplacedTasks: object[]}}
+ * @returns {{blocks: {task: object, start: string, end: string}[], unscheduledTasks: object[]}}
  */
 export function planDay({ tasks, busyIntervals, date, settings, now, timeZone }) {
   const durationMs = settings.durationMin * millisecondsInMinute;
   const nextStep = (Math.floor(Date.parse(now) / STEP_MS) + 1) * STEP_MS;
   const firstStart = Math.max(Date.parse(toInstant(date, settings.startTime, timeZone)), nextStep);
   const lastStart = Date.parse(toInstant(date, settings.endTime, timeZone)) - durationMs;
-  const takenIntervals = busyIntervals.map(toTimestamps);
+  const occupiedIntervals = busyIntervals.map(toTimestamps);
   const blocks = [];
 
   function isAvailable(start) {
     if (start < firstStart || start > lastStart) return false;
-    return takenIntervals.every((taken) => taken.end <= start || taken.start >= start + durationMs);
+    return occupiedIntervals.every(
+      (interval) => interval.end <= start || interval.start >= start + durationMs,
+    );
   }
 
   function addBlock(task, start) {
     const end = start + durationMs;
-    takenIntervals.push({ start, end });
+    occupiedIntervals.push({ start, end });
     blocks.push({ task, start: new Date(start).toISOString(), end: new Date(end).toISOString() });
   }
 
-  const unplacedTasks = [];
+  const unscheduledTasks = [];
   for (const task of tasks) {
     const dueAt = task.dueAt && toInstant(date, toLocalTime(task.dueAt, timeZone), timeZone);
     if (dueAt && isAvailable(Date.parse(dueAt))) addBlock(task, Date.parse(dueAt));
-    else unplacedTasks.push(task);
+    else unscheduledTasks.push(task);
   }
-  for (let start = firstStart; start <= lastStart && unplacedTasks.length > 0; start += STEP_MS) {
-    if (isAvailable(start)) addBlock(unplacedTasks.shift(), start);
+  for (
+    let start = firstStart;
+    start <= lastStart && unscheduledTasks.length > 0;
+    start += STEP_MS
+  ) {
+    if (isAvailable(start)) addBlock(unscheduledTasks.shift(), start);
   }
-  return { blocks: sortBy(blocks, ["start"]), unplacedTasks };
+  return { blocks: sortBy(blocks, ["start"]), unscheduledTasks };
 }

@@ -7,9 +7,9 @@ export const COLLECTIONS_WITH_MEDIA = ["captures", "notes", "conflictCopies"];
 /** The record in a conflict copy is not validated, so only a well-formed media path counts. */
 function listMediaPaths(record) {
   const content = record.record ?? record;
-  const holders = Array.isArray(content.blocks) ? content.blocks : [content];
-  return holders
-    .map((holder) => holder?.mediaPath)
+  const items = Array.isArray(content.blocks) ? content.blocks : [content];
+  return items
+    .map((item) => item?.mediaPath)
     .filter((path) => path && mediaPath.safeParse(path).success);
 }
 

@@ -46,13 +46,13 @@ export async function listBacklinks(reader, { noteId, limit }) {
      ) CROSS JOIN notes ON notes.id = fromNoteId ORDER BY updatedAt DESC, fromNoteId`,
     [noteId, limit],
   );
-  const passages = sources.map(({ links, blocks, titleKey }) => ({
+  const excerpts = sources.map(({ links, blocks, titleKey }) => ({
     links,
     blocks: [blocks.find((block) => hasLinkToTitle(block.text, titleKey)) ?? { text: "" }],
   }));
-  const resolutions = await resolveNoteLinks(reader, passages);
+  const resolutions = await resolveNoteLinks(reader, excerpts);
   const backlinks = sources.map(({ id, title }, index) => {
-    const [{ text }] = passages[index].blocks;
+    const [{ text }] = excerpts[index].blocks;
     return {
       id,
       title,

@@ -83,11 +83,11 @@ export async function applyCurrentLinkTitles(reader, notes) {
   });
 }
 
-/** Returns each passage `{text, links}` without Markdown, and with its links as current titles. */
-export async function listPlainTexts(reader, passages) {
-  const notes = passages.map(({ text, links }) => ({ links, blocks: [{ text }] }));
+/** Returns each excerpt `{text, links}` without Markdown, and with its links as current titles. */
+export async function listPlainTexts(reader, excerpts) {
+  const notes = excerpts.map(({ text, links }) => ({ links, blocks: [{ text }] }));
   const resolutions = await resolveNoteLinks(reader, notes);
-  return passages.map(({ text }, index) => toPlainText(text, resolutions[index].linksByKey));
+  return excerpts.map(({ text }, index) => toPlainText(text, resolutions[index].linksByKey));
 }
 
 /**

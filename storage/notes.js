@@ -40,8 +40,8 @@ async function findFreeTitle(reader, text, noteId) {
 async function findTitleError(reader, title, noteId) {
   const { error } = noteTitleSchema.safeParse(title);
   if (error) return error.issues[0].message;
-  const isTaken = await findNoteIdByTitle(reader, title, noteId);
-  return isTaken ? "Another note already has this title." : null;
+  const isTitleInUse = await findNoteIdByTitle(reader, title, noteId);
+  return isTitleInUse ? "Another note already has this title." : null;
 }
 
 async function insertNote(transaction, fields) {

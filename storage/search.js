@@ -73,12 +73,12 @@ export async function searchRecords(reader, collection, { phrases, isTitleOnly, 
 
 /** Returns, for each of `notes`, the snippet of its first matching block, or of its first text. */
 export async function listNoteSnippets(reader, notes, phrases) {
-  const passages = notes.map(({ blocks, links }) => {
+  const excerpts = notes.map(({ blocks, links }) => {
     const block =
       blocks.find(({ text }) => hasMatch(text, phrases)) ?? blocks.find(({ text }) => text !== "");
     return { links, text: block?.text ?? "" };
   });
-  const texts = await listPlainTexts(reader, passages);
+  const texts = await listPlainTexts(reader, excerpts);
   return texts.map((text) => buildSnippet(text, phrases));
 }
 

@@ -63,8 +63,8 @@ test("planned blocks stay within the working hours", () => {
 });
 
 test("a plan accounts for every task exactly once", () => {
-  checkPlans(({ blocks, unplacedTasks }, { tasks }) => {
-    const plannedTasks = [...blocks.map((block) => block.task), ...unplacedTasks];
+  checkPlans(({ blocks, unscheduledTasks }, { tasks }) => {
+    const plannedTasks = [...blocks.map((block) => block.task), ...unscheduledTasks];
     expect(plannedTasks.sort((a, b) => a.id - b.id)).toEqual(tasks);
   });
 });

@@ -42,7 +42,7 @@ export function ProjectCanvas({ project, section, actions, onSelectSection, onPr
         <InteractiveTree
           onPressPart={onPressTreePart}
           project={project}
-          unfurlingTaskId={recentlyDoneIds.at(-1)}
+          animatedTaskId={recentlyDoneIds.at(-1)}
           width={treeWidth}
         />
         <FullTitle title={project.title} />

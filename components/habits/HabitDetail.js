@@ -23,7 +23,7 @@ export function HabitDetail({ detail, onPressDay, onRestore }) {
   const schedule = habit.remindAt
     ? `${days} at ${formatLocalTime(habit.remindAt, uses24HourClock)}`
     : days;
-  const figures = [
+  const summaryStats = [
     { value: formatRate(stats.completionRate), label: "completion" },
     { value: stats.bestStreak, label: "best streak" },
     { value: stats.doneDayCount, label: stats.doneDayCount === 1 ? "day done" : "days done" },
@@ -54,7 +54,7 @@ export function HabitDetail({ detail, onPressDay, onRestore }) {
           message="Archived. These days don't count against you."
         />
       )}
-      <StatsCard stats={figures} />
+      <StatsCard stats={summaryStats} />
       <DayGridCard history={history} onPressDay={onPressDay} />
       {project && <LinkedProjectCard project={project} />}
       <YearHeatmapCard history={history} />

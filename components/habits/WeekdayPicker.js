@@ -8,23 +8,23 @@ import { formatWeekday, listWeekdays } from "../../domain/habits/habitSchedule";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { Selectable, Text } from "../ui";
 
-const MIN_OVERHANG = 6;
+const MIN_OUTSET = 6;
 
 export function WeekdayPicker({ value, onChange }) {
   const styles = useStyles();
   const { firstWeekday } = useClock();
   const { contentWidth } = usePageLayout();
-  // The targets touch each other and overhang the content. Padding aligns the days inside them to it.
-  const overhang = Math.max(MIN_OVERHANG, (layout.minWeekRowWidth - contentWidth) / 2);
+  // The targets touch each other and extend past the content. Padding aligns the days inside them to it.
+  const outset = Math.max(MIN_OUTSET, (layout.minWeekRowWidth - contentWidth) / 2);
 
   return (
     <View
       aria-label="Days of the week"
       role="group"
-      style={[styles.row, { marginHorizontal: -overhang }]}
+      style={[styles.row, { marginHorizontal: -outset }]}
     >
       {listWeekdays(firstWeekday).map((weekday, index) => {
-        const paddingRight = (overhang * index) / 6;
+        const paddingRight = (outset * index) / 6;
         const isSelected = value.includes(weekday);
         return (
           <Selectable
@@ -33,7 +33,7 @@ export function WeekdayPicker({ value, onChange }) {
             label={formatWeekday(weekday, "EEEE")}
             onPress={() => onChange(xor(value, [weekday]).sort())}
             role="checkbox"
-            style={[styles.target, { paddingLeft: overhang - paddingRight, paddingRight }]}
+            style={[styles.target, { paddingLeft: outset - paddingRight, paddingRight }]}
           >
             <View style={[styles.day, isSelected && styles.selectedDay]}>
               <Text

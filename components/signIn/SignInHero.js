@@ -6,7 +6,7 @@ import { ProjectTree } from "../tree";
 import { ScreenScrollView, Text } from "../ui";
 
 const TAGLINE_WIDTH = 290;
-const EMBLEM_PROJECT = {
+const ILLUSTRATION_PROJECT = {
   id: "heartwood",
   growthScore: 650,
   stage: "tree",
@@ -23,7 +23,7 @@ export function SignInHero() {
   const treeSize = Math.min(width, (height * 0.46) / fontScale);
   return (
     <ScreenScrollView contentContainerStyle={styles.hero}>
-      <ProjectTree height={treeSize} project={EMBLEM_PROJECT} width={treeSize} />
+      <ProjectTree height={treeSize} project={ILLUSTRATION_PROJECT} width={treeSize} />
       <Text role="heading" variant="wordmark">
         Heartwood
       </Text>

@@ -6,13 +6,13 @@ import { formatCount } from "../../domain/text";
 import { ListGroup, ListRow, SwitchRow } from "../ui";
 import { CheckRow } from "./CheckRow";
 
-const MAX_UNPLACED_ROW_COUNT = 5;
+const MAX_UNSCHEDULED_ROW_COUNT = 5;
 
 export function DayPlanPreview({ plan, includesTomorrow, onIncludeTomorrow, onToggleTask }) {
-  const { todayBlocks, tomorrowBlocks, unplacedTasks, excludedTasks } = plan;
+  const { todayBlocks, tomorrowBlocks, unscheduledTasks, excludedTasks } = plan;
   const clock = useClock();
-  const overflowCount = tomorrowBlocks.length + unplacedTasks.length;
-  const unlistedCount = unplacedTasks.length - MAX_UNPLACED_ROW_COUNT;
+  const overflowCount = tomorrowBlocks.length + unscheduledTasks.length;
+  const unlistedCount = unscheduledTasks.length - MAX_UNSCHEDULED_ROW_COUNT;
 
   function renderGroup(title, entries) {
     if (entries.length === 0) return null;
@@ -46,7 +46,7 @@ export function DayPlanPreview({ plan, includesTomorrow, onIncludeTomorrow, onTo
             label="Plan the rest tomorrow"
             onChange={onIncludeTomorrow}
           />
-          {unplacedTasks.slice(0, MAX_UNPLACED_ROW_COUNT).map((task) => (
+          {unscheduledTasks.slice(0, MAX_UNSCHEDULED_ROW_COUNT).map((task) => (
             <ListRow color="textSecondary" key={task.id} label={task.title} value="No room" />
           ))}
           {unlistedCount > 0 && <ListRow color="textMuted" label={`And ${unlistedCount} more`} />}

@@ -12,24 +12,24 @@ import Svg from "react-native-svg";
 import { motion } from "../../design";
 import { GROUND, SCENE } from "../../domain/tree/scene";
 import { interpolateNumber } from "../../domain/tree/shapes";
+import { AnimatedLeaf } from "./AnimatedLeaf";
 import { TreeCrown } from "./TreeCrown";
 import { TreeGround } from "./TreeGround";
-import { UnfurlingLeaf } from "./UnfurlingLeaf";
 
 const VIEW_BOX = `0 0 ${SCENE.width} ${SCENE.height}`;
 const SMALLEST_RELATIVE_HEIGHT = 0.48;
 
-/** A tree that springs to its new size when it grows, and unfurls the leaf of `unfurlingTaskId`. */
-export const GrowingTree = memo(function GrowingTree({ geometry, width, unfurlingTaskId = null }) {
+/** A tree that springs to its new size when it grows, and unfurls the leaf of `animatedTaskId`. */
+export const GrowingTree = memo(function GrowingTree({ geometry, width, animatedTaskId = null }) {
   const scale = width / SCENE.width;
   const size = { width, height: SCENE.height * scale };
   const relativeHeight = interpolateNumber(SMALLEST_RELATIVE_HEIGHT, 1, geometry.sizeRatio);
   const previousHeightRef = useRef(relativeHeight);
   const crownScale = useSharedValue(1);
   const crownStyle = useAnimatedStyle(() => ({ transform: [{ scale: crownScale.get() }] }));
-  const unfurlingLeaf = geometry.limbs
+  const animatedLeaf = geometry.limbs
     .flatMap((limb) => limb.leafShapes)
-    .find(({ task }) => task.done && task.id === unfurlingTaskId);
+    .find(({ task }) => task.done && task.id === animatedTaskId);
 
   // The new geometry is drawn at once, scaled to the old size, and then springs to its own.
   useLayoutEffect(() => {
@@ -53,10 +53,10 @@ export const GrowingTree = memo(function GrowingTree({ geometry, width, unfurlin
         ]}
       >
         <Svg {...size} aria-hidden viewBox={VIEW_BOX}>
-          <TreeCrown excludedTaskId={unfurlingLeaf?.task.id} geometry={geometry} />
+          <TreeCrown excludedTaskId={animatedLeaf?.task.id} geometry={geometry} />
         </Svg>
-        {unfurlingLeaf && (
-          <UnfurlingLeaf key={unfurlingTaskId} leafShape={unfurlingLeaf} scale={scale} />
+        {animatedLeaf && (
+          <AnimatedLeaf key={animatedTaskId} leafShape={animatedLeaf} scale={scale} />
         )}
       </Animated.View>
     </View>

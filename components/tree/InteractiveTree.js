@@ -15,7 +15,7 @@ import { TreeLabel } from "./TreeLabel";
 const ROOTS_LABEL_POSITION = { side: 1, width: 100, y: GROUND.y + 42 };
 
 /** The project's tree with its labels. `onPressPart` gets a result of `findTreePartAt`. */
-export function InteractiveTree({ project, width, unfurlingTaskId, onPressPart }) {
+export function InteractiveTree({ project, width, animatedTaskId, onPressPart }) {
   const geometry = useMemo(() => buildTreeGeometry(project), [project]);
   const scale = width / SCENE.width;
   const isEditable = !geometry.isHarvested;
@@ -38,7 +38,7 @@ export function InteractiveTree({ project, width, unfurlingTaskId, onPressPart }
         <View accessible aria-label={describeTree(project)} collapsable={false} role="img">
           <GrowingTree
             geometry={geometry}
-            unfurlingTaskId={isEditable ? unfurlingTaskId : null}
+            animatedTaskId={isEditable ? animatedTaskId : null}
             width={width}
           />
         </View>

@@ -22,15 +22,15 @@ function markChangedLines(lines, otherLines) {
 /** Keeps the changed lines and their neighbors, and replaces each other run with an ellipsis. */
 function omitUnchangedLines(lines) {
   const hasChanges = lines.some((line) => line.isChanged);
-  const keptLines = [];
+  const visibleLines = [];
   lines.forEach((line, index) => {
     const startIndex = Math.max(index - CONTEXT_LINE_COUNT, 0);
     const neighbors = lines.slice(startIndex, index + CONTEXT_LINE_COUNT + 1);
-    const isKept = hasChanges ? neighbors.some((item) => item.isChanged) : startIndex === 0;
-    if (isKept) keptLines.push(line);
-    else if (keptLines.at(-1) !== OMISSION_LINE) keptLines.push(OMISSION_LINE);
+    const isVisible = hasChanges ? neighbors.some((item) => item.isChanged) : startIndex === 0;
+    if (isVisible) visibleLines.push(line);
+    else if (visibleLines.at(-1) !== OMISSION_LINE) visibleLines.push(OMISSION_LINE);
   });
-  return keptLines;
+  return visibleLines;
 }
 
 /**

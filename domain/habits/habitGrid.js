@@ -5,17 +5,17 @@ import { parseISO } from "date-fns/parseISO";
 
 import { addLocalDays, listLocalDates } from "../dates";
 
-const RECENT_DAY_COUNT = 30;
+const GRID_DAY_COUNT = 30;
 
 /** Page 0 is the last 30 days. Page 1 is the month of the day before those, and so on backward. */
 export function getGridPage(today, pageIndex) {
   if (pageIndex === 0) {
     return {
-      title: `Last ${RECENT_DAY_COUNT} days`,
-      dates: listLocalDates(addLocalDays(today, 1 - RECENT_DAY_COUNT), RECENT_DAY_COUNT),
+      title: `Last ${GRID_DAY_COUNT} days`,
+      dates: listLocalDates(addLocalDays(today, 1 - GRID_DAY_COUNT), GRID_DAY_COUNT),
     };
   }
-  const month = addMonths(parseISO(addLocalDays(today, -RECENT_DAY_COUNT)), 1 - pageIndex);
+  const month = addMonths(parseISO(addLocalDays(today, -GRID_DAY_COUNT)), 1 - pageIndex);
   return {
     title: format(month, "MMMM yyyy"),
     dates: listLocalDates(format(month, "yyyy-MM-01"), getDaysInMonth(month)),

@@ -42,11 +42,11 @@ function assignLimbCounts(branches, minLimbCount) {
   const getLoad = (share) => countTasks(share.branch) / share.limbCount;
 
   for (let total = shares.length; total > 0 && total < PREFERRED_LIMB_COUNT; total += 1) {
-    const fullestShare = maxBy(shares, getLoad);
+    const maxLoadShare = maxBy(shares, getLoad);
     // Two limbs look lopsided, so a third is added as if it were required.
     const isRequired = total < minLimbCount || (total === 2 && shares.length === 1);
-    if (getLoad(fullestShare) <= (isRequired ? 1 : PREFERRED_TASKS_PER_LIMB)) break;
-    fullestShare.limbCount += 1;
+    if (getLoad(maxLoadShare) <= (isRequired ? 1 : PREFERRED_TASKS_PER_LIMB)) break;
+    maxLoadShare.limbCount += 1;
   }
   return shares;
 }
@@ -65,9 +65,9 @@ export function allocateLimbs(branches, { minLimbCount, maxTasksPerLimb }) {
       tasks: tasks.slice(getBoundary(index), getBoundary(index + 1)),
     }));
   });
-  const fillerCount = Math.max(minLimbCount - sumBy(shares, (share) => share.limbCount), 0);
+  const emptyLimbCount = Math.max(minLimbCount - sumBy(shares, (share) => share.limbCount), 0);
   return [
     ...branchLimbs,
-    ...Array.from({ length: fillerCount }, () => ({ branch: null, tasks: [] })),
+    ...Array.from({ length: emptyLimbCount }, () => ({ branch: null, tasks: [] })),
   ];
 }

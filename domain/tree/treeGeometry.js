@@ -77,9 +77,9 @@ function layOutLimbs(projectId, allocations, sizeRatio, trunk) {
   return allocations.map(({ branch, tasks }, index) => {
     const getRandom = createRandom(`${projectId}:limb:${index}`);
     // The last limb continues the trunk, unless there are two: those fork to either side.
-    const isLeader = index === lastIndex && allocations.length !== 2;
-    const side = isLeader ? 0 : firstSide * (-1) ** index;
-    const level = isLeader ? 1 : index / lastIndex;
+    const isTopLimb = index === lastIndex && allocations.length !== 2;
+    const side = isTopLimb ? 0 : firstSide * (-1) ** index;
+    const level = isTopLimb ? 1 : index / lastIndex;
     const trunkRatio = interpolateNumber(allocations.length > 3 ? 0.46 : 0.58, 0.99, level);
     const start = getCurvePoint(trunk.curve, trunkRatio);
     const tilt =
@@ -90,7 +90,7 @@ function layOutLimbs(projectId, allocations, sizeRatio, trunk) {
       interpolateNumber(0.92, 1.04, getRandom());
     const curve = createBentCurve(
       start,
-      isLeader ? start.angle : UP + tilt,
+      isTopLimb ? start.angle : UP + tilt,
       UP + tilt * 0.52,
       length,
     );

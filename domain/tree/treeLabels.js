@@ -7,13 +7,13 @@ import { getCurvePoint, interpolateNumber } from "./shapes";
 const MIN_LABEL_WIDTH = 108;
 const MIN_LABEL_Y = 18;
 
-/** `x` is the label's edge that faces the trunk; `width` is the room from there to the scene's edge. */
+/** `x` is the label's edge that faces the trunk; `width` is the distance from there to the scene's edge. */
 function createLabel(limb, side, x, y) {
-  const room = side < 0 ? x : SCENE.width - x;
+  const availableWidth = side < 0 ? x : SCENE.width - x;
   return {
     branch: limb.branch,
     side,
-    width: Math.max(room, MIN_LABEL_WIDTH),
+    width: Math.max(availableWidth, MIN_LABEL_WIDTH),
     y: clamp(y, MIN_LABEL_Y, GROUND.y - 22),
   };
 }
@@ -39,12 +39,12 @@ export function layOutBranchLabels({ limbs, sizeRatio }) {
     (limb) => limb.branch,
   );
   const clearance = interpolateNumber(30, 54, sizeRatio);
-  const unplacedLeaders = namedLimbs.filter((limb) => limb.side === 0);
+  const unlabeledTopLimbs = namedLimbs.filter((limb) => limb.side === 0);
 
   return [1, -1].flatMap((side) => {
     const lowestLimb = limbs.find((limb) => limb.side === side);
     const higherLimbs = namedLimbs.filter((limb) => limb.side === side && limb !== lowestLimb);
-    const upperLimb = higherLimbs.at(-1) ?? unplacedLeaders.pop();
+    const upperLimb = higherLimbs.at(-1) ?? unlabeledTopLimbs.pop();
     return [
       namedLimbs.includes(lowestLimb) && createLowerLabel(lowestLimb),
       upperLimb && createUpperLabel(upperLimb, side, clearance),

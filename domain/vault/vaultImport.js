@@ -15,7 +15,7 @@ import { createVaultIndex } from "./vaultIndex";
 function assignTitles(noteFiles, storedNotes) {
   const titlesById = new Map();
   const linksByKey = new Map();
-  const isTaken = (title) => linksByKey.has(getTitleKey(title));
+  const isTitleInUse = (title) => linksByKey.has(getTitleKey(title));
   const getName = (file) => sanitizeTitle(file.title ?? parsePath(file.path).baseName);
 
   function addTitle(id, title, isStored = false) {
@@ -25,13 +25,14 @@ function assignTitles(noteFiles, storedNotes) {
 
   for (const { id, title } of storedNotes) addTitle(id, title, true);
   for (const file of noteFiles) {
-    if (!titlesById.has(file.id) && !isTaken(getName(file))) addTitle(file.id, getName(file));
+    if (!titlesById.has(file.id) && !isTitleInUse(getName(file))) addTitle(file.id, getName(file));
   }
   for (const file of noteFiles.filter(({ id }) => !titlesById.has(id))) {
     const directory = parsePath(file.path).directories.at(-1);
     const baseTitle = directory ? sanitizeTitle(`${getName(file)} (${directory})`) : getName(file);
     let title = baseTitle;
-    for (let number = 2; isTaken(title); number += 1) title = appendTitleNumber(baseTitle, number);
+    for (let number = 2; isTitleInUse(title); number += 1)
+      title = appendTitleNumber(baseTitle, number);
     addTitle(file.id, title);
   }
   const files = noteFiles.map((file) => ({ ...file, title: titlesById.get(file.id) }));

@@ -22,7 +22,7 @@ export function openFocus({ projectId, taskId } = {}) {
  */
 export function useStartFocus() {
   const { haptics } = useServices();
-  const requestIfUnasked = useNotificationPrompt();
+  const requestPermission = useNotificationPrompt();
   const runStart = useDatabaseAction(startFocusTimerIfPossible);
 
   return useCallback(
@@ -31,8 +31,8 @@ export function useStartFocus() {
       openFocus(choice);
       if (!timer) return;
       haptics.playSelection();
-      await requestIfUnasked();
+      await requestPermission();
     },
-    [haptics, requestIfUnasked, runStart],
+    [haptics, requestPermission, runStart],
   );
 }

@@ -24,7 +24,7 @@ const STOP_DIALOG = {
 export function useFocusController() {
   const { projectId, taskId } = useLocalSearchParams();
   const { haptics } = useServices();
-  const { requestIfUnasked } = useNotificationPermission();
+  const { requestPermission } = useNotificationPermission();
   const [choice, setChoice] = useState(null);
   const [chosenMinutes, setChosenMinutes] = useState(null);
   const routeChoice = projectId || taskId ? { projectId, taskId } : null;
@@ -40,7 +40,7 @@ export function useFocusController() {
   async function startSession() {
     haptics.playSelection();
     const timer = await runStart({ projectId: project.id, taskId: task?.id, plannedMin });
-    if (timer) await requestIfUnasked();
+    if (timer) await requestPermission();
   }
 
   async function stopSession() {

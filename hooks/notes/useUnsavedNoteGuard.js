@@ -15,7 +15,7 @@ const DISCARD_DIALOG = {
 export function useUnsavedNoteGuard(editor, hasSaveError) {
   const navigation = useNavigation();
   usePreventRemove(hasSaveError, async ({ data }) => {
-    const canLeave = (await editor.flushEdits()) || (await requestConfirmation(DISCARD_DIALOG));
-    if (canLeave) navigation.dispatch(data.action);
+    const canNavigate = (await editor.flushEdits()) || (await requestConfirmation(DISCARD_DIALOG));
+    if (canNavigate) navigation.dispatch(data.action);
   });
 }

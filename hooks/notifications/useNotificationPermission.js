@@ -27,11 +27,11 @@ export function useNotificationPrompt() {
 export function useNotificationPermission() {
   const { notifier } = useServices();
   const query = usePermissionQuery(PERMISSION_NAME, () => notifier.getPermission());
-  const requestIfUnasked = useNotificationPrompt();
+  const requestPermission = useNotificationPrompt();
 
   /** Call it after saving an item that must notify. A denial is explained, and the item stays saved. */
   async function requestAfterSave() {
-    const { isGranted } = await requestIfUnasked();
+    const { isGranted } = await requestPermission();
     if (isGranted) return;
     showToast({
       message: "Saved. Notifications are off, so it won't ring.",
@@ -41,7 +41,7 @@ export function useNotificationPermission() {
 
   const canRequest = Boolean(query.permission?.canAsk) && !query.permission.isGranted;
   const settingsAction = canRequest
-    ? { label: "Turn on", onPress: requestIfUnasked }
+    ? { label: "Turn on", onPress: requestPermission }
     : { label: "Open settings", onPress: notifier.openSettings };
-  return { permission: query.permission, settingsAction, requestIfUnasked, requestAfterSave };
+  return { permission: query.permission, settingsAction, requestPermission, requestAfterSave };
 }

@@ -43,12 +43,12 @@ export function useDayPlan() {
   const includedTasks = tasks.filter((task) => !excludedIds.includes(task.id));
   const todayPlan = planDay({ ...constraints, date: today, tasks: includedTasks });
   const tomorrowPlan = includesTomorrow
-    ? planDay({ ...constraints, date: addLocalDays(today, 1), tasks: todayPlan.unplacedTasks })
-    : { blocks: [], unplacedTasks: todayPlan.unplacedTasks };
+    ? planDay({ ...constraints, date: addLocalDays(today, 1), tasks: todayPlan.unscheduledTasks })
+    : { blocks: [], unscheduledTasks: todayPlan.unscheduledTasks };
   const plan = {
     todayBlocks: todayPlan.blocks,
     tomorrowBlocks: tomorrowPlan.blocks,
-    unplacedTasks: tomorrowPlan.unplacedTasks,
+    unscheduledTasks: tomorrowPlan.unscheduledTasks,
     excludedTasks: tasks.filter((task) => excludedIds.includes(task.id)),
   };
 

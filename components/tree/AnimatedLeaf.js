@@ -22,20 +22,20 @@ const FLOAT_DURATION_MS = 1200;
 const FLOAT_DISTANCE = 40;
 
 /** One leaf that opens when it mounts, with its points floating up from it. */
-export function UnfurlingLeaf({ leafShape, scale }) {
+export function AnimatedLeaf({ leafShape, scale }) {
   const { tree } = useColors();
   const { base, angle, length, shadeIndex } = leafShape;
   const size = 2 * VIEW_RADIUS * scale;
-  const unfurlProgress = useSharedValue(0);
+  const scaleProgress = useSharedValue(0);
   const floatProgress = useSharedValue(0);
 
   useEffect(() => {
-    unfurlProgress.set(withSpring(1, motion.bouncySpring));
+    scaleProgress.set(withSpring(1, motion.bouncySpring));
     floatProgress.set(withTiming(1, { duration: FLOAT_DURATION_MS }));
-  }, [floatProgress, unfurlProgress]);
+  }, [floatProgress, scaleProgress]);
 
   const leafStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: unfurlProgress.get() }, { rotate: `${unfurlProgress.get() - 1}rad` }],
+    transform: [{ scale: scaleProgress.get() }, { rotate: `${scaleProgress.get() - 1}rad` }],
   }));
   const pointsStyle = useAnimatedStyle(() => ({
     opacity: interpolate(floatProgress.get(), [0, 0.1, 0.8, 1], [0, 1, 1, 0]),
