@@ -62,6 +62,7 @@ export async function startApiServer({ environment = {}, isSilent = false } = {}
     databaseName,
     killProcess,
     startProcess,
+    waitUntilHealthy: () => waitUntilHealthy(url, serverProcess),
     async dispose() {
       await killProcess();
       await once(spawnDevEntry("--drop"), "exit");

@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from "node:timers/promises";
+import { once } from "es-toolkit/function/once";
 
 import { countPendingChanges } from "../../storage/pendingChanges";
 import { saveRecords } from "../../storage/writePath";
@@ -8,7 +8,6 @@ import { startPostgresCluster } from "../../test/postgresCluster";
 import { createSyncDevice } from "../../test/syncDevices";
 
 const TASK_COUNT = 10_000;
-const INTERRUPTED_BATCH_NUMBER = 4;
 let cluster;
 let apiServer;
 
@@ -23,19 +22,13 @@ afterAll(async () => {
   await cluster?.dispose();
 });
 
-/** Starts the outage halfway through one request, judged by the duration of the previous one. */
+/** Starts the outage when the first batch is stored, while the concurrent ones are in flight. */
 function interruptPush({ apiClient }, startOutage) {
   const { pushChanges } = apiClient;
-  let batchNumber = 0;
-  let durationMs = 0;
+  const startOutageOnce = once(startOutage);
   apiClient.pushChanges = async (body) => {
-    batchNumber += 1;
-    const startTime = Date.now();
-    const response = pushChanges(body);
-    const outage =
-      batchNumber === INTERRUPTED_BATCH_NUMBER && sleep(durationMs / 2).then(startOutage);
-    await Promise.allSettled([response, outage]);
-    durationMs = Date.now() - startTime;
+    const response = await pushChanges(body);
+    await startOutageOnce();
     return response;
   };
 }
@@ -55,6 +48,7 @@ test.each([
     await expect(writer.pushChanges()).rejects.toThrow();
 
     await endOutage();
+    await apiServer.waitUntilHealthy();
     await writer.syncChanges();
     await reader.pullChanges();
 
