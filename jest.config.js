@@ -17,6 +17,9 @@ module.exports = {
   testTimeout: 180_000,
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: "100%",
+  // With `--expose-gc`, this collects garbage after each file. Without it, a worker grows past 1 GB
+  // and takes longer to exit than the 500 ms that Jest allows.
+  logHeapUsage: true,
   projects: [
     {
       displayName: "logic",
