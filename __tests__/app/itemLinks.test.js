@@ -22,6 +22,29 @@ beforeEach(async () => {
   [task] = records.tasks;
 });
 
+test("opening a note twice, as a double tap does, needs one Back", async () => {
+  const note = await createTestNote(app.database, "Soil");
+  await app.renderAt("/notes");
+  act(() => openItem({ type: "note", id: note.id }));
+  act(() => openItem({ type: "note", id: note.id }));
+
+  await pressControl("Back");
+
+  expect(screen).toHavePathname("/notes");
+});
+
+test("Back returns from a backlink to the note that listed it", async () => {
+  const note = await createTestNote(app.database, "Soil");
+  await createTestNote(app.database, "Beds", "[[Soil]]");
+  await app.renderAt(`/notes/${note.id}`);
+  await pressControl("Beds, Soil");
+  await screen.findByDisplayValue("Beds");
+
+  await pressControl("Back");
+
+  expect(screen).toHavePathname(`/notes/${note.id}`);
+});
+
 test("a note's menu opens its project", async () => {
   const note = await createTestNote(app.database, "Soil", "", { projectId: project.id });
   await openNoteMenu(note);

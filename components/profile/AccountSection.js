@@ -36,7 +36,7 @@ export function AccountSection({ counts }) {
           icon={CircleAlert}
           iconColor="danger"
           label="Couldn't sync"
-          onPress={() => router.push("/profile/unsynced")}
+          onPress={() => router.navigate("/profile/unsynced")}
           value={formatCount(counts.rejectedCount, "item")}
         />
       )}
@@ -44,7 +44,7 @@ export function AccountSection({ counts }) {
         <ListRow
           icon={Copy}
           label="Edited on two devices"
-          onPress={() => router.push("/profile/conflicts")}
+          onPress={() => router.navigate("/profile/conflicts")}
           value={formatCount(counts.conflictCount, "item")}
         />
       )}

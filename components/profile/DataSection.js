@@ -39,7 +39,7 @@ export function DataSection() {
         description="A backup, Markdown notes or Loop habits"
         icon={Download}
         label="Import"
-        onPress={() => router.push("/profile/import")}
+        onPress={() => router.navigate("/profile/import")}
       />
     </ListGroup>
   );

@@ -10,7 +10,7 @@ import { closeUneditedSheets, openSheet } from "../../context/sheets";
 function openScreen(pathname, id) {
   Keyboard.dismiss();
   closeUneditedSheets();
-  router.push({ pathname, params: { id } });
+  router.navigate({ pathname, params: { id } });
 }
 
 const ITEM_OPENERS = {

@@ -17,7 +17,7 @@ export function openNote({ id }) {
 
 /** `fields` may hold the new note's `category` and `projectId`. */
 export function openNewNote(fields) {
-  router.push({ pathname: "/notes/[id]", params: { ...fields, id: NEW_NOTE_PARAMETER } });
+  router.navigate({ pathname: "/notes/[id]", params: { ...fields, id: NEW_NOTE_PARAMETER } });
 }
 
 /** The actions on a note, in the list and in the editor. The result is stable, so rows can be memoized. */
