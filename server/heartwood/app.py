@@ -18,6 +18,7 @@ from heartwood.live.router import router as live_router
 from heartwood.media.router import router as media_router
 from heartwood.rate_limit import RateLimiter
 from heartwood.settings import Settings
+from heartwood.sync.push_locks import PushLocks
 from heartwood.sync.router import router as sync_router
 
 
@@ -49,6 +50,7 @@ def create_app(settings: Settings, token_verifier: TokenVerifier) -> FastAPI:
     app.state.engine = create_api_engine(settings.database_url)
     app.state.change_listener = ChangeListener(settings.database_url)
     app.state.rate_limiter = RateLimiter()
+    app.state.push_locks = PushLocks()
 
     app.add_middleware(ErrorLoggingMiddleware)
     register_error_handlers(app)

@@ -10,6 +10,7 @@ from heartwood.records.field_types import MAX_INSTANT, MIN_INSTANT
 from heartwood.settings import Settings
 from heartwood.sync.pull import PageBounds, encode_page, read_page_json
 from heartwood.sync.push import apply_push
+from heartwood.sync.push_locks import PushLocksDep
 from heartwood.sync.schemas import PullResponse, PushRequest, PushResponse
 from heartwood.sync.validation import validate_push
 
@@ -28,11 +29,15 @@ router = APIRouter(prefix="/sync", tags=["sync"], route_class=SyncRoute)
 
 @router.post("/push")
 async def push_changes(
-    body: PushRequest, session: SessionDep, settings: SettingsDep, engine: EngineDep
+    body: PushRequest,
+    session: SessionDep,
+    settings: SettingsDep,
+    engine: EngineDep,
+    push_locks: PushLocksDep,
 ) -> PushResponse:
     """Store a device's pending changes in one transaction."""
     push = await validate_push(body, settings)
-    async with engine.begin() as connection:
+    async with push_locks.hold_lock(session.user_id), engine.begin() as connection:
         return await apply_push(connection, session.user_id, push)
 
 
