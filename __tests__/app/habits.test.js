@@ -132,3 +132,13 @@ test("the detail shows a long name whole", async () => {
 
   expect(await screen.findByText(name)).not.toHaveProp("numberOfLines");
 });
+
+test("deleting a habit confirms with the count of its done days", async () => {
+  await app.database.saveRecord("habitLogs", { habitId: habit.id, date: "2027-01-05", done: true });
+  await app.renderAt(`/habits/${habit.id}`);
+  await pressControl("Habit menu");
+
+  await pressControl("Delete");
+
+  expect(screen.getByText(/^Its 1 done day will go with it/)).toBeOnTheScreen();
+});

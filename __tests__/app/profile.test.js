@@ -106,3 +106,26 @@ test("Undo restores a dismissed version", async () => {
 
   expect(await screen.findByText("Dig bed")).toBeOnTheScreen();
 });
+
+test("the exact alarms row opens Android's setting", async () => {
+  const { services, renderAt } = await createTestApp();
+  services.notifier.hasExactAlarmSetting = true;
+  await renderAt("/profile");
+
+  await pressControl(/^Exact alarms/);
+
+  expect(services.notifier.calls).toContain("openExactAlarmSettings");
+});
+
+test("Sync now queues a rejected record again", async () => {
+  const { database, services, renderAt } = await createTestApp();
+  await database.saveRecord("tasks", { title: "Dig" });
+  await database.runWrite(markRejected, { sequence: 1 }, "It is too large to sync.");
+  services.connectivity.setIsOnline(true);
+  await renderAt("/profile");
+  await screen.findByText(/ 0 pending$/);
+
+  await pressControl("Sync now");
+
+  expect(await screen.findByText(/ 1 pending$/)).toBeOnTheScreen();
+});

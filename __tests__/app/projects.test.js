@@ -181,3 +181,31 @@ test("the canvas announces a new stage", async () => {
 
   expect(await screen.findByText("It's a Sapling now")).toBeOnTheScreen();
 });
+
+describe("a branch's menu", () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await createTestApp();
+    const { id: projectId } = await app.database.saveRecord("projects", { title: "Garden" });
+    const { id: branchId } = await app.database.saveRecord("branches", { projectId, name: "Beds" });
+    await app.database.saveRecord("tasks", { projectId, branchId, title: "Dig" });
+    await app.renderAt(`/projects/${projectId}`);
+    await pressControl("Menu for Beds");
+  });
+
+  test("renames it", async () => {
+    await pressControl("Rename");
+    await fillField("Name", "Borders");
+
+    await pressControl("Save");
+
+    expect(await app.database.listRecords("branches")).toMatchObject([{ name: "Borders" }]);
+  });
+
+  test("confirms its deletion with the count of its tasks", async () => {
+    await pressControl("Delete");
+
+    expect(screen.getByText("Its 1 leaf will go with it.")).toBeOnTheScreen();
+  });
+});

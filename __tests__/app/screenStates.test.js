@@ -1,5 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
+import { saveConflictCopy } from "../../storage/editorWrites";
 import { harvestProject } from "../../storage/projects";
 import { createProjectWithTasks } from "../../test/factories";
 import { createTestNote } from "../../test/noteFactories";
@@ -110,4 +111,21 @@ test("the search of a long picker ignores accents", async () => {
   await fillField("Search", "plantacao");
 
   expect(screen.getByRole("radio", { name: "Plantação" })).toBeOnTheScreen();
+});
+
+test("a note with a conflict copy says that both versions are kept", async () => {
+  const note = await createTestNote(app.database, "Soil");
+  await app.database.runWrite(saveConflictCopy, "notes", note);
+
+  await app.renderAt(`/notes/${note.id}`);
+
+  expect(await screen.findByText("Edited on two devices. We kept both.")).toBeOnTheScreen();
+});
+
+test("the Inbox tab counts the open captures", async () => {
+  await app.database.saveRecord("captures", { kind: "text", text: "Buy twine" });
+
+  await app.renderAt("/");
+
+  expect(await screen.findByHintText("1 to sort")).toHaveAccessibleName("Inbox");
 });
