@@ -7,9 +7,8 @@ import {
   formatShortDate,
 } from "./dateFormat";
 import { countDaysBetween, toLocalDate } from "./dates";
-import { parseDueDate } from "./dueDateParser";
 import { formatTaskCount } from "./projectText";
-import { getLocalDue, toDueFields } from "./taskDue";
+import { getLocalDue } from "./taskDue";
 import { formatCount, joinCaption } from "./text";
 
 /** Returns the unfinished block that is running at `now` or starts next, or undefined. */
@@ -64,12 +63,4 @@ export function groupTasks(tasks, view, clock) {
     itemType: "task",
     items,
   }));
-}
-
-/** Returns the task fields that `text` states, or null unless it has a date and a title. */
-export function parseDatedTask(text, { now, timeZone }) {
-  const match = parseDueDate(text, { now, timeZone });
-  if (!match?.remainingText) return null;
-  const fields = { title: match.remainingText, ...toDueFields(match, timeZone) };
-  return match.repeat === "none" ? fields : { ...fields, repeat: match.repeat };
 }

@@ -2,6 +2,7 @@ import { tzOffset } from "@date-fns/tz";
 import { casual } from "chrono-node/en";
 
 import { addLocalDays, toLocalDate } from "./dates";
+import { toDueFields } from "./taskDue";
 
 const MAX_PARSED_LENGTH = 1000;
 // chrono also matches ordinary words ("more sun") and fractions ("1/2 cup").
@@ -157,4 +158,12 @@ export function parseDueDate(text, { now, timeZone }) {
 
   const dueToday = { dueDate: today, dueTime: null, remainingText: dateText };
   return { ...(due ?? dueToday), repeat, matchedText: phrase };
+}
+
+/** Returns the task fields that `text` states, or null unless it has a date and a title. */
+export function parseDatedTask(text, { now, timeZone }) {
+  const match = parseDueDate(text, { now, timeZone });
+  if (!match?.remainingText) return null;
+  const fields = { title: match.remainingText, ...toDueFields(match, timeZone) };
+  return match.repeat === "none" ? fields : { ...fields, repeat: match.repeat };
 }

@@ -1,7 +1,7 @@
 import { useWatch } from "react-hook-form";
 
 import { useClock } from "../../context/clock";
-import { parseDatedTask } from "../../domain/agenda";
+import { parseDatedTask } from "../../domain/dueDateParser";
 import { describeDue } from "../../domain/taskDue";
 import { TASK_REPEAT_LABELS } from "../../domain/taskRepeat";
 import { useNow } from "../common/useNow";
