@@ -21,11 +21,11 @@ test("an offline capture is 1 pending, and 0 within 30 seconds of going online",
   await pressControl(page, /^Inbox/, "tab");
   await captureText(page, "Buy twine");
   await pressControl(page, "Profile");
-  await expect(getText(page, / 1 pending$/)).toBeVisible();
+  await expect(getText(page, / 1\spending$/)).toBeVisible();
 
   await page.context().setOffline(false);
 
-  await expect(getText(page, / 0 pending$/)).toBeVisible({ timeout: 30_000 });
+  await expect(getText(page, / 0\spending$/)).toBeVisible({ timeout: 30_000 });
 });
 
 test("an offline export holds every project and note", async ({ page }) => {

@@ -72,7 +72,7 @@ test("a planned task becomes the next block", async ({ openDevice }) => {
   await pressControl(page, "Plan my day");
   await pressControl(page, "Add 1 block");
 
-  await expect(getControl(page, /^Up next · 9:00.*Call the bank$/)).toBeVisible();
+  await expect(getControl(page, /^Up next\s· 9:00.*Call the bank$/)).toBeVisible();
 });
 
 test("a double tap on Tomorrow does not postpone the task below", async ({ openDevice }) => {
