@@ -1,3 +1,5 @@
+import { omit } from "es-toolkit/object/omit";
+
 import { getDeviceState, setDeviceState } from "./deviceState";
 
 const DRAFTS_KEY = "formDrafts";
@@ -8,4 +10,9 @@ export function getFormDrafts(reader) {
 
 export function saveFormDrafts(transaction, drafts) {
   return setDeviceState(transaction, DRAFTS_KEY, drafts);
+}
+
+export async function deleteFormDraft(transaction, sheetId) {
+  const drafts = await getFormDrafts(transaction);
+  if (drafts?.[sheetId]) await saveFormDrafts(transaction, omit(drafts, [sheetId]));
 }

@@ -15,7 +15,7 @@ import {
 } from "../../domain/calendar/blockTimes";
 import { createCalendarBlock, editOccurrence } from "../../storage/calendarBlocks";
 import { restoreDeletedRecord } from "../../storage/editorWrites";
-import { useDatabaseMutation } from "../common/useDatabaseMutation";
+import { useFormMutation } from "../common/useFormMutation";
 import { useSaveForm } from "../common/useSaveForm";
 import { requestChangeTarget } from "./blockActions";
 
@@ -51,8 +51,8 @@ export function useBlockForm({ occurrence, onSaved, ...initialFields }) {
   const clock = useClock();
   const { timeZone } = clock;
   const closeSheet = useCloseSheet();
-  const runCreate = useDatabaseMutation(createCalendarBlock, { undoMessage: "Block added" });
-  const runEdit = useDatabaseMutation(restoreAndEdit, { undoMessage: "Block changed" });
+  const runCreate = useFormMutation(createCalendarBlock, { undoMessage: "Block added" });
+  const runEdit = useFormMutation(restoreAndEdit, { undoMessage: "Block changed" });
   const [loadedValues] = useState(() =>
     occurrence ? getStoredValues(occurrence, clock) : getNewValues(initialFields, clock),
   );

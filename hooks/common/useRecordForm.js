@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { useCloseSheet } from "../../context/sheets";
 import { restoreDeletedRecord } from "../../storage/editorWrites";
-import { useDatabaseMutation } from "./useDatabaseMutation";
+import { useFormMutation } from "./useFormMutation";
 import { useSaveForm } from "./useSaveForm";
 
 /**
@@ -22,7 +22,7 @@ export function useRecordForm({
 }) {
   const closeSheet = useCloseSheet();
   const [loadedValues] = useState(defaultValues);
-  const runSave = useDatabaseMutation(async (transaction, { values, isDirty }) => {
+  const runSave = useFormMutation(async (transaction, { values, isDirty }) => {
     if (!record) return createRecord(transaction, toFields(values));
     if (isDirty) await restoreDeletedRecord(transaction, collection, record);
     return editRecord(transaction, {

@@ -11,6 +11,7 @@ import { getLocalDue, toDueFields } from "../../domain/taskDue";
 import { getDefaultDueDate } from "../../domain/taskRepeat";
 import { createTask, editTask, moveTask } from "../../storage/tasks";
 import { useDatabaseMutation } from "../common/useDatabaseMutation";
+import { useFormMutation } from "../common/useFormMutation";
 import { useRecordForm } from "../common/useRecordForm";
 import { useSaveForm } from "../common/useSaveForm";
 import { useTypedDueDate } from "./useTypedDueDate";
@@ -24,7 +25,7 @@ const taskFormSchema = taskSchema
 /** Stays open after each save, ready for the next task. */
 export function useAddTaskForm({ projectId, initialBranchId }) {
   const { haptics } = useServices();
-  const runCreate = useDatabaseMutation(createTask);
+  const runCreate = useFormMutation(createTask);
   const [addedTitles, setAddedTitles] = useState([]);
 
   const form = useSaveForm({

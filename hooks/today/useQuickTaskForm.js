@@ -6,7 +6,7 @@ import { showToast } from "../../context/toast";
 import { taskSchema } from "../../domain/recordSchemas";
 import { getDefaultDueDate } from "../../domain/taskRepeat";
 import { createTask } from "../../storage/tasks";
-import { useDatabaseMutation } from "../common/useDatabaseMutation";
+import { useFormMutation } from "../common/useFormMutation";
 import { useSaveForm } from "../common/useSaveForm";
 import { useTypedDueDate } from "../tasks/useTypedDueDate";
 
@@ -16,7 +16,7 @@ const formSchema = taskSchema.pick({ title: true, projectId: true, branchId: tru
 export function useQuickTaskForm(defaultDueDate) {
   const { today } = useClock();
   const closeSheet = useCloseSheet();
-  const runCreate = useDatabaseMutation(createTask);
+  const runCreate = useFormMutation(createTask);
 
   function buildDraft(values) {
     const dueDate = defaultDueDate ?? getDefaultDueDate(values.repeat, today);
