@@ -1,6 +1,7 @@
 import { v5 as createNameUuid } from "uuid";
 
 import { toDayNumber } from "../domain/dates";
+import { JSON_LIST } from "./jsonList";
 import { selectRecords } from "./recordTables";
 import { requireRecord, saveRecord, updateRecord } from "./writePath";
 
@@ -14,15 +15,24 @@ export function getHabitLogId(habitId, date) {
   return createNameUuid(`${habitId}:${date}`, HABIT_LOG_NAMESPACE);
 }
 
-/** Returns the day numbers of a habit's logs from `firstDate` on, without an object per log. */
-export async function readLogDays(reader, habitId, firstDate) {
-  const row = await reader.selectRow(
-    `SELECT json_group_array(${LOG_DAY}) FILTER (WHERE done) AS doneDays,
+/** Returns, for each of `habitIds`, the day numbers of its logs from `firstDate` on. */
+export async function listLogDays(reader, habitIds, firstDate) {
+  const rows = await reader.selectRows(
+    `SELECT habitId, json_group_array(${LOG_DAY}) FILTER (WHERE done) AS doneDays,
             json_group_array(${LOG_DAY}) FILTER (WHERE skipped) AS skippedDays
-     FROM habitLogs WHERE habitId = ? AND ${LOG_DAY} >= ?`,
-    [habitId, toDayNumber(firstDate)],
+     FROM habitLogs WHERE habitId IN ${JSON_LIST} AND ${LOG_DAY} >= ? GROUP BY habitId`,
+    [JSON.stringify(habitIds), toDayNumber(firstDate)],
   );
-  return { doneDays: JSON.parse(row.doneDays), skippedDays: JSON.parse(row.skippedDays) };
+  const rowsByHabitId = new Map(rows.map((row) => [row.habitId, row]));
+  return habitIds.map((habitId) => {
+    const { doneDays = "[]", skippedDays = "[]" } = rowsByHabitId.get(habitId) ?? {};
+    return { doneDays: JSON.parse(doneDays), skippedDays: JSON.parse(skippedDays) };
+  });
+}
+
+export async function readLogDays(reader, habitId, firstDate) {
+  const [logDays] = await listLogDays(reader, [habitId], firstDate);
+  return logDays;
 }
 
 /** Marks `date` done, skipped, or with neither flag, not done. Returns the habit. */

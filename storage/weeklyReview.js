@@ -8,7 +8,7 @@ import { calculateGrowthScore } from "../domain/growth";
 import { getDayState } from "../domain/habits/habitHistory";
 import { calculateCompletionRate } from "../domain/habits/habitStats";
 import { listBlockOccurrences } from "./calendarOccurrences";
-import { readHabitHistory } from "./habitSummaries";
+import { readHabitHistories } from "./habitSummaries";
 import { ACTIVITY_TABLES, listInactiveProjects } from "./projectActivity";
 import { findProjectSummaries } from "./projectSummaries";
 import { selectRecords } from "./recordTables";
@@ -80,17 +80,16 @@ async function listHabitRates(reader, { startDate, today }) {
   };
 
   const habits = await selectRecords(reader, "SELECT * FROM habits ORDER BY createdAt, id");
-  const rates = await Promise.all(
-    habits.map(async (habit) => {
-      const history = await readHabitHistory(reader, habit, historyRange);
-      return {
-        id: habit.id,
-        name: habit.name,
-        rate: calculateWeekRate(history, startDate),
-        previousRate: calculateWeekRate(history, previousStartDate),
-      };
-    }),
-  );
+  const histories = await readHabitHistories(reader, habits, historyRange);
+  const rates = habits.map((habit) => {
+    const history = histories.get(habit.id);
+    return {
+      id: habit.id,
+      name: habit.name,
+      rate: calculateWeekRate(history, startDate),
+      previousRate: calculateWeekRate(history, previousStartDate),
+    };
+  });
   return rates.filter(({ rate, previousRate }) => rate !== null || previousRate !== null);
 }
 

@@ -1,7 +1,8 @@
+import { listLocalDates } from "../../domain/dates";
 import { EVERY_WEEKDAY } from "../../domain/habits/habitSchedule";
 import { listProjectIdsWithDoneHabit, setHabitLog } from "../../storage/habitLogs";
 import { createHabit, deleteHabit, editHabit, setHabitArchived } from "../../storage/habits";
-import { findHabitDetail } from "../../storage/habitSummaries";
+import { findHabitDetail, listHabitSummaries } from "../../storage/habitSummaries";
 import { findReminder } from "../../storage/reminderLists";
 import { createTestDatabase } from "../../test/database";
 import { createProjectWithTasks } from "../../test/factories";
@@ -29,6 +30,20 @@ test("a date has one log, however often it is marked", async () => {
   await database.runWrite(setHabitLog, { habitId: habit.id, date: "2027-01-04", skipped: true });
 
   expect(await database.listRecords("habitLogs")).toMatchObject([{ done: false, skipped: true }]);
+});
+
+test("the list gives each habit its own streak, however long", async () => {
+  const draft = { weekdays: EVERY_WEEKDAY, startDate: "2026-09-27" };
+  const { id: habitId } = await database.runWrite(createHabit, { ...draft, name: "Read" });
+  await database.runWrite(createHabit, { ...draft, name: "Run" });
+  for (const date of listLocalDates(draft.startDate, 100)) {
+    await database.runWrite(setHabitLog, { habitId, date, done: true });
+  }
+
+  const summaries = await database.runRead(listHabitSummaries, "2027-01-04");
+
+  const streaks = summaries.map(({ name, currentStreak }) => [name, currentStreak]);
+  expect(Object.fromEntries(streaks)).toEqual({ Water: 1, Read: 100, Run: 0 });
 });
 
 test("an archived period is not scheduled", async () => {
