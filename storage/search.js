@@ -119,9 +119,9 @@ async function searchGroup(reader, type, { phrases, limit }) {
 /** Returns a group `{type, results, hasMore}` for each item type, or only `type`, with a match. */
 export async function searchItems(reader, { searchText, type = null, limit }) {
   const phrases = parseSearchPhrases(searchText);
-  const groups = [];
-  for (const groupType of type ? [type] : Object.keys(ITEM_TYPES)) {
-    groups.push(await searchGroup(reader, groupType, { phrases, limit }));
-  }
+  const types = type ? [type] : Object.keys(ITEM_TYPES);
+  const groups = await Promise.all(
+    types.map((groupType) => searchGroup(reader, groupType, { phrases, limit })),
+  );
   return groups.filter(Boolean);
 }
