@@ -1,5 +1,4 @@
 import Repeat from "lucide-react-native/icons/repeat";
-import Sunrise from "lucide-react-native/icons/sunrise";
 import AlignLeft from "lucide-react-native/icons/text-align-start";
 import { StyleSheet, View } from "react-native";
 
@@ -8,7 +7,16 @@ import { layout, spacing } from "../../design";
 import { POINTS_PER_TASK } from "../../domain/growth";
 import { describeDue } from "../../domain/taskDue";
 import { TASK_REPEAT_LABELS } from "../../domain/taskRepeat";
-import { Checkbox, Icon, IconButton, memoizeRow, MenuButton, Text, Touchable } from "../ui";
+import {
+  Checkbox,
+  Icon,
+  IconButton,
+  memoizeRow,
+  MenuButton,
+  RowSunrise,
+  Text,
+  Touchable,
+} from "../ui";
 
 /**
  * `actions` comes from `useTaskActions`. `caption` is a second line, such as the project's title.
@@ -77,7 +85,7 @@ export const TaskRow = memoizeRow(function TaskRow({
       {canPostpone && !task.done && (
         <IconButton
           color="textMuted"
-          icon={Sunrise}
+          icon={RowSunrise}
           label={`Tomorrow, ${task.title}`}
           onPress={() => actions.postponeTask(task)}
           variant="plain"

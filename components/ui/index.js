@@ -40,6 +40,7 @@ export { PickerSheet } from "./PickerSheet";
 export { ProgressBar } from "./ProgressBar";
 export { ProgressRing } from "./ProgressRing";
 export { QueryBoundary } from "./QueryBoundary";
+export { RowSunrise } from "./rowIcons";
 export { SceneBackdrop } from "./SceneBackdrop";
 export { Screen } from "./Screen";
 export { ScreenList } from "./ScreenList";
