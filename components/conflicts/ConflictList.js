@@ -7,6 +7,7 @@ import { ConflictGroup } from "./ConflictGroup";
 export function ConflictList({ conflicts, actions, onEndReached }) {
   return (
     <ScreenList
+      batchSize={2}
       bottomPadding={spacing.xxl}
       data={conflicts}
       keyExtractor={(conflict) => conflict.recordId}
