@@ -35,6 +35,7 @@ export const GrowingTree = memo(function GrowingTree({ geometry, width, animated
   useLayoutEffect(() => {
     const startScale = previousHeightRef.current / relativeHeight;
     previousHeightRef.current = relativeHeight;
+    if (startScale === 1) return;
     crownScale.set(
       withSequence(withTiming(startScale, { duration: 0 }), withSpring(1, motion.bouncySpring)),
     );
