@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { Touchable } from "../../components/ui/Touchable";
+import { openSheet } from "../../context/sheets";
 import { EVERY_WEEKDAY } from "../../domain/habits/habitSchedule";
 import { setHabitLog } from "../../storage/habitLogs";
 import { deleteRecords, updateRecord } from "../../storage/writePath";
@@ -164,6 +165,17 @@ test("deleting a focus session renders none of the others", async () => {
   expect(rowNames).toEqual([]);
 });
 
+test("opening a form renders its controls once", async () => {
+  const { database, renderAt } = await createTestApp();
+  const task = await database.saveRecord("tasks", { title: "Alder" });
+  await renderAt("/");
+  await advanceTime(1000);
+
+  const labels = await listRenderedLabels(async () => openSheet("task", { taskId: task.id }));
+
+  expect(labels.filter((label) => label === "Mark as done")).toEqual(["Mark as done"]);
+});
+
 describe("navigation", () => {
   async function openProjectList() {
     const { database, renderAt } = await createTestApp();
@@ -178,6 +190,17 @@ describe("navigation", () => {
     const rowNames = await listRenderedRows(async () => router.navigate("/search"));
 
     expect(rowNames).toEqual([]);
+  });
+
+  test.each([
+    ["/today", ["Back", "Upcoming", "Add leaf"]],
+    ["/reminders", ["Back", "Upcoming", "New reminder"]],
+  ])("%s does not render its header and footer again for its data", async (url, controlLabels) => {
+    await openProjectList();
+
+    const labels = await listRenderedLabels(async () => router.navigate(url));
+
+    expect(labels.filter((label) => controlLabels.includes(label))).toEqual(controlLabels);
   });
 
   test("returning to a tab renders no control except the two tabs that change", async () => {

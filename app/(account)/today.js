@@ -22,6 +22,10 @@ const VIEW_OPTIONS = [
   { value: "done", label: "Done" },
 ];
 
+function openReview() {
+  router.navigate("/review");
+}
+
 export default function TodayScreen() {
   const controller = useTodayController();
   const { upcomingOccurrence } = controller;
@@ -38,12 +42,7 @@ export default function TodayScreen() {
   );
   const footer = (
     <ButtonRow>
-      <Button
-        icon={ChartColumn}
-        label="Review"
-        onPress={() => router.navigate("/review")}
-        variant="secondary"
-      />
+      <Button icon={ChartColumn} label="Review" onPress={openReview} variant="secondary" />
       <Button icon={Plus} label="Add leaf" onPress={controller.openAddForm} />
     </ButtonRow>
   );

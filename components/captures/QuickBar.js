@@ -2,7 +2,7 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Camera from "lucide-react-native/icons/camera";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Mic from "lucide-react-native/icons/mic";
-import { useRef } from "react";
+import { memo, useRef } from "react";
 import { View } from "react-native";
 
 import { createThemedStyles } from "../../context/theme";
@@ -12,7 +12,7 @@ import { Banner, IconButton } from "../ui";
 import { DraftInput } from "./DraftInput";
 import { LinkModeButton } from "./LinkModeButton";
 
-export function QuickBar({ onCaptured }) {
+export const QuickBar = memo(function QuickBar({ onCaptured }) {
   const styles = useStyles();
   const composer = useCaptureComposer({ onCaptured });
   const inputRef = useRef(null);
@@ -63,7 +63,7 @@ export function QuickBar({ onCaptured }) {
       </View>
     </>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   bar: {

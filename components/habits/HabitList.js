@@ -1,6 +1,6 @@
 import { partition } from "es-toolkit/array/partition";
 import Archive from "lucide-react-native/icons/archive";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { layout, spacing } from "../../design";
@@ -20,34 +20,38 @@ export function HabitList({ habits, selectedDate, firstListedDate, onSelectDate,
     isScheduledState(habit.recentStates[selectedDate]),
   );
 
+  const archivedCount = archivedHabits.length;
   const rows = [...scheduledHabits];
   if (unscheduledHabits.length > 0) rows.push(UNSCHEDULED_HEADER, ...unscheduledHabits);
-  if (archivedHabits.length > 0) rows.push(ARCHIVED_HEADER);
+  if (archivedCount > 0) rows.push(ARCHIVED_HEADER);
   if (showsArchived) rows.push(...archivedHabits);
 
-  function renderRow({ item }) {
-    if (item === UNSCHEDULED_HEADER)
+  const renderRow = useCallback(
+    ({ item }) => {
+      if (item === UNSCHEDULED_HEADER)
+        return (
+          <Text color="textMuted" role="heading" style={styles.sectionTitle} variant="label">
+            Other days
+          </Text>
+        );
+      if (item === ARCHIVED_HEADER) {
+        return (
+          <DisclosureRow
+            icon={Archive}
+            isExpanded={showsArchived}
+            label={`Archived · ${archivedCount}`}
+            onToggle={() => setShowsArchived(!showsArchived)}
+          />
+        );
+      }
       return (
-        <Text color="textMuted" role="heading" style={styles.sectionTitle} variant="label">
-          Other days
-        </Text>
+        <View style={styles.row}>
+          <HabitRow date={selectedDate} habit={item} onSetDone={onSetDone} />
+        </View>
       );
-    if (item === ARCHIVED_HEADER) {
-      return (
-        <DisclosureRow
-          icon={Archive}
-          isExpanded={showsArchived}
-          label={`Archived · ${archivedHabits.length}`}
-          onToggle={() => setShowsArchived(!showsArchived)}
-        />
-      );
-    }
-    return (
-      <View style={styles.row}>
-        <HabitRow date={selectedDate} habit={item} onSetDone={onSetDone} />
-      </View>
-    );
-  }
+    },
+    [archivedCount, onSetDone, selectedDate, showsArchived],
+  );
 
   const header = (
     <View style={styles.header}>

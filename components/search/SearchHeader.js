@@ -1,10 +1,27 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ITEM_TYPES } from "../../constants/itemTypes";
 import { spacing } from "../../design";
 import { navigateBack } from "../../hooks/common/navigation";
 import { Chip, ChipRow, IconButton, SearchField } from "../ui";
+
+const TypeChips = memo(function TypeChips({ type, onSelectType }) {
+  return (
+    <ChipRow>
+      <Chip isSelected={type === null} label="All" onPress={() => onSelectType(null)} />
+      {Object.entries(ITEM_TYPES).map(([itemType, { pluralLabel }]) => (
+        <Chip
+          isSelected={type === itemType}
+          key={itemType}
+          label={pluralLabel}
+          onPress={() => onSelectType(itemType)}
+        />
+      ))}
+    </ChipRow>
+  );
+});
 
 export function SearchHeader({ searchText, type, onChangeSearchText, onSelectType }) {
   return (
@@ -20,17 +37,7 @@ export function SearchHeader({ searchText, type, onChangeSearchText, onSelectTyp
           />
         </View>
       </View>
-      <ChipRow>
-        <Chip isSelected={type === null} label="All" onPress={() => onSelectType(null)} />
-        {Object.entries(ITEM_TYPES).map(([itemType, { pluralLabel }]) => (
-          <Chip
-            isSelected={type === itemType}
-            key={itemType}
-            label={pluralLabel}
-            onPress={() => onSelectType(itemType)}
-          />
-        ))}
-      </ChipRow>
+      <TypeChips onSelectType={onSelectType} type={type} />
     </View>
   );
 }

@@ -9,6 +9,10 @@ import { layout, spacing } from "../../design";
 import { Banner, IconButton, Text, Touchable } from "../ui";
 import { Avatar } from "./Avatar";
 
+function openSearch() {
+  router.navigate("/search");
+}
+
 export function TabHeader({ title, subtitle, action }) {
   const { user } = useAccount();
   const isOnline = useIsOnline();
@@ -30,7 +34,7 @@ export function TabHeader({ title, subtitle, action }) {
             </Text>
           ) : null}
         </View>
-        <IconButton icon={Search} label="Search" onPress={() => router.navigate("/search")} />
+        <IconButton icon={Search} label="Search" onPress={openSearch} />
         {action}
         <Touchable label="Profile" onPress={() => router.navigate("/profile")}>
           <Avatar displayName={user.displayName} />

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { ActivityIndicator } from "react-native";
 
 import { createThemedStyles, useColors } from "../../context/theme";
@@ -14,7 +15,7 @@ const CONTENT_COLORS = {
 };
 
 /** `leading` replaces `icon` with any element, such as a brand mark. */
-export function Button({
+export const Button = memo(function Button({
   label,
   icon,
   leading,
@@ -43,7 +44,7 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   button: {

@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import { createThemedStyles } from "../../context/theme";
 import { layout, radius } from "../../design";
 import { Icon } from "./Icon";
@@ -5,7 +7,7 @@ import { Touchable } from "./Touchable";
 
 const ICON_COLORS = { outlined: "text", plain: "textMuted", primary: "onPrimary" };
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   variant = "outlined",
   color = ICON_COLORS[variant],
@@ -18,7 +20,7 @@ export function IconButton({
       <Icon color={color} icon={icon} />
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   button: {

@@ -1,4 +1,5 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { layout, spacing } from "../../design";
@@ -7,7 +8,7 @@ import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
 /** The header of a screen above the tabs. `children` replace the title; `action` is one button. */
-export function NavigationHeader({
+export const NavigationHeader = memo(function NavigationHeader({
   title,
   action,
   backIcon = ChevronLeft,
@@ -35,7 +36,7 @@ export function NavigationHeader({
       <View style={styles.action}>{action}</View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

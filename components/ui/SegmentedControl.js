@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 
 import { createThemedStyles } from "../../context/theme";
@@ -7,7 +8,7 @@ import { Selectable } from "./Selectable";
 import { Text } from "./Text";
 
 /** `options` is a list of `{value, label}`. */
-export function SegmentedControl({ options, value, onChange }) {
+export const SegmentedControl = memo(function SegmentedControl({ options, value, onChange }) {
   const styles = useStyles();
   const isGrid = usePageLayout().hasLargeText && options.length > 3;
 
@@ -34,7 +35,7 @@ export function SegmentedControl({ options, value, onChange }) {
       })}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   track: {

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 
 import { useClock } from "../../context/clock";
@@ -12,7 +13,7 @@ import { Text } from "./Text";
 const MAX_FONT_SCALE = 1.35;
 
 /** The seven days from `startDate`. */
-export function WeekStrip({ startDate, selectedDate, onSelect }) {
+export const WeekStrip = memo(function WeekStrip({ startDate, selectedDate, onSelect }) {
   const styles = useStyles();
   const { today } = useClock();
 
@@ -48,7 +49,7 @@ export function WeekStrip({ startDate, selectedDate, onSelect }) {
       })}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   strip: {

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { useAccount } from "../../context/account";
 import { openSheet } from "../../context/sheets";
@@ -24,10 +24,13 @@ export function useInboxController() {
     if (page?.captures.length === limit) raiseLimit();
   }
 
-  function selectStatus(nextStatus) {
-    setStatus(nextStatus);
-    resetLimit();
-  }
+  const selectStatus = useCallback(
+    (nextStatus) => {
+      setStatus(nextStatus);
+      resetLimit();
+    },
+    [resetLimit],
+  );
 
   async function convertAllCaptures() {
     openSheet("conversion", { captureIds: await database.read(listOpenCaptureIds) });

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 /** The number of rows that a list shows, which grows by `pageSize` at a time. */
 export function usePageLimit(pageSize, initialLimit = pageSize) {
@@ -6,6 +6,6 @@ export function usePageLimit(pageSize, initialLimit = pageSize) {
   return {
     limit,
     raiseLimit: () => setLimit(limit + pageSize),
-    resetLimit: () => setLimit(initialLimit),
+    resetLimit: useCallback(() => setLimit(initialLimit), [initialLimit]),
   };
 }

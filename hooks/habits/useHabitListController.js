@@ -24,7 +24,7 @@ export function useHabitListController() {
     habitsQuery,
     selectedDate,
     firstListedDate: addLocalDays(today, 1 - RECENT_DAY_COUNT),
-    selectDate: (date) => setSelection({ date, today }),
+    selectDate: useCallback((date) => setSelection({ date, today }), [today]),
     setHabitDone,
     openCreateForm: () => openSheet("habitForm"),
   };

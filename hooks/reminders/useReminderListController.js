@@ -1,10 +1,14 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { openSheet } from "../../context/sheets";
 import { usePageLimit } from "../common/usePageLimit";
 import { useReminderPageQuery } from "./reminderQueries";
 
 const PAGE_SIZE = 50;
+
+function openCreateForm() {
+  openSheet("reminderForm");
+}
 
 export function useReminderListController() {
   const [status, setStatus] = useState("upcoming");
@@ -15,16 +19,19 @@ export function useReminderListController() {
     if (remindersQuery.data?.length === limit) raiseLimit();
   }
 
-  function selectStatus(nextStatus) {
-    setStatus(nextStatus);
-    resetLimit();
-  }
+  const selectStatus = useCallback(
+    (nextStatus) => {
+      setStatus(nextStatus);
+      resetLimit();
+    },
+    [resetLimit],
+  );
 
   return {
     remindersQuery,
     status,
     selectStatus,
     loadNextPage,
-    openCreateForm: () => openSheet("reminderForm"),
+    openCreateForm,
   };
 }

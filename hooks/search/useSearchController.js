@@ -1,5 +1,5 @@
 import { keepPreviousData } from "@tanstack/react-query";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { ITEM_TYPES } from "../../constants/itemTypes";
 import { SEARCH_GROUP_SIZE, SEARCH_PAGE_SIZE } from "../../constants/notes";
@@ -13,7 +13,8 @@ const SEARCHED_TABLES = Object.values(ITEM_TYPES).map(({ collection }) => collec
 const MAX_RECENT_SEARCH_COUNT = 6;
 
 export function useSearchController() {
-  const [{ searchText, type }, setFilter] = useState({ searchText: "", type: null });
+  const [searchText, setSearchText] = useState("");
+  const [type, setType] = useState(null);
   const { limit, raiseLimit, resetLimit } = usePageLimit(SEARCH_PAGE_SIZE);
   const recentSearches = useDeviceState("recentSearches", []);
   const options = { searchText: searchText.trim(), type, limit: type ? limit : SEARCH_GROUP_SIZE };
@@ -24,10 +25,18 @@ export function useSearchController() {
     placeholderData: keepPreviousData,
   });
 
-  function changeFilter(changes) {
-    setFilter((current) => ({ ...current, ...changes }));
+  function changeSearchText(text) {
+    setSearchText(text);
     resetLimit();
   }
+
+  const selectType = useCallback(
+    (nextType) => {
+      setType(nextType);
+      resetLimit();
+    },
+    [resetLimit],
+  );
 
   function loadNextPage() {
     const hasMore = type && resultsQuery.data?.groups[0]?.hasMore;
@@ -45,8 +54,8 @@ export function useSearchController() {
     type,
     resultsQuery,
     recentSearches: recentSearches.value,
-    changeSearchText: (text) => changeFilter({ searchText: text }),
-    selectType: (nextType) => changeFilter({ type: nextType }),
+    changeSearchText,
+    selectType,
     clearRecentSearches: () => recentSearches.setValue([]),
     loadNextPage,
     openResult,

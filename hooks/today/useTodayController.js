@@ -1,5 +1,5 @@
 import { mapValues } from "es-toolkit/object/mapValues";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { useClock } from "../../context/clock";
 import { openSheet } from "../../context/sheets";
@@ -44,15 +44,23 @@ export function useTodayController() {
 
   const occurrences = pageQuery.data?.agenda?.occurrences ?? [];
 
-  function selectView(nextView) {
-    setView(nextView);
-    for (const { resetLimit } of Object.values(pageLimits)) resetLimit();
-  }
+  const { resetLimit: resetOverdueLimit } = pageLimits.overdue;
+  const { resetLimit: resetDueLimit } = pageLimits.due;
+  const { resetLimit: resetTaskLimit } = pageLimits.tasks;
+  const selectView = useCallback(
+    (nextView) => {
+      setView(nextView);
+      resetOverdueLimit();
+      resetDueLimit();
+      resetTaskLimit();
+    },
+    [resetDueLimit, resetOverdueLimit, resetTaskLimit],
+  );
 
-  function openAddForm() {
+  const openAddForm = useCallback(() => {
     const defaultDueDates = { today, upcoming: addLocalDays(today, 1), anytime: null, done: today };
     openSheet("quickTask", { defaultDueDate: defaultDueDates[view] });
-  }
+  }, [today, view]);
 
   function buildTaskSection(key, { tasks, unlistedCount }) {
     const moreAction = unlistedCount > 0 && {

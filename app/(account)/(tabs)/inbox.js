@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useCallback, useRef } from "react";
 
 import { CaptureList, InboxFilter, QuickBar } from "../../../components/captures";
 import { TabScreen } from "../../../components/shell";
@@ -7,12 +7,13 @@ import { useInboxController } from "../../../hooks/captures/useInboxController";
 
 export default function InboxScreen() {
   const controller = useInboxController();
+  const { selectStatus } = controller;
   const listRef = useRef(null);
 
-  function showNewestCapture() {
-    controller.selectStatus("open");
+  const showNewestCapture = useCallback(() => {
+    selectStatus("open");
     listRef.current?.scrollToOffset({ offset: 0 });
-  }
+  }, [selectStatus]);
 
   return (
     <TabScreen
@@ -25,7 +26,7 @@ export default function InboxScreen() {
           <>
             <InboxFilter
               onConvertAll={controller.convertAllCaptures}
-              onSelectStatus={controller.selectStatus}
+              onSelectStatus={selectStatus}
               page={page}
             />
             <CaptureList
