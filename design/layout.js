@@ -10,6 +10,7 @@ export const layout = {
   compactPagePadding: 16,
   compactBreakpoint: 380,
   tabletBreakpoint: 768,
+  shortBreakpoint: 700,
   maxContentWidth: 720,
   /** A header does not scroll, so its text grows less than the content does. */
   maxHeaderFontScale: 1.35,

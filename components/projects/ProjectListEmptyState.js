@@ -1,7 +1,9 @@
 import Plus from "lucide-react-native/icons/plus";
 import { StyleSheet, View } from "react-native";
 
+import { spacing } from "../../design";
 import { SAPLING_SCORE, TREE_SCORE } from "../../domain/growth";
+import { usePageLayout } from "../../hooks/common/usePageLayout";
 import { ProjectTree } from "../tree";
 import { EmptyState } from "../ui";
 import { BasketIllustration } from "./BasketIllustration";
@@ -52,6 +54,7 @@ const FILTER_STATES = {
 };
 
 export function ProjectListEmptyState({ stageFilter, hasProjects, onCreate }) {
+  const { isShort } = usePageLayout();
   const { canCreate, illustration, ...messageProps } = hasProjects
     ? FILTER_STATES[stageFilter]
     : FIRST_PROJECT_STATE;
@@ -59,7 +62,9 @@ export function ProjectListEmptyState({ stageFilter, hasProjects, onCreate }) {
     <EmptyState
       {...messageProps}
       action={canCreate && { label: "Plant a seed", icon: Plus, onPress: onCreate }}
-      illustration={<View style={styles.illustration}>{illustration}</View>}
+      illustration={
+        <View style={[styles.illustration, isShort && styles.halfSize]}>{illustration}</View>
+      }
     />
   );
 }
@@ -67,4 +72,10 @@ export function ProjectListEmptyState({ stageFilter, hasProjects, onCreate }) {
 // One height keeps the title in place from filter to filter.
 const styles = StyleSheet.create({
   illustration: { height: ILLUSTRATION_HEIGHT, justifyContent: "flex-end" },
+  // On a short phone, this keeps the button above the floating buttons and a toast.
+  halfSize: {
+    marginTop: -ILLUSTRATION_HEIGHT / 2 - spacing.xxl,
+    transform: [{ scale: 0.5 }],
+    transformOrigin: "bottom",
+  },
 });

@@ -6,7 +6,7 @@ const LARGE_FONT_SCALE = 1.4;
 
 /** `pagePadding` also centers the content on a tablet, where `contentWidth` is capped. */
 export function usePageLayout() {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const minPadding =
     width < layout.compactBreakpoint ? layout.compactPagePadding : layout.pagePadding;
   const contentWidth = Math.min(width - 2 * minPadding, layout.maxContentWidth);
@@ -14,6 +14,7 @@ export function usePageLayout() {
     contentWidth,
     pagePadding: (width - contentWidth) / 2,
     isTablet: width >= layout.tabletBreakpoint,
+    isShort: height < layout.shortBreakpoint,
     hasLargeText: fontScale >= LARGE_FONT_SCALE,
   };
 }
