@@ -12,7 +12,8 @@ const OFFSET_PATTERN = /^(in|within|next)\b|\bfrom now$/i;
 const PREPOSITION_PATTERN = /\b(due\s+)?(by|on|at|before|until|due)\s+$/i;
 const WEEKDAY_PATTERN = /^(mon|tues|wednes|thurs|fri|satur|sun)day$/i;
 const LAST_IMPLIED_AFTERNOON_HOUR = 6;
-const BARE_TIME_PATTERN = /^[1-9]\d?:\d\d( ?[-–] ?\d+)?$/;
+const BARE_TIME_PATTERN = /^[1-9]\d?:\d\d(-\d+)?$/;
+const ROUND_MINUTE_STEP = 5;
 // A task repeats on one weekday, so "every Monday and Thursday" does not match.
 const WEEKDAY_REPEAT_PATTERN =
   /\b(?:every|each) ((?:mon|tues|wednes|thurs|fri|satur|sun)day)\b(?!['’]|\W+(?:(?:and|or|to|through) )?\w+day\b)/i;
@@ -26,14 +27,12 @@ const INTERVAL_REPEAT_PATTERN =
   /\b(?<!\bof )(?:every|each) (day|week|month)(?=$|[.,:!\n]| (?:at|on) | \d)/i;
 const INTERVAL_REPEATS = { day: "daily", week: "weekly", month: "monthly" };
 
-/** Drops "3:15" in "John 3:15". A bare H:MM is a time only after a preposition or a date. */
+/** Drops "3:16" in "John 3:16". A bare time must be round, or follow a preposition or a date. */
 function removeUnlikelyTimes(context, matches) {
-  return matches.filter(({ index, text }, matchIndex) => {
-    if (!BARE_TIME_PATTERN.test(text)) return true;
+  return matches.filter(({ index, start, text }, matchIndex) => {
+    if (!BARE_TIME_PATTERN.test(text) || start.get("minute") % ROUND_MINUTE_STEP === 0) return true;
     const prefix = context.text.slice(0, index);
-    const previous = matches[matchIndex - 1];
-    const followsDate =
-      previous && /^[\s,]*$/.test(prefix.slice(previous.index + previous.text.length));
+    const followsDate = matchIndex > 0 && prefix.trimEnd().endsWith(matches[matchIndex - 1].text);
     return followsDate || PREPOSITION_PATTERN.test(prefix);
   });
 }
@@ -130,11 +129,7 @@ function parseRepeatPhrase(text, today) {
   const intervalMatch = INTERVAL_REPEAT_PATTERN.exec(text);
   if (!intervalMatch) return null;
   const [phrase, interval] = intervalMatch;
-  // Removing the phrase from "every day 7:30" would leave a bare H:MM.
-  const precedesTime = /^ \d\d?:/.test(text.slice(intervalMatch.index + phrase.length));
-  const dateText = precedesTime
-    ? text.replace(phrase, "at")
-    : removeMatch(text, { index: intervalMatch.index, text: phrase });
+  const dateText = removeMatch(text, { index: intervalMatch.index, text: phrase });
   return { phrase, repeat: INTERVAL_REPEATS[interval.toLowerCase()], dateText };
 }
 
