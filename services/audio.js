@@ -11,12 +11,9 @@ import { Linking } from "react-native";
 
 import { MAX_RECORDING_SECONDS } from "../constants/limits";
 
-// Mono AAC, about 5 MB for ten minutes. An ADTS stream survives the death of the process, where an
-// unfinished M4A file is unreadable. iOS selects the container by the extension.
+// Mono AAC, about 5 MB for ten minutes.
 const RECORDING_OPTIONS = {
   ...RecordingPresets.HIGH_QUALITY,
-  extension: ".aac",
-  android: { outputFormat: "aac_adts", audioEncoder: "aac" },
   numberOfChannels: 1,
   bitRate: 64_000,
   isMeteringEnabled: true,
@@ -37,14 +34,12 @@ function useRecorder() {
   useKeepAwake("recorder", { suppressDeactivateWarnings: true });
 
   return {
-    /** Resolves to the `{uri}` of the file that is being written. */
     async startRecording() {
       activePlayer?.pause();
       await setAllowsRecording(true);
       // Without the options, iOS reuses the file of the previous recording.
       await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
       recorder.record({ forDuration: MAX_RECORDING_SECONDS });
-      return { uri: recorder.uri };
     },
 
     /** `isRecording` turns false when the system pauses or ends it. `durationMs` is 0 once ended. */
@@ -96,6 +91,7 @@ function createPlayer(uri, onStatus) {
 }
 
 export const audio = {
+  recordingExtension: "m4a",
   hasPermission: async () => (await getRecordingPermissionsAsync()).granted,
   requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
   openSettings: () => Linking.openSettings(),

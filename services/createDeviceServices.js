@@ -16,7 +16,6 @@ import { incomingShares } from "./incomingShares";
 import { locale } from "./locale";
 import { mediaFiles } from "./mediaFiles";
 import { createNotifier } from "./notifier";
-import { recordingFiles } from "./recordingFiles";
 import { secretStore } from "./secretStore";
 import { sharing } from "./sharing";
 import { sqlite } from "./sqlite";
@@ -42,7 +41,6 @@ export function createDeviceServices(apiUrl) {
     locale,
     notifier: createNotifier(),
     mediaFiles,
-    recordingFiles,
     secretStore,
     sharing,
     SheetTextInput: BottomSheetTextInput,

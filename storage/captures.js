@@ -5,7 +5,6 @@ import { selectRecords } from "./recordTables";
 import { deleteRecord, requireRecord, saveRecord, updateRecord } from "./writePath";
 
 const DRAFT_KEY = "captureDraft";
-const RECORDING_DRAFT_KEY = "recordingDraft";
 const NEWEST_FIRST = "ORDER BY createdAt DESC, rowid DESC";
 
 // `targetTitle` is null for an open capture, and for a sorted one whose target was deleted.
@@ -86,15 +85,6 @@ export function saveCaptureDraft(transaction, draft) {
 export async function createCaptureFromDraft(transaction, fields) {
   await saveCaptureDraft(transaction, null);
   return createCapture(transaction, fields);
-}
-
-/** Resolves to the `{uri, audioLevels}` of a recording that has started and is not saved. */
-export function getRecordingDraft(reader) {
-  return getDeviceState(reader, RECORDING_DRAFT_KEY);
-}
-
-export function saveRecordingDraft(transaction, draft) {
-  return setDeviceState(transaction, RECORDING_DRAFT_KEY, draft);
 }
 
 export async function editCapture(transaction, { id, values, loadedValues }) {

@@ -23,7 +23,7 @@ function createNativeRecorder() {
   let fileCount = 0;
   return {
     get uri() {
-      return `file:///recording-${fileCount}.aac`;
+      return `file:///recording-${fileCount}.m4a`;
     },
     async prepareToRecordAsync(options) {
       if (isPrepared) throw new Error("The recorder is already prepared");
@@ -70,21 +70,6 @@ test("reports the duration and the level of a running recording", async () => {
   expect(recorder.getStatus()).toEqual({ isRecording: true, durationMs: 1500, decibels: -20 });
 });
 
-test("records a format that is readable before it is finished", async () => {
-  const prepareToRecord = jest.spyOn(nativeRecorder, "prepareToRecordAsync");
-
-  await recorder.startRecording();
-
-  expect(prepareToRecord.mock.calls[0][0]).toMatchObject({
-    extension: ".aac",
-    android: { outputFormat: "aac_adts", audioEncoder: "aac" },
-  });
-});
-
-test("names the file as soon as the recording starts", async () => {
-  expect(await recorder.startRecording()).toEqual({ uri: "file:///recording-1.aac" });
-});
-
 test("keeps the screen awake while a recorder exists", () => {
   expect(useKeepAwake).toHaveBeenCalled();
 });
@@ -101,7 +86,7 @@ test("writes a second recording to a new file", async () => {
 
   await recorder.startRecording();
 
-  expect(await recorder.stopRecording()).toEqual({ uri: "file:///recording-2.aac" });
+  expect(await recorder.stopRecording()).toEqual({ uri: "file:///recording-2.m4a" });
 });
 
 test("leaves recording mode after stopping", async () => {
@@ -116,14 +101,14 @@ test("returns the file of a recording that the system already ended", async () =
   await recorder.startRecording();
   await nativeRecorder.stop();
 
-  expect(await recorder.stopRecording()).toEqual({ uri: "file:///recording-1.aac" });
+  expect(await recorder.stopRecording()).toEqual({ uri: "file:///recording-1.m4a" });
 });
 
 test("returns the file when the audio session refuses to change", async () => {
   await recorder.startRecording();
   setAudioModeAsync.mockRejectedValue(new Error("A call is active"));
 
-  expect(await recorder.stopRecording()).toEqual({ uri: "file:///recording-1.aac" });
+  expect(await recorder.stopRecording()).toEqual({ uri: "file:///recording-1.m4a" });
 });
 
 test("plays with the ringer off", async () => {

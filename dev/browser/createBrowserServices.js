@@ -8,7 +8,7 @@ import { images } from "./images";
 import { importFiles } from "./importFiles";
 import { createIncomingShares } from "./incomingShares";
 import { locale } from "./locale";
-import { audio, camera, recordingFiles } from "./mediaDevices";
+import { audio, camera } from "./mediaDevices";
 import { mediaFiles } from "./mediaFiles";
 import { applyNativeLayoutBehavior } from "./nativeLayout";
 import { createNotifier } from "./notifier";
@@ -38,7 +38,6 @@ export function createBrowserServices(apiUrl) {
     locale,
     notifier: createNotifier(),
     mediaFiles,
-    recordingFiles,
     secretStore,
     sharing,
     SheetTextInput,

@@ -11,14 +11,5 @@ async function hasPermission() {
   return (await navigator.permissions.query({ name: "microphone" })).state === "granted";
 }
 
-/** A browser records WebM into memory, so a reload loses a running recording. */
-async function convertFile(uri) {
-  const bytes = await (await fetch(uri)).arrayBuffer();
-  const decoder = new OfflineAudioContext({ length: 1, sampleRate: 8000 });
-  const samples = await decoder.decodeAudioData(bytes).catch(() => null);
-  return samples && { uri, extension: "webm", durationSec: samples.duration };
-}
-
-export const recordingFiles = { convertFile, deleteFiles: async (uri) => URL.revokeObjectURL(uri) };
-export const audio = { ...deviceAudio, hasPermission, openSettings };
+export const audio = { ...deviceAudio, recordingExtension: "webm", hasPermission, openSettings };
 export const camera = { ...deviceCamera, openSettings };

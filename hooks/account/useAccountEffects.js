@@ -1,6 +1,5 @@
 import { useCalendarMirrorTriggers } from "../calendar/useCalendarMirrorTriggers";
 import { useCaptureDraftPersistence } from "../captures/captureDraft";
-import { useRecordingRecovery } from "../captures/recordingDraft";
 import { useIncomingShares } from "../captures/useIncomingShares";
 import { useFormDraftPersistence } from "../common/formDrafts";
 import { useFocusTimerEffects } from "../focus/useFocusTimerEffects";
@@ -12,7 +11,6 @@ export function useAccountEffects() {
   useSyncTriggers();
   useCaptureDraftPersistence();
   useFormDraftPersistence();
-  useRecordingRecovery();
   useIncomingShares();
   useNotificationEffects();
   useCalendarMirrorTriggers();

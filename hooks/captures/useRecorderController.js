@@ -8,13 +8,13 @@ import { useCloseSheet } from "../../context/sheets";
 import { showToast } from "../../context/toast";
 import { resampleLevels, toAudioLevel } from "../../domain/captures/audioLevels";
 import { EMPTY_RECORDING_MESSAGE } from "../../domain/captures/captureContent";
-import { saveRecordingDraft } from "../../storage/captures";
+import { createCapture } from "../../storage/captures";
 import { useAppStateChange } from "../common/useAppStateChange";
-import { deleteRecording, INTERRUPTION_NOTICE, storeRecording } from "./recordingDraft";
+import { useDatabaseMutation } from "../common/useDatabaseMutation";
 
 const POLL_INTERVAL_MS = 100;
-const POLLS_PER_DRAFT = 20;
 const SILENT_METER = { elapsedSec: 0, levels: Array(MAX_AUDIO_LEVEL_COUNT).fill(0) };
+const INTERRUPTION_NOTICE = "Recording was interrupted. What you said is saved.";
 const LIMIT_NOTICE = "Saved. A recording stops at 10 minutes.";
 const DISCARD_DIALOG = {
   title: "Discard this recording?",
@@ -28,39 +28,37 @@ const DISCARD_DIALOG = {
  * `status` is "starting", "startFailed", "recording", "stopping" or "saveFailed".
  */
 export function useRecorderController({ onCaptured }) {
-  const { audio, haptics, recordingFiles } = useServices();
-  const { database, mediaStore } = useAccount();
+  const { audio, haptics } = useServices();
+  const { mediaStore } = useAccount();
   const recorder = audio.useRecorder();
   const closeSheet = useCloseSheet();
+  const runCreate = useDatabaseMutation(createCapture);
   const [status, setStatus] = useState("starting");
   const [meter, setMeter] = useState(SILENT_METER);
-  const uriRef = useRef(null);
+  const durationMsRef = useRef(0);
   const levelsRef = useRef([]);
   // A tap, a poll and an app state change can each ask to stop before `status` has rendered.
   const canStopRef = useRef(false);
 
-  function getAudioLevels() {
-    return resampleLevels(levelsRef.current, MAX_AUDIO_LEVEL_COUNT);
+  /** The recorder resets its duration when it ends, so the longest reading is kept. */
+  function sampleRecorder() {
+    const { isRecording, durationMs, decibels } = recorder.getStatus();
+    durationMsRef.current = Math.max(durationMsRef.current, durationMs);
+    if (isRecording) levelsRef.current.push(toAudioLevel(decibels));
+    return { isRecording, elapsedSec: durationMsRef.current / 1000 };
   }
 
-  /** Lets the next launch find the file. A failure must not end the recording. */
-  function saveDraft() {
-    if (!uriRef.current) return;
-    const draft = { uri: uriRef.current, audioLevels: getAudioLevels() };
-    database.write((transaction) => saveRecordingDraft(transaction, draft)).catch(() => {});
-  }
-
-  async function finishRecording({ isInterrupted }) {
+  async function storeRecording({ isInterrupted }) {
+    const durationSec = Math.min(Math.round(sampleRecorder().elapsedSec), MAX_RECORDING_SECONDS);
     const { uri } = await recorder.stopRecording();
-    const durationSec = await storeRecording(
-      { uri, audioLevels: getAudioLevels() },
-      { database, mediaStore, recordingFiles },
-    );
     if (durationSec === 0) {
       showToast({ message: EMPTY_RECORDING_MESSAGE });
       return;
     }
 
+    const mediaPath = await mediaStore.saveFile({ uri, extension: audio.recordingExtension });
+    const audioLevels = resampleLevels(levelsRef.current, MAX_AUDIO_LEVEL_COUNT);
+    await runCreate({ kind: "audio", mediaPath, durationSec, audioLevels });
     haptics.playSuccess();
     onCaptured();
     if (durationSec === MAX_RECORDING_SECONDS) showToast({ message: LIMIT_NOTICE });
@@ -73,7 +71,7 @@ export function useRecorderController({ onCaptured }) {
     canStopRef.current = false;
     setStatus("stopping");
     try {
-      await finishRecording({ isInterrupted });
+      await storeRecording({ isInterrupted });
       closeSheet();
       return true;
     } catch {
@@ -90,14 +88,10 @@ export function useRecorderController({ onCaptured }) {
     if (!canStopRef.current) return;
     canStopRef.current = false;
     setStatus("stopping");
-    const { uri } = await recorder.stopRecording();
-    await deleteRecording(uri, { database, recordingFiles });
+    await recorder.stopRecording();
   }
 
-  const startRecording = useEffectEvent(async () => {
-    uriRef.current = (await recorder.startRecording()).uri;
-    saveDraft();
-  });
+  const startRecording = useEffectEvent(() => recorder.startRecording());
   useEffect(() => {
     startRecording().then(
       () => {
@@ -109,17 +103,11 @@ export function useRecorderController({ onCaptured }) {
   }, []);
 
   const pollRecorder = useEffectEvent(() => {
-    const { isRecording, durationMs, decibels } = recorder.getStatus();
-    const elapsedSec = durationMs / 1000;
-    // iOS drops its own time limit after a pause, so the limit is also enforced here.
-    if (!isRecording || elapsedSec >= MAX_RECORDING_SECONDS) {
-      saveRecording({ isInterrupted: true });
-      return;
-    }
-    levelsRef.current.push(toAudioLevel(decibels));
-    if (levelsRef.current.length % POLLS_PER_DRAFT === 0) saveDraft();
+    const { isRecording, elapsedSec } = sampleRecorder();
     const levels = [...SILENT_METER.levels, ...levelsRef.current.slice(-MAX_AUDIO_LEVEL_COUNT)];
     setMeter({ elapsedSec, levels: levels.slice(-MAX_AUDIO_LEVEL_COUNT) });
+    // iOS drops its own time limit after a pause, so the limit is also enforced here.
+    if (!isRecording || elapsedSec >= MAX_RECORDING_SECONDS) saveRecording({ isInterrupted: true });
   });
   useEffect(() => {
     if (status !== "recording") return undefined;

@@ -1,44 +1,25 @@
-const RECORDING_URI = "file:///cache/recording.aac";
-
 /** Records for as long as the clock runs. `pauseRecording` acts as an interruption by the system. */
 function createFakeRecorder() {
   let startTime = null;
-  let endTime = null;
-
-  function getDurationMs() {
-    return (endTime ?? Date.now()) - startTime;
-  }
+  let pauseTime = null;
 
   return {
     startRecording: jest.fn(async () => {
       startTime = Date.now();
-      endTime = null;
-      return { uri: RECORDING_URI };
+      pauseTime = null;
     }),
     getStatus: () => ({
-      isRecording: endTime === null,
-      durationMs: getDurationMs(),
+      isRecording: startTime !== null && pauseTime === null,
+      durationMs: startTime === null ? 0 : (pauseTime ?? Date.now()) - startTime,
       decibels: -22,
     }),
     stopRecording: jest.fn(async () => {
-      endTime ??= Date.now();
-      return { uri: RECORDING_URI };
+      startTime = null;
+      return { uri: "file:///cache/recording.m4a" };
     }),
     pauseRecording() {
-      endTime = Date.now();
+      pauseTime = Date.now();
     },
-  };
-}
-
-/** A file is as long as the latest recording of `recorder`. */
-export function createFakeRecordingFiles(recorder) {
-  return {
-    convertFile: jest.fn(async (uri) => ({
-      uri: `${uri}.m4a`,
-      extension: "m4a",
-      durationSec: recorder.getStatus().durationMs / 1000,
-    })),
-    deleteFiles: jest.fn(async () => {}),
   };
 }
 
@@ -53,6 +34,7 @@ export function createFakeAudio() {
   return {
     recorder,
     player,
+    recordingExtension: "m4a",
     hasPermission: jest.fn(async () => true),
     openSettings: jest.fn(),
     requestPermission: jest.fn(async () => true),

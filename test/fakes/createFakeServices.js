@@ -5,7 +5,7 @@ import { createFakeAiProvider } from "../../dev/fakes/aiProvider";
 import { createMemoryCalendar } from "../../dev/fakes/memoryCalendar";
 import { createRecordingNotifier } from "../../dev/fakes/recordingNotifier";
 import { createNodeSqlite } from "../nodeSqlite";
-import { createFakeAudio, createFakeRecordingFiles } from "./audio";
+import { createFakeAudio } from "./audio";
 import { createFakeCamera } from "./camera";
 import { createFakeExportFiles } from "./exportFiles";
 import { createFakeImages } from "./images";
@@ -21,11 +21,10 @@ function createFakeConnectivity() {
 
 /** Fakes in the shape of `createDeviceServices`. */
 export function createFakeServices() {
-  const audio = createFakeAudio();
   return {
     aiProvider: createFakeAiProvider(),
     apiUrl: process.env.TEST_API_URL,
-    audio,
+    audio: createFakeAudio(),
     backgroundTask: { registerTask: jest.fn() },
     camera: createFakeCamera(),
     connectivity: createFakeConnectivity(),
@@ -42,7 +41,6 @@ export function createFakeServices() {
     locale: { getSettings: () => ({ timeZone: "UTC", uses24HourClock: true, firstWeekday: 1 }) },
     mediaFiles: createFakeMediaFiles(),
     notifier: createRecordingNotifier(),
-    recordingFiles: createFakeRecordingFiles(audio.recorder),
     secretStore: createFakeSecretStore(),
     sharing: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
     SheetTextInput: TextInput,
