@@ -1,6 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { closeNote, startNote } from "./support/noteSteps";
-import { fillField, getControl, getText, pressControl } from "./support/steps";
+import { fillField, getControl, getText, measureGap, pressControl } from "./support/steps";
 
 test.beforeEach(({ page }) => pressControl(page, "Notes", "tab"));
 
@@ -44,6 +44,17 @@ test("typing continues in a block that the toolbar moved and converted", async (
   await closeNote(page);
 
   await expect(getText(page, "peas first · beans")).toBeVisible();
+});
+
+test("a toast stays above the toolbar", async ({ page }) => {
+  await startNote(page, "Beds");
+  await page.keyboard.type("beans\npeas");
+
+  await pressControl(page, "More tools");
+  await pressControl(page, "Delete block");
+
+  const toast = page.getByRole("status").filter({ hasText: "Block deleted" });
+  expect(await measureGap(toast, getControl(page, "Delete block"))).toBeGreaterThan(0);
 });
 
 test("the caret stays visible after a long paste", async ({ page }) => {

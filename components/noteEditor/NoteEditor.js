@@ -31,7 +31,10 @@ export function NoteEditor({ note, onChangeNewNote }) {
   }
 
   return (
-    <Screen header={<EditorHeader editor={editor} isNew={isNew} onOpenMenu={openMenu} />}>
+    <Screen
+      header={<EditorHeader editor={editor} isNew={isNew} onOpenMenu={openMenu} />}
+      toolbar={<EditorAccessory actions={blockActions} editor={editor} />}
+    >
       <BlockList
         actions={blockActions}
         editor={editor}
@@ -54,7 +57,6 @@ export function NoteEditor({ note, onChangeNewNote }) {
           </>
         }
       />
-      <EditorAccessory actions={blockActions} editor={editor} />
     </Screen>
   );
 }

@@ -9,9 +9,17 @@ import { ScreenToast } from "./ScreenToast";
 
 /**
  * The frame of every screen: a fixed `header` and `footer` around `children`, clear of the system
- * bars and the keyboard. `children` reach the screen's edges and apply `pagePadding` themselves.
+ * bars and the keyboard. `children`, and `toolbar` below them, reach the screen's edges and apply
+ * `pagePadding` themselves.
  */
-export function Screen({ header, footer, isAboveTabBar = false, floatingButtons, children }) {
+export function Screen({
+  header,
+  toolbar,
+  footer,
+  isAboveTabBar = false,
+  floatingButtons,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { pagePadding } = usePageLayout();
@@ -33,6 +41,7 @@ export function Screen({ header, footer, isAboveTabBar = false, floatingButtons,
         {floatingButtons}
         <ScreenToast bottom={toastBottom} />
       </View>
+      {toolbar}
       {footer ? (
         <View style={[styles.footer, { paddingHorizontal: pagePadding }]}>{footer}</View>
       ) : null}
