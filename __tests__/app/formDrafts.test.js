@@ -17,6 +17,13 @@ async function relaunchApp() {
   await advanceTime(1000);
 }
 
+/** Lets the app commit one more transaction, as if its process ended right after it. */
+function dropWritesAfterNext() {
+  const { database: appDatabase } = app.account;
+  const { write } = appDatabase;
+  jest.spyOn(appDatabase, "write").mockImplementationOnce(write).mockResolvedValue(undefined);
+}
+
 beforeEach(async () => {
   app = await createTestApp();
   database = app.database;
@@ -102,6 +109,22 @@ test.each([
 
   await pressControl(submitLabel);
   await advanceTime(1000);
+  await relaunchApp();
+
+  expect(screen.queryByLabelText("Sheet")).not.toBeOnTheScreen();
+});
+
+test.each([
+  ["addTask", "Add"],
+  ["calendarBlockForm", "Save"],
+  ["quickTask", "Add"],
+  ["renameCategory", "Save"],
+  ["task", "Save"],
+])("%s is not reopened if the process ends right after its save", async (name, submitLabel) => {
+  await typeInSheet(name);
+  dropWritesAfterNext();
+  await pressControl(submitLabel);
+
   await relaunchApp();
 
   expect(screen.queryByLabelText("Sheet")).not.toBeOnTheScreen();

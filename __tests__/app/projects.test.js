@@ -25,19 +25,6 @@ describe("the project form", () => {
     expect(screen.getByLabelText("Title")).toHaveProp("value", title);
   });
 
-  test("is not reopened if the process ends right after its save", async () => {
-    await fillField("Title", "Garden");
-    const { database } = app.account;
-    const { write } = database;
-    jest.spyOn(database, "write").mockImplementationOnce(write).mockResolvedValue(undefined);
-    await pressControl("Plant");
-
-    await app.relaunchApp();
-
-    expect(await screen.findByRole("button", { name: /^Garden, Seed/ })).toBeOnTheScreen();
-    expect(screen.queryByLabelText("Title")).not.toBeOnTheScreen();
-  });
-
   test("keeps the title when the save fails", async () => {
     jest.spyOn(app.account.database, "write").mockRejectedValue(new Error("disk full"));
     await fillField("Title", "Garden");

@@ -12,7 +12,7 @@ import {
   suggestTitle,
 } from "../../domain/captures/conversion";
 import { convertCapture } from "../../storage/captureConversion";
-import { useDatabaseMutation } from "../common/useDatabaseMutation";
+import { useFormMutation } from "../common/useFormMutation";
 import { useSaveForm } from "../common/useSaveForm";
 
 /** The Sort Wizard's form. It starts over whenever `capture` is another one. */
@@ -21,7 +21,7 @@ export function useConversionForm({ capture, resumeProps, onConverted }) {
   const { haptics } = useServices();
   const defaultValues = useMemo(() => suggestConversion(capture, clock), [capture, clock]);
   const due = useMemo(() => findCaptureDue(capture, clock.timeZone), [capture, clock]);
-  const runConvert = useDatabaseMutation(convertCapture, { undoMessage: "Capture sorted" });
+  const runConvert = useFormMutation(convertCapture, { undoMessage: "Capture sorted" });
 
   const form = useSaveForm({
     schema: conversionSchema,

@@ -12,7 +12,8 @@ import { foldText } from "../../domain/search/searchText";
 import { removeNoteBlock, renameCategory } from "../../storage/notes";
 import { attachNote } from "../../storage/resources";
 import { createTask } from "../../storage/tasks";
-import { useDatabaseAction, useDatabaseMutation } from "../common/useDatabaseMutation";
+import { useDatabaseAction } from "../common/useDatabaseMutation";
+import { useFormMutation } from "../common/useFormMutation";
 import { useRecordForm } from "../common/useRecordForm";
 import { useSaveForm } from "../common/useSaveForm";
 import { useCategories, useNoteSuggestionsQuery } from "./noteQueries";
@@ -53,7 +54,7 @@ export function useRenameCategoryForm({ category, onRenamed }) {
   const otherNames = useCategories()
     .map(({ name }) => name)
     .filter((name) => name !== category);
-  const runRename = useDatabaseMutation(renameCategory, { undoMessage: "Category renamed" });
+  const runRename = useFormMutation(renameCategory, { undoMessage: "Category renamed" });
   return useSaveForm({
     schema: categoryFormSchema,
     defaultValues: { name: category },
