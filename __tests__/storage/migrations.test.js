@@ -1,5 +1,7 @@
 import { openDatabase } from "../../storage/database";
+import { countTaskFocusMinutes } from "../../storage/focusSessions";
 import { USER_MIGRATIONS } from "../../storage/migrations";
+import { CREATE_FOCUS_SESSION_TASK_INDEX } from "../../storage/migrations/createFocusSessionTaskIndex";
 import { CREATE_NOTE_TITLE_SEARCH_TABLE } from "../../storage/migrations/createNoteTitleSearchTable";
 import { listNoteSuggestions } from "../../storage/noteLists";
 import { addTestShortcuts } from "../../test/database";
@@ -33,5 +35,37 @@ describe("a note that was indexed and renamed before titles had their own search
     const { notes } = await database.runRead(listNoteSuggestions, { searchText, limit: 5 });
 
     expect(notes.map((note) => note.title)).toEqual(expectedTitles);
+  });
+});
+
+describe("data that was stored before focus sessions were indexed by task", () => {
+  const SESSIONS_SCRIPT = `
+    INSERT INTO tasks (id, createdAt, updatedAt, title, "order", done, repeat, description)
+      VALUES ('task', '', '', 'Dig', 0, 0, 'none', '');
+    INSERT INTO focusSessions
+      (id, createdAt, updatedAt, projectId, taskId, plannedMin, startedAt, completed, pointsAwarded)
+      VALUES ('session-1', '', '', 'project', 'task', 25, '', 1, 25),
+             ('session-2', '', '', 'project', 'task', 15, '', 1, 15),
+             ('session-3', '', '', 'project', NULL, 45, '', 1, 45);
+    INSERT INTO pendingChanges (collection, id, updatedAt) VALUES ('focusSessions', 'session-3', '');
+    INSERT INTO deviceState VALUES ('recentSearches', '["kale"]');`;
+
+  test.each([
+    ["tasks", [{ title: "Dig" }]],
+    ["focusSessions", [{ taskId: "task" }, { taskId: "task" }, { taskId: null }]],
+    ["pendingChanges", [{ id: "session-3" }]],
+    ["deviceState", [{ value: '["kale"]' }]],
+  ])("keeps its rows in %s", async (table, expectedRows) => {
+    const database = await migrateStoredData(CREATE_FOCUS_SESSION_TASK_INDEX, SESSIONS_SCRIPT);
+
+    const rows = await database.read((reader) => reader.selectRows(`SELECT * FROM ${table}`));
+
+    expect(rows).toMatchObject(expectedRows);
+  });
+
+  test("counts toward a task's focus minutes", async () => {
+    const database = await migrateStoredData(CREATE_FOCUS_SESSION_TASK_INDEX, SESSIONS_SCRIPT);
+
+    expect(await database.runRead(countTaskFocusMinutes, "task")).toBe(40);
   });
 });
