@@ -1,6 +1,5 @@
 import { useChecklistTaskForm } from "../../hooks/notes/noteForms";
-import { TaskTitleField } from "../tasks";
-import { TaskLocationRows } from "../tasks/TaskLocationRows";
+import { TaskLocationRows, TaskTitleField } from "../tasks";
 import { FormSheet, ListGroup } from "../ui";
 
 export function ChecklistTaskSheet({ noteId, block, fields, onCreated }) {

@@ -1,6 +1,6 @@
 import Svg, { Path } from "react-native-svg";
 
-import { useIconSize } from "../ui/Icon";
+import { useIconSize } from "../ui";
 
 /** Google's "G", in the colors that its branding guidelines require. */
 export function GoogleMark() {

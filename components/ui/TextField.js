@@ -1,7 +1,8 @@
 import { useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { LENGTH_COUNTER_RATIO } from "../../constants/limits";
+import { useFontScale } from "../../context/fontScale";
 import { createThemedStyles } from "../../context/theme";
 import { radius, spacing, typography } from "../../design";
 import { formatExcessLength } from "../../domain/fieldSchemas";
@@ -31,7 +32,7 @@ function getWrappingProps({
  */
 export function TextField({ label, value, error, lengthLimit, onBlur, style, ...inputProps }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isFocused, setIsFocused] = useState(false);
   const length = lengthLimit ? countCodePoints(value.trim()) : 0;
   const hasCounter = Boolean(lengthLimit) && length >= lengthLimit * LENGTH_COUNTER_RATIO;

@@ -23,7 +23,7 @@ export { FormUrlField, URL_INPUT_PROPS } from "./FormUrlField";
 export { FullTitle, getHeaderTitle } from "./FullTitle";
 export { GateIllustration } from "./GateIllustration";
 export { HighlightedText } from "./HighlightedText";
-export { Icon } from "./Icon";
+export { Icon, useIconSize } from "./Icon";
 export { IconButton } from "./IconButton";
 export { Illustration } from "./Illustration";
 export { Leaf } from "./Leaf";
