@@ -5,7 +5,7 @@ import { deleteProject, harvestProject } from "../../storage/projects";
 import { attachNote } from "../../storage/resources";
 import { createProjectWithTasks } from "../../test/factories";
 import { createTestNote } from "../../test/noteFactories";
-import { advanceTime, createTestApp, pressControl } from "../../test/renderApp";
+import { advanceTime, createTestApp, fillField, pressControl } from "../../test/renderApp";
 
 let app, project, task;
 
@@ -26,6 +26,19 @@ test("opening a note twice, as a double tap does, needs one Back", async () => {
   const note = await createTestNote(app.database, "Soil");
   await app.renderAt("/notes");
   act(() => openItem({ type: "note", id: note.id }));
+  act(() => openItem({ type: "note", id: note.id }));
+
+  await pressControl("Back");
+
+  expect(screen).toHavePathname("/notes");
+});
+
+test("opening a new note from its own editor needs one Back", async () => {
+  await app.renderAt("/notes");
+  await pressControl("New note");
+  await fillField("Title", "Soil");
+  await advanceTime(1000);
+  const [note] = await app.database.listRecords("notes");
   act(() => openItem({ type: "note", id: note.id }));
 
   await pressControl("Back");

@@ -1,5 +1,5 @@
-import { useLocalSearchParams } from "expo-router";
-import { useState } from "react";
+import { useLocalSearchParams, useNavigation } from "expo-router";
+import { useEffect, useState } from "react";
 import { v4 as createUuid } from "uuid";
 
 import { NEW_NOTE_PARAMETER } from "../../constants/notes";
@@ -28,6 +28,13 @@ export function useNoteEditorController() {
   const [newNoteId] = useState(newNote?.id);
   const noteQuery = useNoteDetailQuery(newNoteId ?? parameters.id);
   if (newNote && noteQuery.data) setNewNote(null);
+
+  // The route takes the id of a saved new note, so a link to that note opens no second editor.
+  const navigation = useNavigation();
+  const isNewNoteSaved = Boolean(newNoteId) && !newNote;
+  useEffect(() => {
+    if (isNewNoteSaved) navigation.setParams({ id: newNoteId });
+  }, [isNewNoteSaved, navigation, newNoteId]);
 
   return {
     noteQuery,
