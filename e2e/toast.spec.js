@@ -34,3 +34,12 @@ test("with large text, a tall sheet moves its header below a toast", async ({ pa
 
   await expect.poll(() => measureGap(getToast(page), getControl(page, "Close"))).toBeGreaterThan(0);
 });
+
+test("the camera moves its header below a toast", async ({ page }) => {
+  await pressControl(page, "Sort Sow beans");
+  await pressControl(page, "Add task");
+
+  await pressControl(page, "Capture a photo");
+
+  await expect.poll(() => measureGap(getToast(page), getControl(page, "Back"))).toBeGreaterThan(0);
+});

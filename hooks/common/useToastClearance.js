@@ -6,13 +6,18 @@ import { scheduleOnRN } from "react-native-worklets";
 import { useToastStore } from "../../context/toast";
 import { spacing } from "../../design";
 
+/** Returns the height that a toast at the top of the window takes, or 0 without one. */
+export function useToastInset() {
+  return useToastStore(({ height }) => (height > 0 ? height + spacing.sm : 0));
+}
+
 /**
  * Returns the props that keep a sheet's header below a toast at the top of the window. `topInset`
  * never shrinks, so the sheet does not move under a finger when the toast times out.
  */
 export function useToastClearance() {
   const minTopInset = useSafeAreaInsets().top + spacing.md;
-  const neededClearance = useToastStore(({ height }) => (height > 0 ? height + spacing.sm : 0));
+  const neededClearance = useToastInset();
   const [clearance, setClearance] = useState(neededClearance);
   const animatedPosition = useSharedValue(Infinity);
 
