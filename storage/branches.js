@@ -1,6 +1,6 @@
 import { saveEditedFields } from "./editorWrites";
 import { assertProjectEditable, requireEditableRecord } from "./projects";
-import { deleteMatchingRecords, deleteRecord, saveRecord, updateRecord } from "./writePath";
+import { deleteMatchingRecords, deleteRecord, saveRecord, saveRecords } from "./writePath";
 
 export function listBranches(reader, projectId) {
   return reader.selectRows(
@@ -30,9 +30,10 @@ export async function moveBranch(transaction, { id, toIndex }) {
     (other) => other.id !== id,
   );
   branches.splice(toIndex, 0, branch);
-  for (const [order, { id: branchId }] of branches.entries()) {
-    await updateRecord(transaction, "branches", branchId, { order });
-  }
+  const drafts = branches.flatMap((other, order) =>
+    other.order === order ? [] : { ...other, order },
+  );
+  await saveRecords(transaction, "branches", drafts);
 }
 
 /** Also deletes the branch's tasks. */

@@ -7,7 +7,7 @@ import { createNote } from "./notes";
 import { createProject } from "./projects";
 import { createResource } from "./resources";
 import { createTask } from "./tasks";
-import { requireRecord, updateRecord } from "./writePath";
+import { requireRecord, updateStoredRecord } from "./writePath";
 
 function createNoteTarget(transaction, capture, { title, projectId }) {
   const body = getCaptureBody({ text: omitTitleLine(capture.text, title), url: capture.url });
@@ -63,7 +63,7 @@ export async function convertCapture(transaction, { id, values, timeZone }) {
 
   const { targetType, ...targetValues } = conversionSchema.parse(values);
   const target = await TARGET_CREATORS[targetType](transaction, capture, targetValues, timeZone);
-  await updateRecord(transaction, "captures", id, {
+  await updateStoredRecord(transaction, "captures", capture, {
     status: "sorted",
     sortedToType: targetType,
     sortedToId: target.id,

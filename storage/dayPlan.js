@@ -1,10 +1,10 @@
 import { MAX_LENGTH } from "../constants/limits";
 import { addLocalDays } from "../domain/dates";
 import { truncateText } from "../domain/text";
-import { createCalendarBlock } from "./calendarBlocks";
 import { listBlockOccurrences } from "./calendarOccurrences";
 import { listDueTasks } from "./taskLists";
 import { rescheduleTasks } from "./tasks";
+import { saveRecords } from "./writePath";
 
 /**
  * Returns the `occurrences` of today and tomorrow, and the open `tasks` that are due by today and
@@ -30,10 +30,11 @@ export async function readPlanInputs(reader, { today, now, timeZone }) {
 
 /** Stores blocks from `planDay`. The tasks of `tomorrowBlocks` become due tomorrow. */
 export async function savePlan(transaction, { todayBlocks, tomorrowBlocks, today, timeZone }) {
-  for (const { task, start, end } of [...todayBlocks, ...tomorrowBlocks]) {
+  const drafts = [...todayBlocks, ...tomorrowBlocks].map(({ task, start, end }) => {
     const title = truncateText(task.title, MAX_LENGTH.calendarBlockTitle);
-    await createCalendarBlock(transaction, { title, start, end, timeZone, taskId: task.id });
-  }
+    return { title, start, end, timeZone, taskId: task.id };
+  });
+  await saveRecords(transaction, "calendarBlocks", drafts);
   await rescheduleTasks(transaction, {
     ids: tomorrowBlocks.map((block) => block.task.id),
     dueDate: addLocalDays(today, 1),

@@ -2,7 +2,7 @@ import { pick } from "es-toolkit/object/pick";
 import { isEqual } from "es-toolkit/predicate/isEqual";
 
 import { findRecord } from "./recordTables";
-import { requireRecord, saveRecord, updateRecord } from "./writePath";
+import { requireRecord, saveRecord, updateStoredRecord } from "./writePath";
 
 export function saveConflictCopy(transaction, collection, record) {
   return saveRecord(transaction, "conflictCopies", { collection, recordId: record.id, record });
@@ -38,5 +38,5 @@ export async function saveEditedFields(transaction, collection, { id, values, lo
   );
 
   if (hasConflict) await saveConflictCopy(transaction, collection, stored);
-  return updateRecord(transaction, collection, id, pick(values, editedFields));
+  return updateStoredRecord(transaction, collection, stored, pick(values, editedFields));
 }

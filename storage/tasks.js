@@ -15,6 +15,7 @@ import {
   saveRecord,
   saveRecords,
   updateRecord,
+  updateStoredRecord,
 } from "./writePath";
 
 const NEXT_INSTANCE_NAMESPACE = "5b9d7c1e-3a48-4f62-b0d5-9e27c4a1f836";
@@ -70,7 +71,8 @@ export async function setTaskDone(transaction, { id, done, timeZone }) {
   if (task.done === done) return task;
   if (!done) await deleteUneditedNextInstance(transaction, task);
   else if (task.repeat !== "none") await createNextInstance(transaction, task, timeZone);
-  return saveRecord(transaction, "tasks", { ...task, done, doneAt: done ? transaction.now : null });
+  const doneAt = done ? transaction.now : null;
+  return updateStoredRecord(transaction, "tasks", task, { done, doneAt });
 }
 
 export async function clearTaskRepeat(transaction, id) {
@@ -115,14 +117,16 @@ export async function moveTask(transaction, { id, projectId, branchId }) {
 export async function reorderTasks(transaction, ids) {
   const tasks = sortBy(await findRecords(transaction, "tasks", ids), ["order"]);
   const orderedTasks = sortBy(tasks, [(task) => ids.indexOf(task.id)]);
+  const drafts = [];
   let order = -Infinity;
   for (const [index, task] of orderedTasks.entries()) {
     // Tasks that two devices added can have equal values.
     order = Math.max(order + 1, tasks[index].order);
     if (order === task.order) continue;
     await assertProjectEditable(transaction, task.projectId);
-    await saveRecord(transaction, "tasks", { ...task, order });
+    drafts.push({ ...task, order });
   }
+  await saveRecords(transaction, "tasks", drafts);
 }
 
 export async function deleteTask(transaction, id) {

@@ -89,6 +89,14 @@ export async function saveRecord(transaction, collection, draft) {
   return record;
 }
 
+async function storeChange(transaction, change, previousTimes) {
+  const { collection, after } = change;
+  transaction.localChanges.push(change);
+  await storeRecords(transaction, collection, [after]);
+  await markPending(transaction, collection, [after], previousTimes);
+  return after;
+}
+
 /**
  * Creates a record that another device can generate too. If this device has never held `draft.id`,
  * the record is stamped so that it loses to any edit or delete (docs/sync.md, A8).
@@ -97,12 +105,8 @@ export async function saveGeneratedRecord(transaction, collection, draft) {
   const previousTimes = await findVersionTimes(transaction, collection, [draft.id]);
   const createdAt = getNextUpdatedAt(transaction.now, previousTimes.get(draft.id));
   const updatedAt = previousTimes.has(draft.id) ? createdAt : GENERATED_UPDATED_AT;
-  const record = { id: draft.id, createdAt, updatedAt, ...parseContent(collection, draft) };
-
-  transaction.localChanges.push({ collection, before: null, after: record });
-  await storeRecords(transaction, collection, [record]);
-  await markPending(transaction, collection, [record], previousTimes);
-  return record;
+  const after = { id: draft.id, createdAt, updatedAt, ...parseContent(collection, draft) };
+  return storeChange(transaction, { collection, before: null, after }, previousTimes);
 }
 
 /** Tells whether `record` still has the stamp that `saveGeneratedRecord` gave it. */
@@ -110,11 +114,22 @@ export function isUneditedGeneratedRecord({ createdAt, updatedAt }) {
   return updatedAt === GENERATED_UPDATED_AT || updatedAt === createdAt;
 }
 
+/** `updateRecord` for a record that this transaction has read, and has not changed since. */
+export async function updateStoredRecord(transaction, collection, stored, changes) {
+  const draft = { ...stored, ...changes };
+  if (isEqual(draft, stored)) return stored;
+
+  const { id, createdAt } = stored;
+  const updatedAt = getNextUpdatedAt(transaction.now, stored.updatedAt);
+  const after = { id, createdAt, updatedAt, ...parseContent(collection, draft) };
+  const previousTimes = new Map([[id, stored.updatedAt]]);
+  return storeChange(transaction, { collection, before: stored, after }, previousTimes);
+}
+
 /** Changes some fields of an existing record. A change to equal values writes nothing. */
 export async function updateRecord(transaction, collection, id, changes) {
   const stored = await requireRecord(transaction, collection, id);
-  const draft = { ...stored, ...changes };
-  return isEqual(draft, stored) ? stored : saveRecord(transaction, collection, draft);
+  return updateStoredRecord(transaction, collection, stored, changes);
 }
 
 /** Deletes the records with these `ids`. An id without a record is ignored. */
