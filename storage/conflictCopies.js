@@ -90,6 +90,13 @@ export async function findConflicts(reader, recordIds) {
     });
 }
 
+/** Returns the latest `limit` conflicts. */
+export async function listConflictPage(reader, limit) {
+  const recordIds = await listAllConflictedIds(reader);
+  const conflicts = await findConflicts(reader, recordIds.slice(0, limit));
+  return { conflicts, hasMore: recordIds.length > limit };
+}
+
 /** Makes the copy `id` the current version. The version that it replaces becomes a copy. */
 export async function restoreConflictCopy(transaction, id) {
   const copy = await requireRecord(transaction, "conflictCopies", id);

@@ -38,7 +38,7 @@ function addDerivedFields(reader, collection, records, apiUrl) {
   return records.map((capture) => ({ ...capture, ...describeMedia(capture.mediaPath, apiUrl) }));
 }
 
-async function readPage(reader, { collection, afterId, userId, apiUrl }) {
+async function readRecordPage(reader, { collection, afterId, userId, apiUrl }) {
   const sql = `SELECT * FROM ${collection} WHERE id > ? ORDER BY id LIMIT ?`;
   const stored = await selectRecords(reader, sql, [afterId, PAGE_SIZE]);
   const pendingIds = await findPendingIds(
@@ -55,6 +55,14 @@ async function readPage(reader, { collection, afterId, userId, apiUrl }) {
   }));
 }
 
+async function readMediaPage(reader, { afterPath, apiUrl }) {
+  const rows = await reader.selectRows(
+    "SELECT DISTINCT mediaPath FROM mediaReferences WHERE mediaPath > ? ORDER BY mediaPath LIMIT ?",
+    [afterPath, PAGE_SIZE],
+  );
+  return rows.map(({ mediaPath }) => describeMedia(mediaPath, apiUrl));
+}
+
 function listNoteLinks(note) {
   const targetIds = new Set(note.links.map((link) => link.toNoteId).filter(Boolean));
   return [...targetIds].map((toNoteId) => ({
@@ -69,14 +77,31 @@ function listNoteLinks(note) {
 export async function writeJsonExport({ database, apiUrl, appendChunk }) {
   const user = await database.read(getUser);
 
-  async function visitPages(collection, visitPage) {
-    let afterId = "";
-    while (afterId !== null) {
-      const options = { collection, afterId, userId: user.id, apiUrl };
-      const records = await database.read((reader) => readPage(reader, options));
-      await visitPage(records);
-      afterId = records.length === PAGE_SIZE ? records.at(-1).id : null;
-    }
+  /** `readPage` receives the last item of the previous page, or undefined for the first page. */
+  async function visitPages(readPage, visitPage) {
+    let items = [];
+    do {
+      const lastItem = items.at(-1);
+      items = await database.read((reader) => readPage(reader, lastItem));
+      await visitPage(items);
+    } while (items.length === PAGE_SIZE);
+  }
+
+  function visitRecordPages(collection, visitPage) {
+    const readPage = (reader, lastRecord) =>
+      readRecordPage(reader, {
+        collection,
+        afterId: lastRecord?.id ?? "",
+        userId: user.id,
+        apiUrl,
+      });
+    return visitPages(readPage, visitPage);
+  }
+
+  function visitMediaPages(visitPage) {
+    const readPage = (reader, lastMedia) =>
+      readMediaPage(reader, { afterPath: lastMedia?.mediaPath ?? "", apiUrl });
+    return visitPages(readPage, visitPage);
   }
 
   async function writeArray(key, produceItems) {
@@ -93,16 +118,11 @@ export async function writeJsonExport({ database, apiUrl, appendChunk }) {
   await appendChunk(`{"version":${EXPORT_VERSION},"exportedAt":"${new Date().toISOString()}"`);
   await appendChunk(`,\n"user":${JSON.stringify(pick(user, USER_FIELDS))}`);
   for (const collection of COLLECTION_NAMES) {
-    await writeArray(collection, (writeItems) => visitPages(collection, writeItems));
+    await writeArray(collection, (writeItems) => visitRecordPages(collection, writeItems));
   }
   await writeArray("noteLinks", (writeItems) =>
-    visitPages("notes", (notes) => writeItems(notes.flatMap(listNoteLinks))),
+    visitRecordPages("notes", (notes) => writeItems(notes.flatMap(listNoteLinks))),
   );
-  const references = await database.read((reader) =>
-    reader.selectRows("SELECT DISTINCT mediaPath FROM mediaReferences"),
-  );
-  await writeArray("media", (writeItems) =>
-    writeItems(references.map(({ mediaPath }) => describeMedia(mediaPath, apiUrl))),
-  );
+  await writeArray("media", visitMediaPages);
   await appendChunk("}\n");
 }

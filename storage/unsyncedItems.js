@@ -2,6 +2,7 @@
 import { getMediaMimeType } from "../domain/media";
 import { COLLECTION_LABELS, getRecordTitle } from "../domain/recordText";
 import { getCaptureDraft } from "./captures";
+import { listAllConflictedIds } from "./conflictCopies";
 import { countUploads, listRejectedUploads } from "./mediaFiles";
 import { countPendingChanges, listRejectedChanges } from "./pendingChanges";
 
@@ -18,6 +19,13 @@ export async function countUnsyncedItems(reader) {
     uploadCount: uploads.uploadCount,
     rejectedCount,
     totalCount: changes.pendingCount + uploads.uploadCount + rejectedCount + draftCount,
+  };
+}
+
+export async function readSyncCounts(reader) {
+  return {
+    ...(await countUnsyncedItems(reader)),
+    conflictCount: (await listAllConflictedIds(reader)).length,
   };
 }
 

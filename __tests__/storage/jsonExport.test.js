@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { COLLECTION_NAMES } from "../../domain/recordSchemas";
 import { writeJsonExport } from "../../storage/jsonExport";
 import { saveRecords, updateRecord } from "../../storage/writePath";
@@ -89,6 +91,17 @@ test("media is listed by path and URL", async () => {
     { mediaPath, mediaRemoteUrl: `https://api.example.com/media/${MEDIA_ID}` },
   ]);
 });
+
+test.each([250, 501])(
+  "%i files that two captures share are each listed once",
+  async (fileCount) => {
+    const mediaPaths = Array.from({ length: fileCount }, () => `media/${randomUUID()}.jpg`).sort();
+    const drafts = mediaPaths.map((mediaPath) => ({ kind: "image", mediaPath }));
+    await database.runWrite(saveRecords, "captures", [...drafts, ...drafts]);
+
+    expect((await readExport()).media.map(({ mediaPath }) => mediaPath)).toEqual(mediaPaths);
+  },
+);
 
 test("the user has no key reference and no device id", async () => {
   expect((await readExport()).user).toEqual({ ...TEST_USER, aiProvider: "none", lastSyncAt: null });

@@ -1,11 +1,7 @@
 import { keepPreviousData } from "@tanstack/react-query";
 
 import { COLLECTION_NAMES } from "../../domain/recordSchemas";
-import {
-  findConflicts,
-  listAllConflictedIds,
-  listConflictedIds,
-} from "../../storage/conflictCopies";
+import { findConflicts, listConflictedIds, listConflictPage } from "../../storage/conflictCopies";
 import { useDatabaseQuery } from "../common/useDatabaseQuery";
 
 /** Returns those of `recordIds` that have a conflict copy. */
@@ -33,11 +29,7 @@ export function useConflictPageQuery(limit) {
   return useDatabaseQuery({
     queryKey: ["conflictPage", limit],
     tables: COLLECTION_NAMES,
-    async read(reader) {
-      const recordIds = await listAllConflictedIds(reader);
-      const conflicts = await findConflicts(reader, recordIds.slice(0, limit));
-      return { conflicts, hasMore: recordIds.length > limit };
-    },
+    read: (reader) => listConflictPage(reader, limit),
     placeholderData: keepPreviousData,
   });
 }

@@ -1,9 +1,11 @@
 import { CREATE_DEVICE_STATE_TABLE } from "./createDeviceStateTable";
 import { CREATE_FOCUS_SESSION_TASK_INDEX } from "./createFocusSessionTaskIndex";
 import { CREATE_MEDIA_FILES_TABLE } from "./createMediaFilesTable";
+import { CREATE_MEDIA_PATH_INDEX } from "./createMediaPathIndex";
 import { CREATE_NOTE_INDEX_TABLES } from "./createNoteIndexTables";
 import { CREATE_NOTE_TITLE_SEARCH_TABLE } from "./createNoteTitleSearchTable";
 import { CREATE_RECORD_TABLES } from "./createRecordTables";
+import { CREATE_REJECTED_CHANGE_INDEX } from "./createRejectedChangeIndex";
 import { CREATE_SEARCH_TABLES } from "./createSearchTables";
 import { CREATE_SYNC_TABLES } from "./createSyncTables";
 
@@ -20,6 +22,8 @@ export const USER_MIGRATIONS = [
   CREATE_SEARCH_TABLES,
   CREATE_NOTE_TITLE_SEARCH_TABLE,
   CREATE_FOCUS_SESSION_TASK_INDEX,
+  CREATE_MEDIA_PATH_INDEX,
+  CREATE_REJECTED_CHANGE_INDEX,
 ];
 
 export async function applyMigrations(driver, migrations) {
