@@ -4,8 +4,11 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Touchable } from "../../components/ui/Touchable";
 import { openSheet } from "../../context/sheets";
 import { EVERY_WEEKDAY } from "../../domain/habits/habitSchedule";
+import { saveConflictCopy } from "../../storage/editorWrites";
 import { setHabitLog } from "../../storage/habitLogs";
-import { deleteRecords, updateRecord } from "../../storage/writePath";
+import { listPendingChanges, markRejected } from "../../storage/pendingChanges";
+import { archiveProject } from "../../storage/projects";
+import { deleteRecords, saveRecords, updateRecord } from "../../storage/writePath";
 import { advanceTime, createTestApp, pressControl } from "../../test/renderApp";
 
 // Each row renders a `Touchable` whose label starts with the row's name.
@@ -17,6 +20,7 @@ jest.mock("../../components/ui/Touchable", () => ({
 jest.mock("../../hooks/account/usePreloadedTabCount", () => ({ usePreloadedTabCount: () => 0 }));
 
 const PROJECT_ID = "5b0e2f7a-3c41-4d8e-9f16-7a2c4e6b8d01";
+const NOTE_ID = "8e1d4c7b-2a59-4f36-b0c8-1d3f5a7c9e02";
 const ROW_NAMES = ["Alder", "Birch", "Cedar"];
 const LISTS = [
   {
@@ -26,10 +30,63 @@ const LISTS = [
     buildDraft: (title) => ({ title, projectId: PROJECT_ID }),
   },
   {
+    screenName: "A project's links",
+    url: `/projects/${PROJECT_ID}`,
+    showList: () => pressControl("Roots", "tab"),
+    collection: "resources",
+    buildDraft: (label) => ({
+      label,
+      kind: "link",
+      url: "https://example.com",
+      projectId: PROJECT_ID,
+    }),
+  },
+  {
+    screenName: "A project's notes",
+    url: `/projects/${PROJECT_ID}`,
+    showList: () => pressControl("Roots", "tab"),
+    collection: "notes",
+    buildDraft: (title) => ({ title, projectId: PROJECT_ID }),
+  },
+  {
+    screenName: "A project's habits",
+    url: `/projects/${PROJECT_ID}`,
+    showList: () => pressControl("Linked", "tab"),
+    collection: "habits",
+    buildDraft: (name) => ({ name, weekdays: EVERY_WEEKDAY, projectId: PROJECT_ID }),
+  },
+  {
     screenName: "Today's tasks",
     url: "/today",
     collection: "tasks",
     buildDraft: (title) => ({ title, dueDate: "2027-01-12" }),
+  },
+  {
+    screenName: "Upcoming tasks",
+    url: "/today",
+    showList: () => pressControl("Upcoming", "tab"),
+    collection: "tasks",
+    buildDraft: (title) => ({ title, dueDate: "2027-01-14" }),
+  },
+  {
+    screenName: "Undated tasks",
+    url: "/today",
+    showList: () => pressControl("Anytime", "tab"),
+    collection: "tasks",
+    buildDraft: (title) => ({ title }),
+  },
+  {
+    screenName: "Done tasks",
+    url: "/today",
+    showList: () => pressControl("Done", "tab"),
+    collection: "tasks",
+    buildDraft: (title) => ({ title, done: true, doneAt: "2027-01-11T09:00:00.000Z" }),
+  },
+  {
+    screenName: "Today's reminders",
+    url: "/today",
+    collection: "reminders",
+    buildDraft: (text) => ({ text, fireAt: "2027-01-12T18:00:00.000Z" }),
   },
   {
     screenName: "Today's habits",
@@ -49,6 +106,32 @@ const LISTS = [
     url: "/inbox",
     collection: "captures",
     buildDraft: (text) => ({ kind: "text", text }),
+  },
+  {
+    screenName: "Sorted captures",
+    url: "/inbox",
+    showList: () => fireEvent.press(screen.getByLabelText(/^Sorted/)),
+    collection: "captures",
+    buildDraft: (text) => ({
+      kind: "text",
+      text,
+      status: "sorted",
+      sortedToType: "project",
+      sortedToId: PROJECT_ID,
+    }),
+  },
+  {
+    screenName: "Search results",
+    url: "/search",
+    showList: () => fireEvent.changeText(screen.getByLabelText("Search everything"), "tree"),
+    collection: "tasks",
+    buildDraft: (title) => ({ title, description: "A tree" }),
+  },
+  {
+    screenName: "Backlinks",
+    url: `/notes/${NOTE_ID}`,
+    collection: "notes",
+    buildDraft: (title) => ({ title, blocks: [{ type: "paragraph", text: "See [[Index]]" }] }),
   },
   {
     screenName: "Calendar",
@@ -84,10 +167,18 @@ async function listRenderedRows(action) {
   return ROW_NAMES.filter((name) => labels.some((label) => label.startsWith(name)));
 }
 
-describe.each(LISTS)("$screenName", ({ url, collection, buildDraft }) => {
+/** Without its rows, a list would pass a test that expects none to render. */
+function expectRowsOnScreen() {
+  for (const name of ROW_NAMES) {
+    expect(screen.getAllByText(name, { includeHiddenElements: true })[0]).toBeOnTheScreen();
+  }
+}
+
+describe.each(LISTS)("$screenName", ({ url, showList, collection, buildDraft }) => {
   async function openList() {
     const { database, renderAt } = await createTestApp();
     await database.saveRecord("projects", { id: PROJECT_ID, title: "Garden" });
+    await database.saveRecord("notes", { id: NOTE_ID, title: "Index" });
     const records = [];
     for (const name of ROW_NAMES) {
       jest.advanceTimersByTime(1000);
@@ -95,6 +186,9 @@ describe.each(LISTS)("$screenName", ({ url, collection, buildDraft }) => {
     }
     await renderAt(url);
     await advanceTime(1000);
+    await showList?.();
+    await advanceTime(1000);
+    expectRowsOnScreen();
     return { database, birchId: records[1].id };
   }
 
@@ -163,6 +257,55 @@ test("deleting a focus session renders none of the others", async () => {
   );
 
   expect(rowNames).toEqual([]);
+});
+
+test("archiving an inactive project renders none of the review's other projects", async () => {
+  const { database, renderAt } = await createTestApp();
+  const time = "2026-10-01T09:00:00.000Z";
+  const drafts = ROW_NAMES.map((title) => ({ title, createdAt: time, updatedAt: time }));
+  const projects = await database.runWrite(saveRecords, "projects", drafts, {
+    keepsUpdatedAt: true,
+  });
+  await renderAt("/review");
+  await advanceTime(1000);
+  expectRowsOnScreen();
+
+  const rowNames = await listRenderedRows(() => database.runWrite(archiveProject, projects[1].id));
+
+  expect(rowNames).toEqual([]);
+});
+
+test("editing a conflicted record renders only its comparison", async () => {
+  const { database, renderAt } = await createTestApp();
+  const drafts = ROW_NAMES.map((title) => ({ title }));
+  const tasks = await database.runWrite(saveRecords, "tasks", drafts);
+  for (const task of tasks) await database.runWrite(saveConflictCopy, "tasks", task);
+  await renderAt("/profile/conflicts");
+  await advanceTime(1000);
+  expectRowsOnScreen();
+
+  const labels = await listRenderedLabels(() =>
+    database.runWrite(updateRecord, "tasks", tasks[1].id, { title: "Birch bark" }),
+  );
+
+  expect(labels.filter((label) => label === "Restore")).toEqual(["Restore"]);
+});
+
+test("editing a rejected record renders none of the other rejected items", async () => {
+  const { database, renderAt } = await createTestApp();
+  const drafts = ROW_NAMES.map((title) => ({ title }));
+  const tasks = await database.runWrite(saveRecords, "tasks", drafts);
+  const changes = await database.runRead(listPendingChanges, { afterSequence: 0, limit: 3 });
+  for (const change of changes) await database.runWrite(markRejected, change, "It is too large.");
+  await renderAt("/profile/unsynced");
+  await advanceTime(1000);
+  expectRowsOnScreen();
+
+  const labels = await listRenderedLabels(() =>
+    database.runWrite(updateRecord, "tasks", tasks[1].id, { title: "Birch bark" }),
+  );
+
+  expect(labels.filter((label) => label.startsWith("Open "))).toEqual([]);
 });
 
 test("opening a form renders its controls once", async () => {

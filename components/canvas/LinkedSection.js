@@ -10,19 +10,18 @@ import { buildRemindAction, openItem } from "../../hooks/common/itemActions";
 import { useProjectLinksQuery } from "../../hooks/projects/useProjectLinksQuery";
 import { OccurrenceGroup } from "../calendar";
 import { ReminderRow } from "../reminders";
-import { AddRow, Banner, ListGroup, ListRow } from "../ui";
+import { AddRow, Banner, ListGroup, ListRow, memoizeRow } from "../ui";
 
-function renderItemRow(type, record, description) {
+const LinkedItemRow = memoizeRow(function LinkedItemRow({ type, record, description }) {
   return (
     <ListRow
       description={description}
       icon={ITEM_ICONS[type]}
-      key={record.id}
       label={record[ITEM_TYPES[type].titleField]}
       onPress={() => openItem({ type, id: record.id })}
     />
   );
-}
+});
 
 export function LinkedSection({ project, isReadOnly }) {
   const clock = useClock();
@@ -43,13 +42,16 @@ export function LinkedSection({ project, isReadOnly }) {
     <>
       {(habits.length > 0 || !isReadOnly) && (
         <ListGroup title="Habits that water it">
-          {habits.map((habit) =>
-            renderItemRow(
-              "habit",
-              habit,
-              habit.archived ? "Archived" : formatWeekdays(habit.weekdays, clock.firstWeekday),
-            ),
-          )}
+          {habits.map((habit) => (
+            <LinkedItemRow
+              description={
+                habit.archived ? "Archived" : formatWeekdays(habit.weekdays, clock.firstWeekday)
+              }
+              key={habit.id}
+              record={habit}
+              type="habit"
+            />
+          ))}
           {!isReadOnly && (
             <AddRow
               label="Add a habit"
@@ -60,7 +62,9 @@ export function LinkedSection({ project, isReadOnly }) {
       )}
       {notes.length > 0 && (
         <ListGroup title="Notes">
-          {notes.map((note) => renderItemRow("note", note, note.category))}
+          {notes.map((note) => (
+            <LinkedItemRow description={note.category} key={note.id} record={note} type="note" />
+          ))}
         </ListGroup>
       )}
       <ListGroup title="Reminders">

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
 import { getCaptureTitle } from "../../domain/captures/captureText";
-import { Card, Divider, MenuButton } from "../ui";
+import { Card, Divider, memoizeRow, MenuButton } from "../ui";
 import { CapturePreview } from "./CapturePreview";
 import { TargetRow } from "./TargetRow";
 
-export function SortedCaptureRow({ capture, actions }) {
+export const SortedCaptureRow = memoizeRow(function SortedCaptureRow({ capture, actions }) {
   return (
     <Card style={styles.card}>
       <View style={styles.preview}>
@@ -20,7 +20,7 @@ export function SortedCaptureRow({ capture, actions }) {
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { marginBottom: 10, paddingHorizontal: 14, paddingVertical: 0 },

@@ -2,11 +2,11 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../design";
 import { COLLECTION_LABELS } from "../../domain/recordText";
-import { Text } from "../ui";
+import { memoizeRow, Text } from "../ui";
 import { VersionComparison } from "./VersionComparison";
 
 /** One item, with a comparison for each of its conflict copies. */
-export function ConflictGroup({ conflict, actions }) {
+export const ConflictGroup = memoizeRow(function ConflictGroup({ conflict, actions }) {
   return (
     <View style={styles.group}>
       <View>
@@ -22,6 +22,6 @@ export function ConflictGroup({ conflict, actions }) {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ group: { gap: spacing.sm, paddingBottom: spacing.md } });

@@ -7,7 +7,28 @@ import { joinSpanText } from "../../domain/textSpans";
 import { openItem } from "../../hooks/common/itemActions";
 import { usePageLimit } from "../../hooks/common/usePageLimit";
 import { useBacklinksQuery } from "../../hooks/notes/noteQueries";
-import { HighlightedText, ListGroup, Text, TextButton, Touchable } from "../ui";
+import { HighlightedText, ListGroup, memoizeRow, Text, TextButton, Touchable } from "../ui";
+
+const BacklinkRow = memoizeRow(function BacklinkRow({ backlink }) {
+  const { id, title, sentenceSpans } = backlink;
+  return (
+    <Touchable
+      label={`${title}, ${joinSpanText(sentenceSpans)}`}
+      onPress={() => openItem({ type: "note", id })}
+      style={styles.row}
+    >
+      <Text numberOfLines={2} variant="bodyStrong">
+        {title}
+      </Text>
+      <HighlightedText
+        color="textSecondary"
+        numberOfLines={3}
+        spans={sentenceSpans}
+        variant="supporting"
+      />
+    </Touchable>
+  );
+});
 
 export function BacklinksPanel({ noteId }) {
   const { limit, raiseLimit } = usePageLimit(BACKLINK_PAGE_SIZE);
@@ -16,23 +37,8 @@ export function BacklinksPanel({ noteId }) {
 
   return (
     <ListGroup title={`${formatCount(totalCount, "note links", "notes link")} here`}>
-      {backlinks.map(({ id, title, sentenceSpans }) => (
-        <Touchable
-          key={id}
-          label={`${title}, ${joinSpanText(sentenceSpans)}`}
-          onPress={() => openItem({ type: "note", id })}
-          style={styles.row}
-        >
-          <Text numberOfLines={2} variant="bodyStrong">
-            {title}
-          </Text>
-          <HighlightedText
-            color="textSecondary"
-            numberOfLines={3}
-            spans={sentenceSpans}
-            variant="supporting"
-          />
-        </Touchable>
+      {backlinks.map((backlink) => (
+        <BacklinkRow backlink={backlink} key={backlink.id} />
       ))}
       {backlinks.length < totalCount && <TextButton label="Show more" onPress={raiseLimit} />}
     </ListGroup>

@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { ITEM_TYPES } from "../../constants/itemTypes";
 import { spacing } from "../../design";
 import { openItem } from "../../hooks/common/itemActions";
-import { Card, Text, TextButton } from "../ui";
+import { Card, memoizeRow, Text, TextButton } from "../ui";
 
-export function RejectedItemCard({ item }) {
+export const RejectedItemCard = memoizeRow(function RejectedItemCard({ item }) {
   const type = findKey(ITEM_TYPES, ({ collection }) => collection === item.collection);
 
   return (
@@ -31,7 +31,7 @@ export function RejectedItemCard({ item }) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { alignItems: "center", flexDirection: "row", gap: spacing.md, marginBottom: spacing.md },

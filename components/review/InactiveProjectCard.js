@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../design";
 import { formatCount } from "../../domain/text";
 import { openItem } from "../../hooks/common/itemActions";
-import { Card, Divider, ListRow, TextButton } from "../ui";
+import { Card, Divider, ListRow, memoizeRow, TextButton } from "../ui";
 
-export function InactiveProjectCard({ project, actions }) {
+export const InactiveProjectCard = memoizeRow(function InactiveProjectCard({ project, actions }) {
   const buttons = [
     { label: "Add a leaf", onPress: actions.addTask },
     { label: "Book time", onPress: actions.scheduleBlock },
@@ -32,7 +32,7 @@ export function InactiveProjectCard({ project, actions }) {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md, paddingVertical: spacing.xs },

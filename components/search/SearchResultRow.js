@@ -6,9 +6,9 @@ import { useFontScale } from "../../context/fontScale";
 import { layout, spacing, typography } from "../../design";
 import { joinCaption } from "../../domain/text";
 import { joinSpanText } from "../../domain/textSpans";
-import { HighlightedText, Icon, Text, Touchable } from "../ui";
+import { HighlightedText, Icon, memoizeRow, Text, Touchable } from "../ui";
 
-export function SearchResultRow({ result, onPress }) {
+export const SearchResultRow = memoizeRow(function SearchResultRow({ result, onPress }) {
   const { type, titleSpans, snippetSpans, projectTitle, isDone } = result;
   const titleLineHeight = typography.bodyStrong.lineHeight * useFontScale();
   const caption = joinCaption([projectTitle, isDone && "Done"]);
@@ -17,7 +17,7 @@ export function SearchResultRow({ result, onPress }) {
     <Touchable
       accessibilityHint={joinCaption([joinSpanText(snippetSpans), caption])}
       label={`${joinSpanText(titleSpans)}, ${ITEM_TYPES[type].label}`}
-      onPress={onPress}
+      onPress={() => onPress(result)}
       style={styles.row}
     >
       <View style={[styles.icon, { height: titleLineHeight }]}>
@@ -41,7 +41,7 @@ export function SearchResultRow({ result, onPress }) {
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md, minHeight: layout.rowHeight, paddingVertical: 14 },

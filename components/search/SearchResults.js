@@ -28,7 +28,7 @@ export function SearchResults({ results, onOpenResult, onSelectType, onEndReache
     if (result) {
       return (
         <CardRow isFirst={isFirst} isLast={isLast}>
-          <SearchResultRow onPress={() => onOpenResult(result)} result={result} />
+          <SearchResultRow onPress={onOpenResult} result={result} />
         </CardRow>
       );
     }

@@ -1,3 +1,5 @@
+import { useCallback } from "react";
+
 import { getDeviceState, getDeviceStateTable, setDeviceState } from "../../storage/deviceState";
 import { useDatabaseAction } from "./useDatabaseMutation";
 import { useDatabaseQuery } from "./useDatabaseQuery";
@@ -9,8 +11,10 @@ export function useDeviceState(key, defaultValue = null) {
     tables: [getDeviceStateTable(key)],
     read: (reader) => getDeviceState(reader, key),
   });
-  const setValue = useDatabaseAction((transaction, value) =>
-    setDeviceState(transaction, key, value),
+  const writeValue = useCallback(
+    (transaction, value) => setDeviceState(transaction, key, value),
+    [key],
   );
+  const setValue = useDatabaseAction(writeValue);
   return { value: query.data ?? defaultValue, setValue };
 }

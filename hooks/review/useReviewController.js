@@ -1,5 +1,5 @@
 import { keepPreviousData } from "@tanstack/react-query";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 
 import { useAccount } from "../../context/account";
 import { useClock } from "../../context/clock";
@@ -25,21 +25,19 @@ export function useReviewController() {
   });
   const runArchive = useDatabaseAction(archiveProject, { undoMessage: "Project is resting" });
 
-  /** A block reaches a project only through a task, so the first open one is linked. */
-  async function openBlockForm(project) {
-    const task = await database.read((reader) => findFirstOpenTask(reader, project.id));
-    openSheet("calendarBlockForm", { title: (task ?? project).title, taskId: task?.id });
-  }
+  const projectActions = useMemo(() => {
+    /** A block reaches a project only through a task, so the first open one is linked. */
+    async function openBlockForm(project) {
+      const task = await database.read((reader) => findFirstOpenTask(reader, project.id));
+      openSheet("calendarBlockForm", { title: (task ?? project).title, taskId: task?.id });
+    }
 
-  return {
-    reviewQuery,
-    startDate,
-    weekOffset,
-    setWeekOffset,
-    projectActions: {
+    return {
       addTask: (project) => openSheet("addTask", { projectId: project.id }),
       scheduleBlock: (project) => openBlockForm(project).catch(showErrorToast),
       archiveProject: (project) => runArchive(project.id),
-    },
-  };
+    };
+  }, [database, runArchive]);
+
+  return { reviewQuery, startDate, weekOffset, setWeekOffset, projectActions };
 }

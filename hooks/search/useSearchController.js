@@ -11,12 +11,16 @@ import { usePageLimit } from "../common/usePageLimit";
 
 const SEARCHED_TABLES = Object.values(ITEM_TYPES).map(({ collection }) => collection);
 const MAX_RECENT_SEARCH_COUNT = 6;
+const NO_SEARCHES = [];
 
 export function useSearchController() {
   const [searchText, setSearchText] = useState("");
   const [type, setType] = useState(null);
   const { limit, raiseLimit, resetLimit } = usePageLimit(SEARCH_PAGE_SIZE);
-  const recentSearches = useDeviceState("recentSearches", []);
+  const { value: recentSearches, setValue: setRecentSearches } = useDeviceState(
+    "recentSearches",
+    NO_SEARCHES,
+  );
   const options = { searchText: searchText.trim(), type, limit: type ? limit : SEARCH_GROUP_SIZE };
   const resultsQuery = useDatabaseQuery({
     queryKey: ["search", options],
@@ -43,20 +47,25 @@ export function useSearchController() {
     if (hasMore && !resultsQuery.isFetching) raiseLimit();
   }
 
-  function openResult(result) {
-    const searches = new Set([options.searchText, ...recentSearches.value]);
-    recentSearches.setValue([...searches].slice(0, MAX_RECENT_SEARCH_COUNT));
-    openItem(result);
-  }
+  // The text of the listed results, unlike the typed text, does not change with a keystroke.
+  const listedSearchText = resultsQuery.data?.searchText;
+  const openResult = useCallback(
+    (result) => {
+      const searches = new Set([listedSearchText, ...recentSearches]);
+      setRecentSearches([...searches].slice(0, MAX_RECENT_SEARCH_COUNT));
+      openItem(result);
+    },
+    [listedSearchText, recentSearches, setRecentSearches],
+  );
 
   return {
     searchText,
     type,
     resultsQuery,
-    recentSearches: recentSearches.value,
+    recentSearches,
     changeSearchText,
     selectType,
-    clearRecentSearches: () => recentSearches.setValue([]),
+    clearRecentSearches: () => setRecentSearches([]),
     loadNextPage,
     openResult,
   };
