@@ -1,22 +1,18 @@
 const IDLE_MS = 400;
 
 /** Runs in the page. */
-function observeUntilIdle({ idleMs, timeoutMs }) {
-  return new Promise((resolve) => {
-    let idleTimeoutId = setTimeout(finishWait, idleMs);
-    const observer = new MutationObserver(() => {
+async function observeUntilIdle({ idleMs, timeoutMs }) {
+  let observer;
+  await new Promise((resolve) => {
+    let idleTimeoutId = setTimeout(resolve, idleMs);
+    observer = new MutationObserver(() => {
       clearTimeout(idleTimeoutId);
-      idleTimeoutId = setTimeout(finishWait, idleMs);
+      idleTimeoutId = setTimeout(resolve, idleMs);
     });
-
-    function finishWait() {
-      observer.disconnect();
-      resolve();
-    }
-
     observer.observe(document.body, { attributes: true, childList: true, subtree: true });
-    setTimeout(finishWait, timeoutMs);
+    setTimeout(resolve, timeoutMs);
   });
+  observer.disconnect();
 }
 
 /** Resolves once the document has stopped changing, or after `timeoutMs`. */
