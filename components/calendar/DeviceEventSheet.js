@@ -14,9 +14,9 @@ export function DeviceEventSheet({ event }) {
       <FullTitle title={event.title} />
       <ListGroup>
         <ListRow
-          description={event.isAllDay ? "All day" : formatTimeRange(event, clock)}
+          description={formatLongDate(toLocalDate(event.start, clock.timeZone))}
           icon={Clock}
-          label={formatLongDate(toLocalDate(event.start, clock.timeZone))}
+          label={event.isAllDay ? "All day" : formatTimeRange(event, clock)}
         />
       </ListGroup>
       <Banner icon={Lock} message="From your phone's calendar. Change it there." />

@@ -7,12 +7,13 @@ import { Card, Text } from "../ui";
 import { FenceIllustration } from "./FenceIllustration";
 import { SundialIllustration } from "./SundialIllustration";
 
-/** Floats over an empty grid, and lets taps through to its slots. */
-export function EmptyGridHint({ periodName }) {
+/** Floats over the columns of an empty `grid`, and lets taps through to its slots. */
+export function EmptyGridHint({ grid }) {
   const isFirstPull = useIsFirstPull();
+  const periodName = grid.dayCount > 1 ? "week" : "day";
 
   return (
-    <View style={styles.overlay}>
+    <View style={[styles.overlay, { marginLeft: grid.gutterWidth }]}>
       <Card style={styles.card}>
         {periodName === "week" ? <FenceIllustration /> : <SundialIllustration />}
         <Text align="center" color="textSecondary" variant="supporting">

@@ -4,6 +4,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Pencil from "lucide-react-native/icons/pencil";
 import Repeat from "lucide-react-native/icons/repeat";
 import Timer from "lucide-react-native/icons/timer";
+import { StyleSheet } from "react-native";
 
 import { ITEM_ICONS } from "../../constants/itemIcons";
 import { ITEM_TYPES } from "../../constants/itemTypes";
@@ -86,6 +87,7 @@ export function OccurrenceSheet({ occurrence }) {
                 label={linkedItem.title}
                 onChange={actions.canSetDone ? actions.setDone : undefined}
                 size={28}
+                style={styles.checkbox}
                 tone={tone}
               />
             }
@@ -96,3 +98,5 @@ export function OccurrenceSheet({ occurrence }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ checkbox: { alignItems: "flex-end" } });

@@ -12,10 +12,11 @@ import { TileLabel } from "./TileLabel";
 const MIN_HANDLE_TILE_HEIGHT = 56;
 
 /** Draws `item`, an occurrence or a device event. `TileTarget` takes its touches. */
-export function Tile({ item, frame, isResizable, isDimmed }) {
+export function Tile({ item, frame, isWeek, isResizable, isDimmed }) {
   const styles = useStyles();
   const colors = useColors();
-  const caption = joinCaption(listItemDetails(item, useClock()));
+  const clock = useClock();
+  const caption = isWeek ? formatTimeRange(item, clock) : joinCaption(listItemDetails(item, clock));
   const { color, surface } = getTileColors(item, isDimmed);
   const shape = [styles.tile, isCompactFrame(frame) && styles.compactTile];
   const hasHandle =
@@ -55,9 +56,13 @@ export function DraggedTile({ occurrence, frame, isWeek }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  tile: { borderRadius: radius.sm, overflow: "hidden" },
   // The shadow hides the grid's lines in the gaps, which would join adjacent tiles.
-  compactTile: { borderRadius: COMPACT_TILE_RADIUS, boxShadow: `0 0 0 1px ${colors.background}` },
+  tile: {
+    borderRadius: radius.sm,
+    boxShadow: `0 0 0 1px ${colors.background}`,
+    overflow: "hidden",
+  },
+  compactTile: { borderRadius: COMPACT_TILE_RADIUS },
   deviceEventOutline: {
     borderColor: colors.controlBorder,
     borderStyle: "dashed",

@@ -80,7 +80,8 @@ const styles = StyleSheet.create({
   // The margin absorbs an error in the estimated width of a word.
   compact: { marginRight: -1, paddingLeft: COMPACT_PADDING, paddingTop: COMPACT_PADDING },
   compactText: COMPACT_FONT,
-  title: { flexShrink: 1, fontFamily: fonts.semiBold },
+  // A line height below the variant's keeps the caption off the bottom edge of a full tile.
+  title: { flexShrink: 1, fontFamily: fonts.semiBold, lineHeight: 16 },
   doneTitle: { textDecorationLine: "line-through" },
   hiddenCount: { fontFamily: fonts.bold },
 });

@@ -68,6 +68,7 @@ export const TileTarget = memoizeRow(function TileTarget({ target, date, dayInde
         frame={getInnerFrame(segment, target, grid)}
         isDimmed={segment.item.key === draggedKey}
         isResizable={segment.includesEnd && !isWeek}
+        isWeek={isWeek}
         item={segment.item}
         key={segment.item.key}
       />

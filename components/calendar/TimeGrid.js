@@ -107,7 +107,7 @@ export function TimeGrid({ days, isEmpty, scrollTarget, onChangePage, onPressSlo
           </SwipePager>
         </View>
       </ScrollView>
-      {isEmpty && <EmptyGridHint periodName={days.length > 1 ? "week" : "day"} />}
+      {isEmpty && <EmptyGridHint grid={grid} />}
     </View>
   );
 }

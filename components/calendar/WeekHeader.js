@@ -67,6 +67,17 @@ const useStyles = createThemedStyles((colors) => ({
   day: { gap: spacing.xs, paddingHorizontal: 1 },
   date: { alignItems: "center", borderRadius: radius.lg, justifyContent: "center", minHeight: 54 },
   today: { backgroundColor: colors.primary },
-  dueCount: { alignItems: "center", flexDirection: "row", gap: 3, justifyContent: "center" },
-  allDay: { backgroundColor: colors.raised, borderRadius: spacing.xs, padding: 2 },
+  dueCount: {
+    alignItems: "center",
+    flexDirection: "row",
+    gap: 3,
+    justifyContent: "center",
+    paddingVertical: 2,
+  },
+  allDay: {
+    backgroundColor: colors.raised,
+    borderRadius: spacing.xs,
+    padding: 2,
+    textAlign: "center",
+  },
 }));
