@@ -7,6 +7,8 @@ export const palettes = {
     raised: "#222624",
     border: "#2A2F2C",
     controlBorder: "#6C746F",
+    // A shadow does not show on a dark page, so the border separates a floating part from a card.
+    floatingBorder: "#4A514D",
     text: "#F3F5F2",
     textSecondary: "#B3BAB5",
     textMuted: "#8C948F",
@@ -45,6 +47,7 @@ export const palettes = {
     raised: "#ECEFEA",
     border: "#E1E5DF",
     controlBorder: "#828A84",
+    floatingBorder: "#CDD3CB",
     text: "#161A17",
     textSecondary: "#49514B",
     textMuted: "#636B65",

@@ -1,7 +1,8 @@
 import X from "lucide-react-native/icons/x";
 import { useEffect } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
+import { createThemedStyles } from "../../context/theme";
 import { shadows, spacing } from "../../design";
 import { useNoteSuggestionsQuery } from "../../hooks/notes/noteQueries";
 import { NoteSuggestionRow } from "../notes";
@@ -11,6 +12,7 @@ import { AddRow, Card, IconButton, Text } from "../ui";
 const MAX_HEIGHT_RATIO = 0.21;
 
 export function LinkPicker({ editor, searchText, onCreateNote }) {
+  const styles = useStyles();
   const { height } = useWindowDimensions();
   const suggestionsQuery = useNoteSuggestionsQuery(searchText, [editor.noteId]);
   const { notes = [], newTitle } = suggestionsQuery.data ?? {};
@@ -51,8 +53,8 @@ export function LinkPicker({ editor, searchText, onCreateNote }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { boxShadow: shadows.floating, paddingVertical: 0 },
+const useStyles = createThemedStyles((colors) => ({
+  card: { borderColor: colors.floatingBorder, boxShadow: shadows.floating, paddingVertical: 0 },
   header: { alignItems: "center", flexDirection: "row", marginRight: -spacing.md },
   title: { flex: 1 },
-});
+}));

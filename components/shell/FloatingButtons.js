@@ -45,7 +45,7 @@ const useStyles = createThemedStyles((colors) => ({
   button: { alignItems: "center", boxShadow: shadows.floating, justifyContent: "center" },
   captureButton: {
     backgroundColor: colors.raised,
-    borderColor: colors.border,
+    borderColor: colors.floatingBorder,
     borderRadius: radius.lg,
     borderWidth: 1,
     height: 48,

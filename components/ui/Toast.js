@@ -38,7 +38,7 @@ const useStyles = createThemedStyles((colors) => ({
   toast: {
     alignItems: "center",
     backgroundColor: colors.raised,
-    borderColor: colors.border,
+    borderColor: colors.floatingBorder,
     borderRadius: radius.lg,
     borderWidth: 1,
     boxShadow: shadows.floating,
