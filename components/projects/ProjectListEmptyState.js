@@ -54,7 +54,8 @@ const FILTER_STATES = {
 };
 
 export function ProjectListEmptyState({ stageFilter, hasProjects, onCreate }) {
-  const { isShort } = usePageLayout();
+  const { isShort, hasLargeText } = usePageLayout();
+  const isHalfSize = isShort || hasLargeText;
   const { canCreate, illustration, ...messageProps } = hasProjects
     ? FILTER_STATES[stageFilter]
     : FIRST_PROJECT_STATE;
@@ -63,7 +64,7 @@ export function ProjectListEmptyState({ stageFilter, hasProjects, onCreate }) {
       {...messageProps}
       action={canCreate && { label: "Plant a seed", icon: Plus, onPress: onCreate }}
       illustration={
-        <View style={[styles.illustration, isShort && styles.halfSize]}>{illustration}</View>
+        <View style={[styles.illustration, isHalfSize && styles.halfSize]}>{illustration}</View>
       }
     />
   );
@@ -72,7 +73,7 @@ export function ProjectListEmptyState({ stageFilter, hasProjects, onCreate }) {
 // One height keeps the title in place from filter to filter.
 const styles = StyleSheet.create({
   illustration: { height: ILLUSTRATION_HEIGHT, justifyContent: "flex-end" },
-  // On a short phone, this keeps the button above the floating buttons and a toast.
+  // On a short phone and in large text, this keeps the button above the floating buttons.
   halfSize: {
     marginTop: -ILLUSTRATION_HEIGHT / 2 - spacing.xxl,
     transform: [{ scale: 0.5 }],

@@ -32,7 +32,7 @@ export function Banner({ icon, message, tone, action }) {
         <Text color={color} style={styles.message} variant="supporting">
           {message}
         </Text>
-        {hasLargeText && button}
+        {hasLargeText && button && <View style={styles.stackedButton}>{button}</View>}
       </View>
       {!hasLargeText && button}
     </View>
@@ -52,4 +52,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   texts: { alignItems: "flex-start", flex: 1 },
   message: { maxWidth: "100%", paddingVertical: 10 },
+  stackedButton: { maxWidth: "100%", paddingBottom: spacing.sm },
 }));

@@ -3,10 +3,22 @@ import { StyleSheet, View } from "react-native";
 
 import { layout, spacing } from "../../design";
 import { usePageLayout } from "../../hooks/common/usePageLayout";
-import { Icon } from "./Icon";
+import { Icon, useIconSize } from "./Icon";
 import { Text } from "./Text";
 import { TextButton } from "./TextButton";
 import { Touchable } from "./Touchable";
+
+const ICON_SIZE = 20;
+
+/** A row's `action` on a line of its own, aligned with the label. */
+function StackedAction({ action, hasIcon }) {
+  const iconSize = useIconSize(ICON_SIZE);
+  return (
+    <View style={[styles.stackedAction, hasIcon && { paddingLeft: iconSize + spacing.md }]}>
+      <TextButton {...action} />
+    </View>
+  );
+}
 
 /**
  * A row of a `ListGroup`. `trailing` is a separate control beside the row's own touch target.
@@ -41,7 +53,7 @@ export function ListRow({
   ) : null;
   const content = (
     <>
-      {icon && <Icon color={iconColor} icon={icon} />}
+      {icon && <Icon color={iconColor} icon={icon} size={ICON_SIZE} />}
       <View style={styles.texts}>
         <Text color={color} numberOfLines={lineCount}>
           {label}
@@ -59,7 +71,7 @@ export function ListRow({
   );
 
   return (
-    <View style={isStacked ? styles.stackedRow : styles.row}>
+    <View style={!isStacked && styles.row}>
       {onPress ? (
         <Touchable
           label={[label, description, value].filter(Boolean).join(", ")}
@@ -73,14 +85,15 @@ export function ListRow({
         <View style={contentStyle}>{content}</View>
       )}
       {trailing}
-      {action && <TextButton {...action} />}
+      {isStacked && <StackedAction action={action} hasIcon={Boolean(icon)} />}
+      {action && !isStacked && <TextButton {...action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { alignItems: "center", flexDirection: "row", gap: spacing.xs },
-  stackedRow: { paddingBottom: spacing.xs },
+  stackedAction: { alignItems: "flex-start", paddingBottom: spacing.sm },
   content: {
     alignItems: "center",
     flexDirection: "row",

@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     minHeight: layout.touchTarget,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
 });
