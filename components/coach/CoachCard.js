@@ -35,7 +35,7 @@ export function CoachCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.xs },
+  card: { marginTop: spacing.xs, paddingBottom: spacing.xs },
   heading: { alignItems: "center", flexDirection: "row", gap: 6, marginBottom: 6 },
   actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
 });

@@ -50,7 +50,7 @@ export const ProjectCard = memoizeRow(function ProjectCard({ project, width, onP
         <ProgressBar
           label="Growth"
           ratio={isHarvested ? 1 : getStageProgress(growthScore).ratio}
-          tone={tone}
+          tone={isHarvested ? "harvestFill" : "growth"}
         />
         <Text color="textMuted" variant="caption">
           {status}
