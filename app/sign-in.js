@@ -6,11 +6,17 @@ import { Banner, Button, Screen, Text } from "../components/ui";
 import { useSignInController } from "../hooks/account/useSignInController";
 
 export default function SignInScreen() {
-  const { isSigningIn, isOnline, message, signIn } = useSignInController();
+  const { isSigningIn, isOnline, hasFailed, message, signIn } = useSignInController();
 
   const footer = (
     <>
-      {message && <Banner icon={isOnline ? CircleAlert : CloudOff} message={message} />}
+      {message && (
+        <Banner
+          icon={isOnline ? CircleAlert : CloudOff}
+          message={message}
+          tone={hasFailed ? "danger" : undefined}
+        />
+      )}
       <Button
         isLoading={isSigningIn}
         label="Continue with Google"

@@ -41,5 +41,6 @@ export function useSignInController() {
     return SIGN_OUT_MESSAGES[signOutReason] ?? null;
   }
 
-  return { isSigningIn, isOnline, message: getMessage(), signIn };
+  const hasFailed = isOnline && errorMessage !== null;
+  return { isSigningIn, isOnline, hasFailed, message: getMessage(), signIn };
 }
