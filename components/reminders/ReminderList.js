@@ -16,7 +16,7 @@ const EMPTY_STATES = {
   past: {
     illustration: <SnailIllustration />,
     title: "Nothing slipped by",
-    message: "Reminders that rang and aren't done wait here.",
+    message: "A reminder that has rung waits here until you check it off.",
   },
   done: {
     illustration: <BirdhouseIllustration />,

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { NOTE_PAGE_SIZE } from "../../constants/notes";
 import { openSheet } from "../../context/sheets";
+import { formatCount } from "../../domain/text";
 import { createNote, findNoteIdByTitle } from "../../storage/notes";
 import { useDatabaseAction } from "../common/useDatabaseMutation";
 import { usePageLimit } from "../common/usePageLimit";
@@ -11,6 +12,10 @@ import { openNewNote, openNote, useNoteActions } from "./useNoteActions";
 async function findOrCreateNoteId(transaction, fields) {
   const id = await findNoteIdByTitle(transaction, fields.title);
   return id ?? (await createNote(transaction, fields)).id;
+}
+
+function describeNoteCount(noteCount) {
+  return noteCount > 0 ? formatCount(noteCount, "note") : "Nothing written yet";
 }
 
 export function useNoteListController() {
@@ -43,6 +48,7 @@ export function useNoteListController() {
 
   return {
     pageQuery,
+    subtitle: pageQuery.data && describeNoteCount(pageQuery.data.totalCount),
     categories,
     selectedCategory,
     searchText: filter.searchText,

@@ -1,7 +1,6 @@
 import { NoteFilters, NoteList, NoteListEmptyState } from "../../../components/notes";
 import { TabScreen } from "../../../components/shell";
 import { QueryBoundary } from "../../../components/ui";
-import { formatCount } from "../../../domain/text";
 import { useNoteListController } from "../../../hooks/notes/useNoteListController";
 
 export default function NoteListScreen() {
@@ -12,7 +11,7 @@ export default function NoteListScreen() {
   return (
     <TabScreen
       createAction={{ label: "New note", onPress: createNote }}
-      subtitle={totalCount > 0 ? formatCount(totalCount, "note") : null}
+      subtitle={controller.subtitle}
       title="Notes"
     >
       {(totalCount > 0 || searchText !== "") && (
