@@ -52,6 +52,17 @@ test("deletion needs the exact word", async () => {
   expect(screen.getByRole("button", { name: "Delete everything" })).toBeDisabled();
 });
 
+test("confirming the deletion plays the warning haptic", async () => {
+  const { account, services } = await openDeletionSheet();
+  jest.spyOn(account.apiClient, "deleteAccount").mockRejectedValue(new Error("503"));
+
+  await fillField("Type DELETE to confirm", "DELETE");
+  await pressControl("Delete everything");
+  await screen.findByText(/^Couldn't delete your account/);
+
+  expect(services.haptics.playWarning).toHaveBeenCalledTimes(1);
+});
+
 test("a refused deletion shows an error", async () => {
   const { account } = await openDeletionSheet();
   jest.spyOn(account.apiClient, "deleteAccount").mockRejectedValue(new Error("503"));
