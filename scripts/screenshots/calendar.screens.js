@@ -50,6 +50,10 @@ test("a focus session and its history", { tag: "@main" }, async ({ openDevice })
   await page.goto("/focus/history");
   await pressControl(page, "30 days", "tab");
   await saveScreenshot(page, "focus-history");
+  await page.goto("/today");
+  await pressControl(page, /^Draft the methods chapter, /);
+  await getText(page, "In focus").scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "task-focus-total");
 });
 
 test("no blocks and no sessions", async ({ openDevice }) => {

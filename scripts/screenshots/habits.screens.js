@@ -54,6 +54,8 @@ test("reminders and a project's linked items", async ({ openDevice }) => {
   await saveScreenshot(page, "reminders-past");
   await pressControl(page, /^Renew the parking permit/);
   await saveScreenshot(page, "reminder");
+  await pressControl(page, "Reminder menu");
+  await saveScreenshot(page, "reminder-form-menu");
 });
 
 test("no habits and no reminders", async ({ page }) => {

@@ -84,4 +84,8 @@ test("notes among a project's resources", async ({ openDevice }) => {
   await saveScreenshot(page, "canvas-notes");
   await pressControl(page, "Add a note");
   await saveScreenshot(page, "canvas-attach-note");
+  await pressControl(page, "Close");
+  await pressControl(page, /^Compost/);
+  await getText(page, "In the roots of").waitFor();
+  await saveScreenshot(page, "note-attached-projects");
 });

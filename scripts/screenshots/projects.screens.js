@@ -22,6 +22,11 @@ test("sign-in and the first pull", { tag: "@main" }, async ({ openDevice }) => {
   await saveScreenshot(page, "projects-first-pull");
 });
 
+test("the empty project list", { tag: "@main" }, async ({ page }) => {
+  await getText(page, "Plant your first seed").waitFor();
+  await saveScreenshot(page, "projects-empty");
+});
+
 test("the project list and the canvas", { tag: "@main" }, async ({ openDevice }) => {
   const page = await openDemoAccount(openDevice);
   await saveScreenshot(page, "projects");

@@ -15,6 +15,8 @@ test("a project's small sheets", async ({ openDevice }) => {
   await saveScreenshot(page, "task-menu");
   await pressControl(page, "Move");
   await saveSheetScreenshot(page, "task-move");
+  await pressControl(page, "Menu for Check every citation");
+  await saveSheetScreenshot(page, "task-menu-reorder");
   await pressControl(page, /^Edit Writing/);
   await saveSheetScreenshot(page, "branch-menu");
   await pressControl(page, "Add branch");

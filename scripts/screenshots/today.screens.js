@@ -52,7 +52,6 @@ test("the coach", async ({ openDevice }) => {
 });
 
 test("a new account's Today and review", async ({ page }) => {
-  await saveScreenshot(page, "today-empty-forest");
   await page.goto("/review");
   await getText(page, "A quiet week").waitFor();
   await saveScreenshot(page, "review-empty");
