@@ -52,7 +52,8 @@ test("a focus session and its history", { tag: "@main" }, async ({ openDevice })
   await saveScreenshot(page, "focus-history");
   await page.goto("/today");
   await pressControl(page, /^Draft the methods chapter, /);
-  await getText(page, "In focus").scrollIntoViewIfNeeded();
+  // Unlike `scrollIntoViewIfNeeded`, `hover` also scrolls a row out from under the sheet's footer.
+  await getText(page, "In focus").hover();
   await saveScreenshot(page, "task-focus-total");
 });
 
