@@ -78,8 +78,11 @@ function serializeIds(items) {
   return JSON.stringify(items.map((item) => item.id));
 }
 
-/** Inserts or replaces `records` with one statement, which crosses to native code once. */
-export async function storeRecords(transaction, collection, records) {
+/**
+ * Inserts or replaces `records` with one statement, which crosses to native code once.
+ * `previousById` holds those of the replaced records that the caller has read.
+ */
+export async function storeRecords(transaction, collection, records, previousById = new Map()) {
   if (records.length === 0) return;
   const tableName = getTableName(collection);
   const columns = ["id", "createdAt", "updatedAt", ...listContentFields(collection)];
@@ -100,7 +103,7 @@ export async function storeRecords(transaction, collection, records) {
     [collection, serializeIds(records)],
   );
   if (collection === "notes") await indexNotes(transaction, records);
-  await indexRecords(transaction, collection, records);
+  await indexRecords(transaction, collection, records, previousById);
   await indexMedia(transaction, collection, records);
   transaction.changedTables.add(collection);
 }

@@ -1,5 +1,6 @@
 // Keeps the FTS5 tables equal to the stored records. `searchDocuments` gives each record a rowid.
 import { chunk } from "es-toolkit/array/chunk";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 
 import { DOCUMENT_BUILDERS } from "../domain/search/searchDocuments";
 import { toIndexText } from "../domain/search/searchText";
@@ -29,16 +30,22 @@ async function storeDocuments(transaction, collection, searchTable, rows) {
   }
 }
 
-export async function indexRecords(transaction, collection, records) {
+/** Skips a record whose text equals that of its version in `previousById`. */
+export async function indexRecords(transaction, collection, records, previousById) {
   if (!Object.hasOwn(DOCUMENT_BUILDERS, collection)) return;
-  const rows = records.map((record) => {
-    const { title, body } = DOCUMENT_BUILDERS[collection](record);
-    return [record.id, toIndexText(title), toIndexText(body)];
-  });
+  const buildDocument = DOCUMENT_BUILDERS[collection];
+  const rows = [];
+  for (const record of records) {
+    const searchDocument = buildDocument(record);
+    const previous = previousById.get(record.id);
+    if (previous && isEqual(buildDocument(previous), searchDocument)) continue;
+    rows.push([record.id, toIndexText(searchDocument.title), toIndexText(searchDocument.body)]);
+  }
+  if (rows.length === 0) return;
 
   await transaction.runStatement(
     "INSERT OR IGNORE INTO searchDocuments (collection, recordId) SELECT ?, value FROM json_each(?)",
-    [collection, JSON.stringify(records.map((record) => record.id))],
+    [collection, JSON.stringify(rows.map(([recordId]) => recordId))],
   );
   const { fullTable, titleTable } = getSearchTables(collection);
   await storeDocuments(transaction, collection, fullTable, rows);

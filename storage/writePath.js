@@ -79,7 +79,7 @@ export async function saveRecords(transaction, collection, drafts, { keepsUpdate
     return after;
   });
 
-  await storeRecords(transaction, collection, records);
+  await storeRecords(transaction, collection, records, storedById);
   await markPending(transaction, collection, records, previousTimes);
   return records;
 }
@@ -90,9 +90,9 @@ export async function saveRecord(transaction, collection, draft) {
 }
 
 async function storeChange(transaction, change, previousTimes) {
-  const { collection, after } = change;
+  const { collection, before, after } = change;
   transaction.localChanges.push(change);
-  await storeRecords(transaction, collection, [after]);
+  await storeRecords(transaction, collection, [after], new Map([[after.id, before]]));
   await markPending(transaction, collection, [after], previousTimes);
   return after;
 }

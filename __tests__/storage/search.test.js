@@ -6,6 +6,7 @@ import { joinSpanText } from "../../domain/textSpans";
 import { listNotePage, listNoteSuggestions } from "../../storage/noteLists";
 import { deleteNote } from "../../storage/notes";
 import { searchItems } from "../../storage/search";
+import { updateRecord } from "../../storage/writePath";
 import { createTestDatabase } from "../../test/database";
 import { markupText, PROPERTY_OPTIONS } from "../../test/markupText";
 import { createTestNote, editTestNote } from "../../test/noteFactories";
@@ -124,6 +125,14 @@ test("replaced text is no longer found", async () => {
   await editTestNote(database, note, { blocks: buildBlocksFromText("peas") });
 
   expect(await listResults("kale")).toEqual([]);
+});
+
+test("a note is still found after an edit that keeps its text", async () => {
+  const note = await createTestNote(database, "Diary", "kale");
+
+  await database.runWrite(updateRecord, "notes", note.id, { category: "Garden" });
+
+  expect(await listResults("kale")).toMatchObject([{ id: note.id }]);
 });
 
 test("the text of a deleted note does not find a later one", async () => {
