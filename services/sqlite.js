@@ -1,5 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
+import { createStatementCache } from "./statementCache";
+
 export const sqlite = {
   /** @returns {Promise<import("../storage/database").SqlDriver>} */
   async openDriver(databaseName) {
@@ -7,11 +9,25 @@ export const sqlite = {
     const connection = await openDatabaseAsync(databaseName, {
       finalizeUnusedStatementsBeforeClosing: false,
     });
+    // `runAsync` and `getAllAsync` would add two native calls each, to prepare and to finalize.
+    const { runWithStatement, finalizeStatements } = createStatementCache({
+      prepareStatement: (sql) => connection.prepareAsync(sql),
+      finalizeStatement: (statement) => statement.finalizeAsync(),
+    });
+
     return {
       executeScript: (sql) => connection.execAsync(sql),
-      runStatement: (sql, parameters) => connection.runAsync(sql, parameters),
-      selectRows: (sql, parameters) => connection.getAllAsync(sql, parameters),
-      close: () => connection.closeAsync(),
+      runStatement: (sql, parameters) =>
+        runWithStatement(sql, (statement) => statement.executeAsync(parameters)),
+      selectRows: (sql, parameters) =>
+        runWithStatement(sql, async (statement) => {
+          const result = await statement.executeAsync(parameters);
+          return result.getAllAsync();
+        }),
+      async close() {
+        await finalizeStatements();
+        await connection.closeAsync();
+      },
     };
   },
 

@@ -4,6 +4,8 @@ import { setImmediate } from "node:timers/promises";
 
 import Database from "libsql";
 
+import { createStatementCache } from "../services/statementCache";
+
 /**
  * The `sqlite` service on Node. Without a `directory`, databases are in memory and keep their
  * content when closed, as a file does.
@@ -20,15 +22,23 @@ export function createNodeSqlite(directory) {
   return {
     async openDriver(name) {
       let connection = openConnection(name);
+      const { runWithStatement, finalizeStatements } = createStatementCache({
+        prepareStatement: (sql) => connection.prepare(sql),
+        // libsql finalizes a statement when it is garbage-collected.
+        finalizeStatement: async () => {},
+      });
       return {
         async executeScript(sql) {
           // On a phone, requests proceed while SQLite works. libsql blocks, so they get a turn first.
           if (directory) await setImmediate();
           connection.exec(sql);
         },
-        runStatement: async (sql, parameters) => connection.prepare(sql).run(parameters),
-        selectRows: async (sql, parameters) => connection.prepare(sql).all(parameters),
+        runStatement: (sql, parameters) =>
+          runWithStatement(sql, (statement) => statement.run(parameters)),
+        selectRows: (sql, parameters) =>
+          runWithStatement(sql, (statement) => statement.all(parameters)),
         async close() {
+          await finalizeStatements();
           if (directory) connection.close();
           connection = null;
         },
