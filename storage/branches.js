@@ -1,6 +1,6 @@
 import { saveEditedFields } from "./editorWrites";
 import { assertProjectEditable, requireEditableRecord } from "./projects";
-import { deleteMatchingRecords, deleteRecord, saveRecord, saveRecords } from "./writePath";
+import { deleteMatchingRecords, deleteRecord, saveRecord, updateStoredRecords } from "./writePath";
 
 export function listBranches(reader, projectId) {
   return reader.selectRows(
@@ -30,10 +30,8 @@ export async function moveBranch(transaction, { id, toIndex }) {
     (other) => other.id !== id,
   );
   branches.splice(toIndex, 0, branch);
-  const drafts = branches.flatMap((other, order) =>
-    other.order === order ? [] : { ...other, order },
-  );
-  await saveRecords(transaction, "branches", drafts);
+  const edits = branches.map((stored, order) => ({ stored, changes: { order } }));
+  await updateStoredRecords(transaction, "branches", edits);
 }
 
 /** Also deletes the branch's tasks. */

@@ -1,8 +1,8 @@
-import { pick } from "es-toolkit/object/pick";
+import { pickBy } from "es-toolkit/object/pickBy";
 import { isEqual } from "es-toolkit/predicate/isEqual";
 
 import { findRecord } from "./recordTables";
-import { requireRecord, saveRecord, updateStoredRecord } from "./writePath";
+import { requireRecord, saveRecord, updateStoredRecords } from "./writePath";
 
 export function saveConflictCopy(transaction, collection, record) {
   return saveRecord(transaction, "conflictCopies", { collection, recordId: record.id, record });
@@ -19,6 +19,24 @@ export function overwritesUnseenValue({ storedValue, loadedValue, value }) {
   return !isEqual(storedValue, loadedValue) && !isEqual(storedValue, value);
 }
 
+/** `saveEditedFields` for `edits`, each `{stored, values, loadedValues}`; see `updateStoredRecords`. */
+export async function saveStoredEdits(transaction, collection, edits) {
+  const updates = [];
+  for (const { stored, values, loadedValues } of edits) {
+    const changes = pickBy(values, (value, field) => !isEqual(value, loadedValues[field]));
+    const hasConflict = Object.entries(changes).some(([field, value]) =>
+      overwritesUnseenValue({
+        storedValue: stored[field],
+        loadedValue: loadedValues[field],
+        value,
+      }),
+    );
+    if (hasConflict) await saveConflictCopy(transaction, collection, stored);
+    updates.push({ stored, changes });
+  }
+  return updateStoredRecords(transaction, collection, updates);
+}
+
 /**
  * Saves the fields of `values` that differ from `loadedValues`, which are the values that the editor
  * last loaded or saved. If a pull has changed one of those fields since, the stored record is first
@@ -26,17 +44,7 @@ export function overwritesUnseenValue({ storedValue, loadedValue, value }) {
  */
 export async function saveEditedFields(transaction, collection, { id, values, loadedValues }) {
   const stored = await requireRecord(transaction, collection, id);
-  const editedFields = Object.keys(values).filter(
-    (field) => !isEqual(values[field], loadedValues[field]),
-  );
-  const hasConflict = editedFields.some((field) =>
-    overwritesUnseenValue({
-      storedValue: stored[field],
-      loadedValue: loadedValues[field],
-      value: values[field],
-    }),
-  );
-
-  if (hasConflict) await saveConflictCopy(transaction, collection, stored);
-  return updateStoredRecord(transaction, collection, stored, pick(values, editedFields));
+  const edit = { stored, values, loadedValues };
+  const [record] = await saveStoredEdits(transaction, collection, [edit]);
+  return record;
 }

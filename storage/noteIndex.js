@@ -1,6 +1,7 @@
 // Keeps `noteSummaries` and `noteLinks` equal to what the stored notes imply.
 import { getTitleKey } from "../domain/notes/titles";
 import { listLinkTargets, splitLinkTarget } from "../domain/notes/wikiLinks";
+import { listChangedRecords, listReplacedIds } from "./changedRecords";
 import { JSON_LIST } from "./jsonList";
 
 const EXCERPT_SOURCE_LENGTH = 400;
@@ -25,35 +26,51 @@ function listLinks({ links, blocks }) {
   }));
 }
 
-export async function unindexNotes(transaction, ids) {
-  const parameters = [JSON.stringify(ids)];
-  await transaction.runStatement(`DELETE FROM noteSummaries WHERE id IN ${JSON_LIST}`, parameters);
-  await transaction.runStatement(
-    `DELETE FROM noteLinks WHERE fromNoteId IN ${JSON_LIST}`,
-    parameters,
-  );
+function buildSummaryRow(note) {
+  return [note.id, getTitleKey(note.title), buildExcerptSource(note.blocks)];
 }
 
-export async function indexNotes(transaction, notes) {
-  const ids = notes.map((note) => note.id);
-  const summaryRows = notes.map((note) => [
-    note.id,
-    getTitleKey(note.title),
-    buildExcerptSource(note.blocks),
-  ]);
-  const linkRows = notes.flatMap((note) =>
-    listLinks(note).map((link) => [note.id, getTitleKey(link.title), link.toNoteId]),
-  );
+function buildLinkRows(note) {
+  return listLinks(note).map((link) => [note.id, getTitleKey(link.title), link.toNoteId]);
+}
 
-  await unindexNotes(transaction, ids);
+async function storeSummaries(transaction, rows) {
+  if (rows.length === 0) return;
   await transaction.runStatement(
     `INSERT OR REPLACE INTO noteSummaries (id, titleKey, excerpt)
      SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
-    [JSON.stringify(summaryRows)],
+    [JSON.stringify(rows)],
   );
+}
+
+async function insertLinks(transaction, rows) {
+  if (rows.length === 0) return;
   await transaction.runStatement(
     `INSERT OR IGNORE INTO noteLinks (fromNoteId, titleKey, toNoteId)
      SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
-    [JSON.stringify(linkRows)],
+    [JSON.stringify(rows)],
   );
+}
+
+async function deleteLinks(transaction, noteIds) {
+  if (noteIds.length === 0) return;
+  await transaction.runStatement(`DELETE FROM noteLinks WHERE fromNoteId IN ${JSON_LIST}`, [
+    JSON.stringify(noteIds),
+  ]);
+}
+
+export async function unindexNotes(transaction, ids) {
+  await transaction.runStatement(`DELETE FROM noteSummaries WHERE id IN ${JSON_LIST}`, [
+    JSON.stringify(ids),
+  ]);
+  await deleteLinks(transaction, ids);
+}
+
+export async function indexNotes(transaction, notes, previousById) {
+  const notesWithNewSummary = listChangedRecords(notes, previousById, buildSummaryRow);
+  await storeSummaries(transaction, notesWithNewSummary.map(buildSummaryRow));
+
+  const notesWithNewLinks = listChangedRecords(notes, previousById, buildLinkRows);
+  await deleteLinks(transaction, listReplacedIds(notesWithNewLinks, previousById));
+  await insertLinks(transaction, notesWithNewLinks.flatMap(buildLinkRows));
 }

@@ -5,7 +5,7 @@ import {
   noteTitleSchema,
   sanitizeTitle,
 } from "../domain/notes/titles";
-import { saveEditedFields } from "./editorWrites";
+import { saveStoredEdits } from "./editorWrites";
 import { addFormerTitles, bindNoteLinks } from "./noteLinks";
 import { assertProjectEditable } from "./projects";
 import { findRecord, selectRecords } from "./recordTables";
@@ -14,8 +14,9 @@ import {
   deleteRecord,
   requireRecord,
   saveRecord,
-  saveRecords,
   updateRecord,
+  updateStoredRecord,
+  updateStoredRecords,
 } from "./writePath";
 
 /** Returns the id of a note with this `title`, other than `excludedId`, or null. */
@@ -64,11 +65,13 @@ async function editNote(transaction, stored, { values, loadedValues, links, prev
   const ownLinks = stored.links.filter((link) => link.toNoteId === stored.id);
   const formerTitles = [previousTitle, ...ownLinks.map((link) => link.title)].filter(Boolean);
 
-  return saveEditedFields(transaction, "notes", {
-    id: stored.id,
+  const edit = {
+    stored,
     values: { ...values, links: await addFormerTitles(transaction, editedNote, formerTitles) },
     loadedValues: { ...loadedValues, links: stored.links },
-  });
+  };
+  const [note] = await saveStoredEdits(transaction, "notes", [edit]);
+  return note;
 }
 
 /**
@@ -120,7 +123,7 @@ export async function moveNote(transaction, { id, projectId }) {
   if (note.projectId === projectId) return note;
   await assertProjectEditable(transaction, note.projectId);
   await assertProjectEditable(transaction, projectId);
-  return updateRecord(transaction, "notes", id, { projectId });
+  return updateStoredRecord(transaction, "notes", note, { projectId });
 }
 
 /** Renames `category` in every note. A `name` that is already in use merges the two. */
@@ -129,8 +132,8 @@ export async function renameCategory(transaction, { category, name }) {
   const notes = await selectRecords(transaction, "SELECT * FROM notes WHERE category = ?", [
     category,
   ]);
-  const drafts = notes.map((note) => ({ ...note, category: name }));
-  await saveRecords(transaction, "notes", drafts);
+  const edits = notes.map((stored) => ({ stored, changes: { category: name } }));
+  await updateStoredRecords(transaction, "notes", edits);
 }
 
 /** Also deletes the resources that attach the note. Links to it stay, as broken links. */

@@ -17,12 +17,18 @@ export const CHILD_COLLECTIONS = ["branches", "tasks", "resources"];
 
 /** Throws if the project is harvested. A null or unknown `projectId` counts as no project. */
 export async function assertProjectEditable(reader, projectId) {
-  const project = await reader.selectRow("SELECT harvestedAt FROM projects WHERE id = ?", [
-    projectId ?? null,
-  ]);
+  if (!projectId) return;
+  const sql = "SELECT harvestedAt FROM projects WHERE id = ?";
+  const project = await reader.selectRow(sql, [projectId]);
   if (project?.harvestedAt) {
     throw new RuleError(`Project ${projectId} is harvested and read-only`, READ_ONLY_MESSAGE);
   }
+}
+
+/** Throws if the project of any of `records` is harvested. */
+export async function assertRecordsEditable(reader, records) {
+  const projectIds = new Set(records.map((record) => record.projectId));
+  for (const projectId of projectIds) await assertProjectEditable(reader, projectId);
 }
 
 /** Returns a record that has a `projectId`. Throws if it is missing or its project is harvested. */

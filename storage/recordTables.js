@@ -1,5 +1,8 @@
 // Converts between records and rows. Local and remote changes both end in `storeRecords` and
 // `storeTombstones`; repositories read through this module and write through `writePath.js`.
+import { partition } from "es-toolkit/array/partition";
+import { isEqual } from "es-toolkit/predicate/isEqual";
+
 import { listContentFields, RECORD_SCHEMAS } from "../domain/recordSchemas";
 import { JSON_LIST } from "./jsonList";
 import { indexMedia, unindexMedia } from "./mediaReferences";
@@ -50,7 +53,8 @@ function getTableName(collection) {
   return collection;
 }
 
-export function findRecords(reader, collection, ids) {
+export async function findRecords(reader, collection, ids) {
+  if (ids.length === 0) return [];
   const sql = `SELECT * FROM ${getTableName(collection)} WHERE id IN ${JSON_LIST}`;
   return selectRecords(reader, sql, [JSON.stringify(ids)]);
 }
@@ -61,8 +65,18 @@ export async function findRecord(reader, collection, id) {
   return record ?? null;
 }
 
+/** Returns a Map from each of `ids` to its record, or to null if it has none. */
+export async function findRecordsById(reader, collection, ids) {
+  const recordsById = new Map(ids.map((id) => [id, null]));
+  for (const record of await findRecords(reader, collection, ids)) {
+    recordsById.set(record.id, record);
+  }
+  return recordsById;
+}
+
 /** Returns the `updatedAt` of the records and tombstones with these `ids`, by id. */
 export async function findVersionTimes(reader, collection, ids) {
+  if (ids.length === 0) return new Map();
   const rows = await reader.selectRows(
     `SELECT value AS id, coalesce(record.updatedAt, tombstones.updatedAt) AS updatedAt
      FROM json_each(?)
@@ -74,53 +88,87 @@ export async function findVersionTimes(reader, collection, ids) {
   return new Map(rows.map((row) => [row.id, row.updatedAt]));
 }
 
-function serializeIds(items) {
-  return JSON.stringify(items.map((item) => item.id));
+function listColumns(collection) {
+  return ["id", "createdAt", "updatedAt", ...listContentFields(collection)];
 }
 
 /**
- * Inserts or replaces `records` with one statement, which crosses to native code once.
- * `previousById` holds those of the replaced records that the caller has read.
+ * Runs `sql` with the `columns` of `records` as the table `incoming`. They are one JSON parameter,
+ * which crosses to native code once.
  */
-export async function storeRecords(transaction, collection, records, previousById = new Map()) {
-  if (records.length === 0) return;
-  const tableName = getTableName(collection);
-  const columns = ["id", "createdAt", "updatedAt", ...listContentFields(collection)];
-  const names = columns.map((column) => `"${column}"`);
-  const values = columns.map((column) => `fields ->> '$.${column}'`);
-  const assignments = names.slice(1).map((name) => `${name} = excluded.${name}`);
-
+function runWithRecords(transaction, sql, { records, columns }) {
+  const values = columns.map((column, index) => `fields ->> '$[${index}]' AS "${column}"`);
   // Materializing JSONB parses each record once, not once for each column.
-  // `WHERE true` keeps SQLite from parsing `ON CONFLICT` as a join constraint.
-  await transaction.runStatement(
-    `WITH parsed AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?))
-     INSERT INTO ${tableName} (${names}) SELECT ${values} FROM parsed WHERE true
-     ON CONFLICT (id) DO UPDATE SET ${assignments}`,
-    [JSON.stringify(records)],
+  return transaction.runStatement(
+    `WITH parsed AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?)),
+       incoming AS (SELECT ${values} FROM parsed)
+     ${sql}`,
+    [JSON.stringify(records.map((record) => columns.map((column) => record[column])))],
   );
+}
+
+async function insertRows(transaction, collection, records) {
+  if (records.length === 0) return;
+  const columns = listColumns(collection);
+  const names = columns.map((column) => `"${column}"`);
+  const sql = `INSERT OR REPLACE INTO ${getTableName(collection)} (${names}) SELECT * FROM incoming`;
+  await runWithRecords(transaction, sql, { records, columns });
+}
+
+/** Sets only the columns that change, because SQLite rewrites every index of an assigned column. */
+async function updateRows(transaction, collection, records, previousById) {
+  const changedColumns = listColumns(collection).filter((column) =>
+    records.some((record) => !isEqual(record[column], previousById.get(record.id)[column])),
+  );
+  if (changedColumns.length === 0) return;
+  const assignments = changedColumns.map((column) => `"${column}" = incoming."${column}"`);
+  const sql = `UPDATE ${getTableName(collection)} AS record SET ${assignments}
+    FROM incoming WHERE record.id = incoming.id`;
+  await runWithRecords(transaction, sql, { records, columns: ["id", ...changedColumns] });
+}
+
+async function deleteTombstones(transaction, collection, ids) {
+  if (ids.length === 0) return;
   await transaction.runStatement(
     `DELETE FROM tombstones WHERE collection = ? AND id IN ${JSON_LIST}`,
-    [collection, serializeIds(records)],
+    [collection, JSON.stringify(ids)],
   );
-  if (collection === "notes") await indexNotes(transaction, records);
+}
+
+/**
+ * Inserts or replaces `records`, and writes only what differs from `previousById`. That Map holds
+ * each replaced record, null for a replaced tombstone, and no entry for a new id. It is read here if
+ * the caller omits it.
+ */
+export async function storeRecords(transaction, collection, records, previousById) {
+  if (records.length === 0) return;
+  const ids = records.map((record) => record.id);
+  previousById ??= await findRecordsById(transaction, collection, ids);
+  const [editedRecords, newRecords] = partition(records, ({ id }) => previousById.get(id));
+  const deletedIds = ids.filter((id) => previousById.get(id) === null);
+
+  await insertRows(transaction, collection, newRecords);
+  await updateRows(transaction, collection, editedRecords, previousById);
+  await deleteTombstones(transaction, collection, deletedIds);
+  if (collection === "notes") await indexNotes(transaction, records, previousById);
   await indexRecords(transaction, collection, records, previousById);
-  await indexMedia(transaction, collection, records);
+  await indexMedia(transaction, collection, records, previousById);
   transaction.changedTables.add(collection);
 }
 
 /** Replaces records with `tombstones`, each `{id, updatedAt}`. */
 export async function storeTombstones(transaction, collection, tombstones) {
   if (tombstones.length === 0) return;
+  const ids = tombstones.map((tombstone) => tombstone.id);
   await transaction.runStatement(
     `DELETE FROM ${getTableName(collection)} WHERE id IN ${JSON_LIST}`,
-    [serializeIds(tombstones)],
+    [JSON.stringify(ids)],
   );
   await transaction.runStatement(
     `INSERT OR REPLACE INTO tombstones (collection, id, updatedAt)
      SELECT ?, value ->> 'id', value ->> 'updatedAt' FROM json_each(?)`,
     [collection, JSON.stringify(tombstones)],
   );
-  const ids = tombstones.map((tombstone) => tombstone.id);
   if (collection === "notes") await unindexNotes(transaction, ids);
   await unindexRecords(transaction, collection, ids);
   await unindexMedia(transaction, collection, ids);

@@ -10,7 +10,7 @@ import {
   markRejected,
   markSynced,
 } from "./pendingChanges";
-import { findVersionTimes, storeRecords, storeTombstones } from "./recordTables";
+import { findRecordsById, findVersionTimes, storeRecords, storeTombstones } from "./recordTables";
 
 /** @typedef {import("../api/schema").components["schemas"]} Schemas */
 
@@ -20,8 +20,8 @@ function getCollectionVersions(response, collection) {
   return { records, tombstones, ids: [...records, ...tombstones].map((version) => version.id) };
 }
 
-async function storeVersions(transaction, collection, { records, tombstones }) {
-  await storeRecords(transaction, collection, records);
+async function storeVersions(transaction, collection, { records, tombstones }, previousById) {
+  await storeRecords(transaction, collection, records, previousById);
   await storeTombstones(transaction, collection, tombstones);
   await queueDownloads(transaction, collection, records);
 }
@@ -82,7 +82,10 @@ async function applyPulledCollection(transaction, collection, page) {
   const newTombstones = tombstones.filter(
     ({ id, updatedAt }) => !pendingIds.has(id) && updatedAt >= (localTimes.get(id) ?? ""),
   );
-  await storeVersions(transaction, collection, { records: newRecords, tombstones: newTombstones });
+  const replacedIds = newRecords.map(({ id }) => id).filter((id) => localTimes.has(id));
+  const previousById = await findRecordsById(transaction, collection, replacedIds);
+  const versions = { records: newRecords, tombstones: newTombstones };
+  await storeVersions(transaction, collection, versions, previousById);
 }
 
 /**

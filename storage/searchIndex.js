@@ -1,9 +1,9 @@
 // Keeps the FTS5 tables equal to the stored records. `searchDocuments` gives each record a rowid.
 import { chunk } from "es-toolkit/array/chunk";
-import { isEqual } from "es-toolkit/predicate/isEqual";
 
 import { DOCUMENT_BUILDERS } from "../domain/search/searchDocuments";
 import { toIndexText } from "../domain/search/searchText";
+import { listChangedRecords } from "./changedRecords";
 import { JSON_LIST } from "./jsonList";
 
 const ROWS_PER_STATEMENT = 1000;
@@ -17,7 +17,22 @@ export function getSearchTables(collection) {
   return { fullTable, titleTable: collection === "notes" ? "noteTitlesSearch" : fullTable };
 }
 
-/** Each of `rows` is `[recordId, title, body]`. */
+async function assignDocumentIds(transaction, collection, recordIds) {
+  if (recordIds.length === 0) return;
+  await transaction.runStatement(
+    "INSERT OR IGNORE INTO searchDocuments (collection, recordId) SELECT ?, value FROM json_each(?)",
+    [collection, JSON.stringify(recordIds)],
+  );
+}
+
+/** Returns `[recordId, title, body]` for each record whose document is new or has changed. */
+function buildChangedRows(records, previousById, buildDocument) {
+  return listChangedRecords(records, previousById, buildDocument).map((record) => {
+    const { title, body } = buildDocument(record);
+    return [record.id, toIndexText(title), toIndexText(body)];
+  });
+}
+
 async function storeDocuments(transaction, collection, searchTable, rows) {
   // Bound text is faster than one JSON parameter, which SQLite would parse once for each column.
   for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
@@ -30,27 +45,16 @@ async function storeDocuments(transaction, collection, searchTable, rows) {
   }
 }
 
-/** Skips a record whose text equals that of its version in `previousById`. */
 export async function indexRecords(transaction, collection, records, previousById) {
   if (!Object.hasOwn(DOCUMENT_BUILDERS, collection)) return;
-  const buildDocument = DOCUMENT_BUILDERS[collection];
-  const rows = [];
-  for (const record of records) {
-    const searchDocument = buildDocument(record);
-    const previous = previousById.get(record.id);
-    if (previous && isEqual(buildDocument(previous), searchDocument)) continue;
-    rows.push([record.id, toIndexText(searchDocument.title), toIndexText(searchDocument.body)]);
-  }
-  if (rows.length === 0) return;
+  const newIds = records.map((record) => record.id).filter((id) => !previousById.get(id));
+  await assignDocumentIds(transaction, collection, newIds);
 
-  await transaction.runStatement(
-    "INSERT OR IGNORE INTO searchDocuments (collection, recordId) SELECT ?, value FROM json_each(?)",
-    [collection, JSON.stringify(rows.map(([recordId]) => recordId))],
-  );
   const { fullTable, titleTable } = getSearchTables(collection);
+  const rows = buildChangedRows(records, previousById, DOCUMENT_BUILDERS[collection]);
   await storeDocuments(transaction, collection, fullTable, rows);
   if (titleTable !== fullTable) {
-    const titleRows = rows.map(([recordId, title]) => [recordId, title, ""]);
+    const titleRows = buildChangedRows(records, previousById, ({ title }) => ({ title, body: "" }));
     await storeDocuments(transaction, collection, titleTable, titleRows);
   }
 }

@@ -1,11 +1,12 @@
 import { sortBy } from "es-toolkit/array/sortBy";
+import { omit } from "es-toolkit/object/omit";
 import { v5 as createNameUuid } from "uuid";
 
 import { addLocalDays, toLocalDate } from "../domain/dates";
 import { getLocalDue, toDueFields } from "../domain/taskDue";
 import { buildNextInstance } from "../domain/taskRepeat";
 import { saveEditedFields } from "./editorWrites";
-import { assertProjectEditable, requireEditableRecord } from "./projects";
+import { assertProjectEditable, assertRecordsEditable, requireEditableRecord } from "./projects";
 import { findRecord, findRecords } from "./recordTables";
 import { listDueTasks } from "./taskLists";
 import {
@@ -13,9 +14,9 @@ import {
   isUneditedGeneratedRecord,
   saveGeneratedRecord,
   saveRecord,
-  saveRecords,
   updateRecord,
   updateStoredRecord,
+  updateStoredRecords,
 } from "./writePath";
 
 const NEXT_INSTANCE_NAMESPACE = "5b9d7c1e-3a48-4f62-b0d5-9e27c4a1f836";
@@ -82,12 +83,13 @@ export async function clearTaskRepeat(transaction, id) {
 
 /** Each task keeps its time of day, and a repeating one the weekday or day of the month of its series. */
 function saveDueDates(transaction, tasks, { dueDate, timeZone }) {
-  const drafts = tasks.map((task) => {
+  const edits = tasks.map((task) => {
     const due = getLocalDue(task, timeZone);
     const repeatAnchorDate = task.repeat === "none" ? null : (task.repeatAnchorDate ?? due.dueDate);
-    return { ...task, repeatAnchorDate, ...toDueFields({ ...due, dueDate }, timeZone) };
+    const dueFields = toDueFields({ ...due, dueDate }, timeZone);
+    return { stored: task, changes: { repeatAnchorDate, ...dueFields } };
   });
-  return saveRecords(transaction, "tasks", drafts);
+  return updateStoredRecords(transaction, "tasks", edits);
 }
 
 /** A task that is already due on `dueDate` is not written, so a repeated call keeps the first Undo. */
@@ -95,12 +97,13 @@ export async function rescheduleTasks(transaction, { ids, dueDate, timeZone }) {
   const tasks = (await findRecords(transaction, "tasks", ids)).filter(
     (task) => getLocalDue(task, timeZone).dueDate !== dueDate,
   );
-  for (const task of tasks) await assertProjectEditable(transaction, task.projectId);
+  await assertRecordsEditable(transaction, tasks);
   return saveDueDates(transaction, tasks, { dueDate, timeZone });
 }
 
 export async function rescheduleOverdueTasks(transaction, { today, timeZone }) {
-  const tasks = await listDueTasks(transaction, { lastDate: addLocalDays(today, -1), timeZone });
+  const rows = await listDueTasks(transaction, { lastDate: addLocalDays(today, -1), timeZone });
+  const tasks = rows.map((row) => omit(row, ["projectTitle", "projectHarvestedAt"]));
   return saveDueDates(transaction, tasks, { dueDate: today, timeZone });
 }
 
@@ -110,23 +113,23 @@ export async function moveTask(transaction, { id, projectId, branchId }) {
   if (task.projectId === projectId && task.branchId === branchId) return task;
   await assertProjectEditable(transaction, projectId);
   const order = await getNextOrder(transaction, { projectId, branchId });
-  return updateRecord(transaction, "tasks", id, { projectId, branchId, order });
+  return updateStoredRecord(transaction, "tasks", task, { projectId, branchId, order });
 }
 
 /** Puts the tasks in the order of `ids`. They exchange `order` values, so only moved ones are written. */
 export async function reorderTasks(transaction, ids) {
   const tasks = sortBy(await findRecords(transaction, "tasks", ids), ["order"]);
   const orderedTasks = sortBy(tasks, [(task) => ids.indexOf(task.id)]);
-  const drafts = [];
+  const edits = [];
   let order = -Infinity;
   for (const [index, task] of orderedTasks.entries()) {
     // Tasks that two devices added can have equal values.
     order = Math.max(order + 1, tasks[index].order);
-    if (order === task.order) continue;
-    await assertProjectEditable(transaction, task.projectId);
-    drafts.push({ ...task, order });
+    if (order !== task.order) edits.push({ stored: task, changes: { order } });
   }
-  await saveRecords(transaction, "tasks", drafts);
+  const movedTasks = edits.map((edit) => edit.stored);
+  await assertRecordsEditable(transaction, movedTasks);
+  await updateStoredRecords(transaction, "tasks", edits);
 }
 
 export async function deleteTask(transaction, id) {

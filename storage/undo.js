@@ -1,10 +1,8 @@
 import { groupBy } from "es-toolkit/array/groupBy";
-import { pickBy } from "es-toolkit/object/pickBy";
-import { isEqual } from "es-toolkit/predicate/isEqual";
 
-import { saveEditedFields } from "./editorWrites";
-import { assertProjectEditable, assertProjectHarvestable, CHILD_COLLECTIONS } from "./projects";
-import { findRecords } from "./recordTables";
+import { saveStoredEdits } from "./editorWrites";
+import { assertProjectHarvestable, assertRecordsEditable, CHILD_COLLECTIONS } from "./projects";
+import { findRecordsById } from "./recordTables";
 import { deleteRecords, getRecordContent, saveRecords } from "./writePath";
 
 /** Merges the changes of each record into one, from its first `before` to its last `after`. */
@@ -18,12 +16,11 @@ function mergeChangesById(changes) {
 }
 
 async function revertCollection(transaction, collection, changes) {
-  const currentRecords = await findRecords(
+  const storedById = await findRecordsById(
     transaction,
     collection,
     changes.map(({ id }) => id),
   );
-  const existingIds = new Set(currentRecords.map((record) => record.id));
 
   const creations = changes.filter(({ before }) => !before);
   await deleteRecords(
@@ -33,7 +30,7 @@ async function revertCollection(transaction, collection, changes) {
   );
 
   const deletions = changes.filter(
-    ({ id, before, after }) => before && !after && !existingIds.has(id),
+    ({ id, before, after }) => before && !after && !storedById.get(id),
   );
   await saveRecords(
     transaction,
@@ -41,25 +38,23 @@ async function revertCollection(transaction, collection, changes) {
     deletions.map(({ before }) => before),
   );
 
-  const updates = changes.filter(({ id, before, after }) => before && after && existingIds.has(id));
-  for (const { id, before, after } of updates) {
-    const values = pickBy(
-      getRecordContent(before),
-      (value, field) => !isEqual(value, after[field]),
-    );
-    await saveEditedFields(transaction, collection, { id, values, loadedValues: after });
-  }
+  const updates = changes.filter(({ id, before, after }) => before && after && storedById.get(id));
+  const edits = updates.map(({ id, before, after }) => ({
+    stored: storedById.get(id),
+    values: getRecordContent(before),
+    loadedValues: after,
+  }));
+  await saveStoredEdits(transaction, collection, edits);
 }
 
 /** Throws if the reversal would change a harvested project, or harvest one with open tasks. */
 async function assertHarvestRules(reader, localChanges) {
-  const projectIds = localChanges
+  const records = localChanges
     .filter(({ collection }) => CHILD_COLLECTIONS.includes(collection))
     .flatMap(({ before, after }) => [before, after])
     // A note's resource is deleted and restored with the note, in a harvested project too.
-    .filter((record) => record && !record.noteId)
-    .map((record) => record.projectId);
-  for (const projectId of new Set(projectIds)) await assertProjectEditable(reader, projectId);
+    .filter((record) => record && !record.noteId);
+  await assertRecordsEditable(reader, records);
 
   for (const { before, after } of localChanges) {
     const isReopening = before?.harvestedAt && after && !after.harvestedAt;

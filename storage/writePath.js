@@ -1,5 +1,6 @@
 // The one path of every local change: validate, stamp, store, mark pending (docs/sync.md, A1 and A6).
 import { omit } from "es-toolkit/object/omit";
+import { pick } from "es-toolkit/object/pick";
 import { isEqual } from "es-toolkit/predicate/isEqual";
 import { v7 as createTimeOrderedUuid } from "uuid";
 
@@ -13,7 +14,9 @@ import { markPending } from "./pendingChanges";
 import {
   findRecord,
   findRecords,
+  findRecordsById,
   findVersionTimes,
+  selectRecords,
   storeRecords,
   storeTombstones,
 } from "./recordTables";
@@ -50,6 +53,21 @@ export async function requireRecord(reader, collection, id) {
   return record;
 }
 
+async function storeChanges(transaction, collection, records, { previousById, previousTimes }) {
+  for (const after of records) {
+    const before = previousById.get(after.id) ?? null;
+    transaction.localChanges.push({ collection, before, after });
+  }
+  await storeRecords(transaction, collection, records, previousById);
+  await markPending(transaction, collection, records, previousTimes);
+}
+
+async function findPreviousVersions(reader, collection, ids) {
+  const previousTimes = await findVersionTimes(reader, collection, ids);
+  const previousById = await findRecordsById(reader, collection, [...previousTimes.keys()]);
+  return { previousById, previousTimes };
+}
+
 /**
  * Creates or replaces whole records, and returns them. A draft holds content fields, and may hold
  * an `id` and a `createdAt`. Omitted content fields get their defaults.
@@ -58,29 +76,23 @@ export async function requireRecord(reader, collection, id) {
  * passes only drafts that are newer than the stored records.
  */
 export async function saveRecords(transaction, collection, drafts, { keepsUpdatedAt } = {}) {
-  // Time-ordered ids are neighbors in every index, so a push or a pull rewrites few pages.
-  const ids = drafts.map((draft) => draft.id ?? createTimeOrderedUuid());
-  const previousTimes = await findVersionTimes(transaction, collection, ids);
-  const storedRecords = await findRecords(transaction, collection, [...previousTimes.keys()]);
-  const storedById = new Map(storedRecords.map((record) => [record.id, record]));
+  const ids = drafts.map((draft) => draft.id).filter(Boolean);
+  const { previousById, previousTimes } = await findPreviousVersions(transaction, collection, ids);
 
-  const records = drafts.map((draft, index) => {
-    const id = ids[index];
-    const before = storedById.get(id) ?? null;
-    const isDeleted = !before && previousTimes.has(id);
+  const records = drafts.map((draft) => {
+    // Time-ordered ids are neighbors in every index, so a push or a pull rewrites few pages.
+    const id = draft.id ?? createTimeOrderedUuid();
+    const isDeleted = previousById.get(id) === null;
     const nextUpdatedAt = getNextUpdatedAt(transaction.now, previousTimes.get(id));
-    const after = {
+    return {
       id,
-      createdAt: before?.createdAt ?? draft.createdAt ?? transaction.now,
+      createdAt: previousById.get(id)?.createdAt ?? draft.createdAt ?? transaction.now,
       updatedAt: keepsUpdatedAt && !isDeleted ? draft.updatedAt : nextUpdatedAt,
       ...parseContent(collection, draft),
     };
-    transaction.localChanges.push({ collection, before, after });
-    return after;
   });
 
-  await storeRecords(transaction, collection, records, storedById);
-  await markPending(transaction, collection, records, previousTimes);
+  await storeChanges(transaction, collection, records, { previousById, previousTimes });
   return records;
 }
 
@@ -89,24 +101,18 @@ export async function saveRecord(transaction, collection, draft) {
   return record;
 }
 
-async function storeChange(transaction, change, previousTimes) {
-  const { collection, before, after } = change;
-  transaction.localChanges.push(change);
-  await storeRecords(transaction, collection, [after], new Map([[after.id, before]]));
-  await markPending(transaction, collection, [after], previousTimes);
-  return after;
-}
-
 /**
  * Creates a record that another device can generate too. If this device has never held `draft.id`,
  * the record is stamped so that it loses to any edit or delete (docs/sync.md, A8).
  */
 export async function saveGeneratedRecord(transaction, collection, draft) {
-  const previousTimes = await findVersionTimes(transaction, collection, [draft.id]);
-  const createdAt = getNextUpdatedAt(transaction.now, previousTimes.get(draft.id));
-  const updatedAt = previousTimes.has(draft.id) ? createdAt : GENERATED_UPDATED_AT;
-  const after = { id: draft.id, createdAt, updatedAt, ...parseContent(collection, draft) };
-  return storeChange(transaction, { collection, before: null, after }, previousTimes);
+  const previous = await findPreviousVersions(transaction, collection, [draft.id]);
+  const previousTime = previous.previousTimes.get(draft.id);
+  const createdAt = getNextUpdatedAt(transaction.now, previousTime);
+  const updatedAt = previousTime ? createdAt : GENERATED_UPDATED_AT;
+  const record = { id: draft.id, createdAt, updatedAt, ...parseContent(collection, draft) };
+  await storeChanges(transaction, collection, [record], previous);
+  return record;
 }
 
 /** Tells whether `record` still has the stamp that `saveGeneratedRecord` gave it. */
@@ -114,16 +120,31 @@ export function isUneditedGeneratedRecord({ createdAt, updatedAt }) {
   return updatedAt === GENERATED_UPDATED_AT || updatedAt === createdAt;
 }
 
-/** `updateRecord` for a record that this transaction has read, and has not changed since. */
-export async function updateStoredRecord(transaction, collection, stored, changes) {
-  const draft = { ...stored, ...changes };
-  if (isEqual(draft, stored)) return stored;
+/**
+ * Applies `edits`, each `{stored, changes}`, and returns the resulting records. `stored` is a record
+ * that this transaction has read, and has not changed since.
+ */
+export async function updateStoredRecords(transaction, collection, edits) {
+  const previousById = new Map(edits.map(({ stored }) => [stored.id, stored]));
+  const previousTimes = new Map(edits.map(({ stored }) => [stored.id, stored.updatedAt]));
+  const records = edits.map(({ stored, changes }) => {
+    if (isEqual(changes, pick(stored, Object.keys(changes)))) return stored;
+    return {
+      id: stored.id,
+      createdAt: stored.createdAt,
+      updatedAt: getNextUpdatedAt(transaction.now, stored.updatedAt),
+      ...parseContent(collection, { ...stored, ...changes }),
+    };
+  });
 
-  const { id, createdAt } = stored;
-  const updatedAt = getNextUpdatedAt(transaction.now, stored.updatedAt);
-  const after = { id, createdAt, updatedAt, ...parseContent(collection, draft) };
-  const previousTimes = new Map([[id, stored.updatedAt]]);
-  return storeChange(transaction, { collection, before: stored, after }, previousTimes);
+  const changedRecords = records.filter((record) => record !== previousById.get(record.id));
+  await storeChanges(transaction, collection, changedRecords, { previousById, previousTimes });
+  return records;
+}
+
+export async function updateStoredRecord(transaction, collection, stored, changes) {
+  const [record] = await updateStoredRecords(transaction, collection, [{ stored, changes }]);
+  return record;
 }
 
 /** Changes some fields of an existing record. A change to equal values writes nothing. */
@@ -132,9 +153,7 @@ export async function updateRecord(transaction, collection, id, changes) {
   return updateStoredRecord(transaction, collection, stored, changes);
 }
 
-/** Deletes the records with these `ids`. An id without a record is ignored. */
-export async function deleteRecords(transaction, collection, ids) {
-  const records = await findRecords(transaction, collection, ids);
+async function deleteStoredRecords(transaction, collection, records) {
   const previousTimes = new Map(records.map((record) => [record.id, record.updatedAt]));
   const tombstones = records.map((record) => {
     transaction.localChanges.push({ collection, before: record, after: null });
@@ -145,16 +164,19 @@ export async function deleteRecords(transaction, collection, ids) {
   await markPending(transaction, collection, tombstones, previousTimes);
 }
 
+/** Deletes the records with these `ids`. An id without a record is ignored. */
+export async function deleteRecords(transaction, collection, ids) {
+  const records = await findRecords(transaction, collection, ids);
+  await deleteStoredRecords(transaction, collection, records);
+}
+
 export function deleteRecord(transaction, collection, id) {
   return deleteRecords(transaction, collection, [id]);
 }
 
 /** Deletes the records that match the SQL `condition`. */
 export async function deleteMatchingRecords(transaction, collection, condition, parameters) {
-  const rows = await transaction.selectRows(
-    `SELECT id FROM ${collection} WHERE ${condition}`,
-    parameters,
-  );
-  const ids = rows.map((row) => row.id);
-  await deleteRecords(transaction, collection, ids);
+  const sql = `SELECT * FROM ${collection} WHERE ${condition}`;
+  const records = await selectRecords(transaction, sql, parameters);
+  await deleteStoredRecords(transaction, collection, records);
 }
