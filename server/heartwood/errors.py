@@ -8,7 +8,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic_core import ErrorDetails
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
@@ -74,6 +74,14 @@ class ServiceUnavailableError(ApiError):
     code = "service_unavailable"
 
 
+class DatabaseUnreachableError(Exception):
+    """Replaces the `OSError` of a failed connection attempt, which SQLAlchemy does not wrap."""
+
+
+# asyncpg raises `InterfaceError` for a connection that PostgreSQL closed while it was in the pool.
+DATABASE_OUTAGE_ERRORS = (DatabaseUnreachableError, InterfaceError, OperationalError)
+
+
 def format_validation_errors(errors: Sequence[ErrorDetails]) -> str:
     """Name each invalid field and its fault. Input values are omitted: they are user content."""
     return "; ".join(
@@ -113,9 +121,11 @@ def register_error_handlers(app: FastAPI) -> None:
         logger.error("Every pooled database connection is in use")
         return await handle_api_error(request, ServiceUnavailableError("The database is busy"))
 
-    @app.exception_handler(OperationalError)
-    async def handle_database_error(request: Request, error: OperationalError) -> JSONResponse:
-        logger.error("The database is unavailable: %s", type(error.orig).__name__)
+    async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
+        logger.error("The database is unavailable: %s", type(error.__cause__).__name__)
         return await handle_api_error(
             request, ServiceUnavailableError("The database is unavailable")
         )
+
+    for error_class in DATABASE_OUTAGE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_outage)

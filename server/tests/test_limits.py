@@ -1,5 +1,3 @@
-import asyncio
-
 import pytest
 
 from heartwood.errors import TooManyRequestsError
@@ -10,7 +8,7 @@ from tests.factories import build_task, build_tombstone
 CHUNK = b" " * 1000
 
 
-def post_endless_body(app, path, headers):
+def post_endless_body(client, path, headers):
     """Return the response's status and the number of body chunks that the application read."""
     messages = []
     chunk_count = 0
@@ -25,13 +23,13 @@ def post_endless_body(app, path, headers):
 
     raw_headers = [(name.lower().encode(), value.encode()) for name, value in headers.items()]
     scope = {"type": "http", "method": "POST", "path": path, "query_string": b""}
-    asyncio.run(app(scope | {"headers": raw_headers}, receive_chunk, send_message))
+    client.portal.call(client.app, scope | {"headers": raw_headers}, receive_chunk, send_message)
     return messages[0]["status"], chunk_count
 
 
 @pytest.mark.parametrize("path", ["/sync/push", "/media"])
 def test_body_without_a_token_is_not_read(anonymous_client, path):
-    assert post_endless_body(anonymous_client.app, path, {}) == (401, 0)
+    assert post_endless_body(anonymous_client, path, {}) == (401, 0)
 
 
 @pytest.mark.parametrize(
@@ -45,13 +43,13 @@ def test_body_without_a_token_is_not_read(anonymous_client, path):
 def test_body_with_a_declared_length_over_the_limit_is_not_read(client, path, content_type):
     headers = {**client.headers, "Content-Type": content_type, "Content-Length": "30000000"}
 
-    assert post_endless_body(client.app, path, headers) == (413, 0)
+    assert post_endless_body(client, path, headers) == (413, 0)
 
 
 def test_body_without_a_declared_length_is_read_only_up_to_the_limit(client, settings):
     settings.max_push_bytes = 5000
 
-    assert post_endless_body(client.app, "/sync/push", client.headers) == (413, 6)
+    assert post_endless_body(client, "/sync/push", client.headers) == (413, 6)
 
 
 def test_push_of_2000_records_is_stored(client):

@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from functools import cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 
 from heartwood.errors import UnauthorizedError
 from heartwood.settings import Settings
@@ -19,13 +21,14 @@ class SessionClaims:
     expires_at: datetime
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.session_secret.get_secret_value(), ALGORITHM)
+@cache
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
 
 
 def encode_session_token(settings: Settings, claims: SessionClaims) -> str:
     payload = {"sub": str(claims.user_id), "sid": str(claims.session_id), "exp": claims.expires_at}
-    return jwt.encode(payload, load_signing_key(settings), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(settings.session_secret), ALGORITHM)
 
 
 def decode_session_token(settings: Settings, session_token: str) -> SessionClaims:
@@ -33,7 +36,7 @@ def decode_session_token(settings: Settings, session_token: str) -> SessionClaim
     try:
         payload = jwt.decode(
             session_token,
-            load_signing_key(settings),
+            load_signing_key(settings.session_secret),
             [ALGORITHM],
             options={"require": ["sub", "sid", "exp"], "verify_exp": False},
         )

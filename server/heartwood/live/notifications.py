@@ -13,7 +13,7 @@ import psycopg
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from heartwood.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
+from heartwood.database import CONNECT_TIMEOUT_SECONDS, build_connection_uri
 
 CHANNEL = "user_changes"
 RECONNECT_DELAY_SECONDS = 1
@@ -39,8 +39,7 @@ class ChangeListener:
     """One worker's `LISTEN` connection, shared by all of its live connections."""
 
     def __init__(self, database_url: str) -> None:
-        libpq_url = parse_database_url(database_url).set(drivername="postgresql")
-        self._database_url = libpq_url.render_as_string(hide_password=False)
+        self._connection_uri = build_connection_uri(database_url)
         self._queues_by_user: dict[str, set[CursorQueue]] = {}
 
     @contextmanager
@@ -66,7 +65,7 @@ class ChangeListener:
 
     async def _receive_notifications(self) -> None:
         async with await psycopg.AsyncConnection.connect(
-            self._database_url,
+            self._connection_uri,
             autocommit=True,
             connect_timeout=CONNECT_TIMEOUT_SECONDS,
             keepalives_idle=KEEPALIVE_IDLE_SECONDS,

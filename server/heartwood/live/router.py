@@ -5,14 +5,18 @@ from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from heartwood.auth.dependencies import identify_caller
 from heartwood.auth.service import load_session
 from heartwood.auth.session_tokens import SessionClaims
 from heartwood.dependencies import get_engine
-from heartwood.errors import ApiError, ServiceUnavailableError, UnauthorizedError
+from heartwood.errors import (
+    DATABASE_OUTAGE_ERRORS,
+    ApiError,
+    ServiceUnavailableError,
+    UnauthorizedError,
+)
 from heartwood.live.notifications import ChangeListener
 from heartwood.schemas import WireModel
 from heartwood.sync.pull import format_cursor
@@ -69,7 +73,7 @@ async def serve_connection(websocket: WebSocket) -> None:
     ]
     try:
         await asyncio.gather(*tasks)
-    except (OperationalError, PoolTimeoutError) as error:
+    except (*DATABASE_OUTAGE_ERRORS, PoolTimeoutError) as error:
         raise ServiceUnavailableError("The database is unavailable") from error
     finally:
         for task in tasks:

@@ -26,4 +26,6 @@ async def insert_rows(
 ) -> None:
     """The keys of `rows` are the camelCase column names; other keys are ignored."""
     if rows:
-        await connection.execute(build_insert(table), {"rows": orjson.dumps(rows).decode()})
+        # asyncpg returns a subclass of `UUID`, which orjson passes to `default`.
+        rows_json = orjson.dumps(rows, default=str).decode()
+        await connection.execute(build_insert(table), {"rows": rows_json})
