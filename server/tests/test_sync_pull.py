@@ -1,5 +1,5 @@
 from tests.api import pull_page, pull_records, push_records
-from tests.factories import build_edit, build_task, build_tombstone
+from tests.factories import build_edit, build_record, build_task, build_tombstone
 
 
 def pull_page_sizes(client):
@@ -47,6 +47,17 @@ def test_pages_are_bounded_in_bytes(client, settings):
     push_records(client, tasks=[build_task(description="x" * 1000) for _ in range(3)])
 
     assert pull_page_sizes(client) == [2, 1]
+
+
+def test_page_holds_the_earliest_changes_of_all_collections(client, settings):
+    settings.pull_page_records = 2
+    push_records(client, tasks=[build_task()])
+    push_records(client, projects=[build_record(title="Garden")])
+    push_records(client, tasks=[build_task()])
+
+    records = pull_page(client)["records"]
+
+    assert (len(records["tasks"]), len(records["projects"])) == (1, 1)
 
 
 def test_delete_stores_a_tombstone_without_content(client):

@@ -1,12 +1,13 @@
 """Reads one page of a user's changes, in the order of `server_updated_at`."""
 
-from dataclasses import dataclass, field
 from datetime import datetime
-from functools import cache
+from typing import Any
 from uuid import UUID
 
 import orjson
 from sqlalchemy import (
+    CTE,
+    ColumnElement,
     Executable,
     Integer,
     Text,
@@ -16,12 +17,13 @@ from sqlalchemy import (
     select,
     union_all,
 )
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncEngine
 
+from heartwood.auth.models import User
 from heartwood.records.collections import COLLECTIONS
 from heartwood.records.field_types import format_instant
 from heartwood.records.models import Tombstone
-from heartwood.records.wire_json import build_record_json, build_sql_string, build_tombstone_json
+from heartwood.records.wire_json import build_record_json, build_tombstone_json
 from heartwood.settings import Settings
 
 TOMBSTONES = "tombstones"
@@ -29,71 +31,63 @@ SOURCE_TABLES = {
     **{name: collection.table for name, collection in COLLECTIONS.items()},
     TOMBSTONES: Tombstone.__table__,
 }
-
-
-@dataclass
-class PageBounds:
-    until: datetime
-    has_more: bool = False
-    source_names: set[str] = field(default_factory=set)
+USER_ID = bindparam("user_id", type_=User.id.type)
+SINCE = bindparam("since", type_=User.last_change_at.type)
+ROW_LIMIT = bindparam("row_limit", type_=Integer)
+BYTE_LIMIT = bindparam("byte_limit", type_=Integer)
 
 
 def format_cursor(server_updated_at: datetime) -> str:
     return format_instant(server_updated_at, "microseconds")
 
 
-@cache
-def build_change_list_query() -> Executable:
-    """Select the source, cursor and size of the next `row_limit` changes of all tables."""
-    row_limit = bindparam("row_limit", type_=Integer)
-    selects = [
-        select(build_sql_string(name), table.c.server_updated_at, table.c.byte_count)
-        .where(table.c.user_id == bindparam("user_id"))
-        .where(table.c.server_updated_at > bindparam("since"))
+def build_page_end() -> CTE:
+    """Select `until`, the cursor of the last change that starts within both limits."""
+    changes_by_table = [
+        select(table.c.server_updated_at, table.c.byte_count)
+        .where(table.c.user_id == USER_ID, table.c.server_updated_at > SINCE)
         .order_by(table.c.server_updated_at)
-        .limit(row_limit)
-        for name, table in SOURCE_TABLES.items()
+        .limit(ROW_LIMIT)
+        for table in SOURCE_TABLES.values()
     ]
-    return union_all(*selects).order_by("server_updated_at").limit(row_limit)
+    changes = union_all(*changes_by_table).order_by("server_updated_at").limit(ROW_LIMIT).subquery()
+    cursor, byte_count = changes.c
+    byte_offset = func.sum(byte_count).over(order_by=cursor) - byte_count
+    offsets = select(cursor, byte_offset.label("byte_offset")).subquery()
+    until = func.coalesce(func.max(offsets.c.server_updated_at), SINCE)
+    return select(until.label("until")).where(offsets.c.byte_offset < BYTE_LIMIT).cte("page_end")
 
 
-@cache
-def build_json_array_query(source_name: str) -> Executable:
+def build_json_array(source_name: str, until: ColumnElement[Any]) -> ColumnElement[str]:
     table = SOURCE_TABLES[source_name]
     collection = COLLECTIONS.get(source_name)
     row_json = build_record_json(collection) if collection else build_tombstone_json()
-    return select(cast(func.json_agg(row_json), Text)).where(
-        table.c.user_id == bindparam("user_id"),
-        table.c.server_updated_at > bindparam("since"),
-        table.c.server_updated_at <= bindparam("until"),
+    return (
+        select(cast(func.json_agg(row_json), Text))
+        .where(table.c.user_id == USER_ID)
+        .where(table.c.server_updated_at > SINCE, table.c.server_updated_at <= until)
+        .label(source_name)
     )
 
 
-async def find_page_bounds(
-    connection: AsyncConnection, settings: Settings, user_id: UUID, since: datetime
-) -> PageBounds:
-    parameters = {"user_id": user_id, "since": since, "row_limit": settings.pull_page_records + 1}
-    changes = await connection.execute(build_change_list_query(), parameters)
-    bounds = PageBounds(until=since)
-    page_bytes = 0
-    for row_count, (source_name, server_updated_at, byte_count) in enumerate(changes.all()):
-        if row_count == settings.pull_page_records or page_bytes >= settings.pull_page_bytes:
-            bounds.has_more = True
-            break
-        bounds.until = server_updated_at
-        bounds.source_names.add(source_name)
-        page_bytes += byte_count
-    return bounds
+def build_page_query() -> Executable:
+    """One statement has one snapshot, so a concurrent push cannot move a row out of the page."""
+    until = build_page_end().c.until
+    has_more = select(User.last_change_at > until).where(User.id == USER_ID).label("has_more")
+    return select(until, has_more, *(build_json_array(name, until) for name in SOURCE_TABLES))
 
 
-def encode_page(bounds: PageBounds, arrays: dict[str, orjson.Fragment]) -> bytes:
+PAGE_QUERY = build_page_query()
+
+
+def encode_page(arrays: dict[str, orjson.Fragment], until: datetime, has_more: bool) -> bytes:
     """Return a `PullResponse` as JSON. `arrays` holds the changes by source name."""
     return orjson.dumps(
         {
             "records": {name: array for name, array in arrays.items() if name != TOMBSTONES},
             "tombstones": arrays.get(TOMBSTONES, []),
-            "lastSyncAt": format_cursor(bounds.until),
-            "hasMore": bounds.has_more,
+            "lastSyncAt": format_cursor(until),
+            "hasMore": has_more,
         }
     )
 
@@ -101,15 +95,14 @@ def encode_page(bounds: PageBounds, arrays: dict[str, orjson.Fragment]) -> bytes
 async def read_page_json(
     engine: AsyncEngine, settings: Settings, user_id: UUID, since: datetime
 ) -> bytes:
-    # One snapshot serves all queries, so a concurrent push cannot move a row out of the page.
+    parameters = {
+        "user_id": user_id,
+        "since": since,
+        "row_limit": settings.pull_page_records,
+        "byte_limit": settings.pull_page_bytes,
+    }
     async with engine.connect() as connection:
-        await connection.execution_options(isolation_level="REPEATABLE READ")
-        bounds = await find_page_bounds(connection, settings, user_id, since)
-        parameters = {"user_id": user_id, "since": since, "until": bounds.until}
-        arrays = {
-            name: orjson.Fragment(await connection.scalar(build_json_array_query(name), parameters))
-            for name in sorted(bounds.source_names)
-        }
-        # A rollback would make psycopg discard the connection's prepared statements.
-        await connection.commit()
-    return encode_page(bounds, arrays)
+        await connection.execution_options(isolation_level="AUTOCOMMIT")
+        page = (await connection.execute(PAGE_QUERY, parameters)).mappings().one()
+    arrays = {name: orjson.Fragment(page[name]) for name in SOURCE_TABLES if page[name]}
+    return encode_page(arrays, page["until"], page["has_more"])

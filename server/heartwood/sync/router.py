@@ -8,7 +8,7 @@ from heartwood.auth.dependencies import AuthenticatedRoute, SessionDep
 from heartwood.dependencies import EngineDep, SettingsDep
 from heartwood.records.field_types import MAX_INSTANT, MIN_INSTANT
 from heartwood.settings import Settings
-from heartwood.sync.pull import PageBounds, encode_page, read_page_json
+from heartwood.sync.pull import encode_page, read_page_json
 from heartwood.sync.push import apply_push
 from heartwood.sync.push_locks import PushLocksDep
 from heartwood.sync.schemas import PullResponse, PushRequest, PushResponse
@@ -51,7 +51,7 @@ async def pull_changes(
     """Return the next page of changes after `since`."""
     since = since or INITIAL_CURSOR
     if session.last_change_at <= since:
-        page = encode_page(PageBounds(until=since), {})
+        page = encode_page({}, until=since, has_more=False)
     else:
         page = await read_page_json(engine, settings, session.user_id, since)
     return Response(page, media_type="application/json")
