@@ -24,3 +24,11 @@ export async function openUserDatabase(sqlite, user, { getNow } = {}) {
 export function getUser(reader) {
   return reader.selectRow("SELECT * FROM users");
 }
+
+/** Moves the pull cursor from `since` to `until` and returns it, or null if it is not at `since`. */
+export async function advanceCursor(transaction, { since, until }) {
+  const { lastSyncAt } = await getUser(transaction);
+  if (lastSyncAt !== since) return null;
+  await transaction.runStatement("UPDATE users SET lastSyncAt = ?", [until]);
+  return until;
+}

@@ -2,7 +2,7 @@ import { chunk } from "es-toolkit/array/chunk";
 
 import { countPendingChanges, listPendingChanges } from "../storage/pendingChanges";
 import { applyPushResponse } from "../storage/remoteChanges";
-import { getUser } from "../storage/users";
+import { advanceCursor, getUser } from "../storage/users";
 
 const MAX_BATCH_RECORDS = 2000;
 // A UTF-16 code unit takes at most 3 bytes, so a batch stays far below the server's 16 MB limit.
@@ -50,7 +50,10 @@ function buildPushRequest(deviceId, changes) {
   return request;
 }
 
-/** A server or proxy can have lower limits than the defaults, so a 413 halves the batch. */
+/**
+ * Resolves to the new cursor if the device could move past the batch (docs/sync.md, A9), or null.
+ * A server or proxy can have lower limits than the defaults, so a 413 halves the batch.
+ */
 async function pushBatch(context, batch) {
   const { database, apiClient, deviceId } = context;
   let response;
@@ -59,27 +62,35 @@ async function pushBatch(context, batch) {
   } catch (error) {
     if (error.response?.status !== 413) throw error;
     if (batch.length > 1) {
-      for (const half of chunk(batch, Math.ceil(batch.length / 2))) await pushBatch(context, half);
-      return;
+      const [firstHalf, secondHalf] = chunk(batch, Math.ceil(batch.length / 2));
+      await pushBatch(context, firstHalf);
+      return pushBatch(context, secondHalf);
     }
     const [{ collection, id }] = batch;
     response = { rejectedRecords: [{ collection, id, message: "It is too large to sync." }] };
   }
-  await database.write((transaction) => applyPushResponse(transaction, batch, response));
+  return database.write(async (transaction) => {
+    await applyPushResponse(transaction, batch, response);
+    return response.cursorRange ? advanceCursor(transaction, response.cursorRange) : null;
+  });
 }
 
-/** Pushes every pending change. It settles only when no request is in flight, even on failure. */
+/**
+ * Pushes every pending change. Resolves to the new cursor if the server had nothing else for this
+ * device to pull, or null. It settles only when no request is in flight, even on failure.
+ */
 export async function pushPendingChanges({ database, apiClient, onProgress }) {
   const { pendingCount } = await database.read(countPendingChanges);
-  if (pendingCount === 0) return;
+  if (pendingCount === 0) return null;
   const { deviceId } = await database.read(getUser);
   const batches = readBatches(database);
+  const cursors = [];
   let doneCount = 0;
 
   async function pushRemainingBatches() {
     for await (const batch of batches) {
       onProgress?.({ direction: "push", doneCount, totalCount: Math.max(pendingCount, doneCount) });
-      await pushBatch({ database, apiClient, deviceId }, batch);
+      cursors.push(await pushBatch({ database, apiClient, deviceId }, batch));
       doneCount += batch.length;
     }
   }
@@ -87,4 +98,5 @@ export async function pushPendingChanges({ database, apiClient, onProgress }) {
   const senders = Array.from({ length: CONCURRENT_REQUEST_COUNT }, pushRemainingBatches);
   await Promise.allSettled(senders);
   await Promise.all(senders);
+  return cursors.includes(null) ? null : cursors.at(-1);
 }

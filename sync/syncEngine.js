@@ -31,7 +31,7 @@ export async function createSyncEngine({
     lastSyncTime,
     failureCount: 0,
   }));
-  let pulledCursor = null;
+  let syncedCursor = null;
 
   async function runCycle() {
     const context = {
@@ -39,8 +39,8 @@ export async function createSyncEngine({
       apiClient,
       onProgress: (progress) => statusStore.setState({ progress }),
     };
-    await pushPendingChanges(context);
-    pulledCursor = await pullRemoteChanges(context);
+    const pushedCursor = await pushPendingChanges(context);
+    syncedCursor = pushedCursor ?? (await pullRemoteChanges(context));
     const now = new Date().toISOString();
     await database.write((transaction) => setDeviceState(transaction, LAST_SYNC_TIME_KEY, now));
     statusStore.setState({ lastSyncTime: now, progress: null });
@@ -62,10 +62,10 @@ export async function createSyncEngine({
     requestSync: runner.requestRun,
     resetBackoff: runner.resetBackoff,
 
-    /** Syncs unless this device has pulled up to `cursor`, as it has after its own push. */
+    /** Syncs unless this device is at `cursor`, as it is after its own push. */
     async syncToCursor(cursor) {
       await runner.waitUntilIdle();
-      if (cursor !== pulledCursor) await runner.requestRun();
+      if (cursor !== syncedCursor) await runner.requestRun();
     },
 
     stop() {

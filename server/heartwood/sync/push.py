@@ -16,7 +16,7 @@ from heartwood.records.repository import RecordRepository, Version
 from heartwood.records.schemas import Record, Tombstone
 from heartwood.sync.conflicts import build_conflict_copy, is_concurrent, is_retry, is_winner
 from heartwood.sync.pull import format_cursor
-from heartwood.sync.schemas import PushResponse, RecordSet
+from heartwood.sync.schemas import CursorRange, PushResponse, RecordSet
 from heartwood.sync.validation import ValidatedPush
 
 PUBLISH_CHANGE = (
@@ -69,8 +69,8 @@ async def store_new_conflict_copies(
 
 async def push_collection(
     repository: RecordRepository, collection: Collection, versions: list[Version]
-) -> list[Version]:
-    """Store the `versions` that win, and return the stored winners of those that lose."""
+) -> Resolution:
+    """Store the `versions` that win, and the conflict copies of the losers."""
     stored_versions = await repository.load_versions(
         collection, [version.id for version in versions]
     )
@@ -80,7 +80,7 @@ async def push_collection(
         await repository.store_versions(collection, list(winners.values()), replaced)
     if resolution.conflict_copies:
         await store_new_conflict_copies(repository, resolution.conflict_copies)
-    return list(resolution.stored_winners.values())
+    return resolution
 
 
 async def publish_change(connection: AsyncConnection, user_id: UUID, change_at: datetime) -> None:
@@ -98,8 +98,11 @@ async def apply_push(
 
     records: dict[str, list[Record]] = {}
     tombstones: list[Tombstone] = []
+    has_conflict_copies = False
     for collection, versions in push.versions.items():
-        winners = await push_collection(repository, collection, versions)
+        resolution = await push_collection(repository, collection, versions)
+        has_conflict_copies |= bool(resolution.conflict_copies)
+        winners = resolution.stored_winners.values()
         records[collection.name] = [winner.record for winner in winners if winner.record]
         tombstones += [
             Tombstone(collection=collection.name, id=winner.id, updated_at=winner.updated_at)
@@ -109,9 +112,13 @@ async def apply_push(
 
     if repository.last_change_at != last_change_at:
         await publish_change(connection, user_id, repository.last_change_at)
+    cursor_range = CursorRange(
+        since=format_cursor(last_change_at), until=format_cursor(repository.last_change_at)
+    )
     return PushResponse(
         rejected_records=push.rejected_records,
         records=RecordSet.model_validate(records),
         tombstones=tombstones,
         missing_media_ids=await mark_referenced_media(connection, user_id, push.list_records()),
+        cursor_range=None if has_conflict_copies else cursor_range,
     )

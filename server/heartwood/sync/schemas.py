@@ -41,6 +41,11 @@ class RejectedRecord(WireModel):
     message: str
 
 
+class CursorRange(WireModel):
+    since: str
+    until: str
+
+
 class PushResponse(WireModel):
     """`records` and `tombstones` hold the stored winners of the pushed changes that lost."""
 
@@ -49,6 +54,13 @@ class PushResponse(WireModel):
     tombstones: list[Tombstone]
     missing_media_ids: list[UUID] = Field(
         description="Media that the pushed records reference and the server lacks."
+    )
+    cursor_range: CursorRange | None = Field(
+        default=None,
+        description=(
+            "The user's cursor before and after this push: a device at `since` can move to `until` "
+            "without a pull. Null if the push created a conflict copy, which the device must pull."
+        ),
     )
 
 
