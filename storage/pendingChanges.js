@@ -83,9 +83,10 @@ export async function listRejectedChanges(reader) {
 }
 
 export function countPendingChanges(reader) {
+  // SQLite counts a whole table from its page headers, without reading a row.
   return reader.selectRow(
-    `SELECT count(*) - count(rejectionMessage) AS pendingCount, count(rejectionMessage) AS rejectedCount
-     FROM pendingChanges`,
+    `SELECT (SELECT count(*) FROM pendingChanges) - count(*) AS pendingCount, count(*) AS rejectedCount
+     FROM pendingChanges WHERE rejectionMessage IS NOT NULL`,
   );
 }
 

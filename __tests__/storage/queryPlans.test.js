@@ -180,6 +180,8 @@ test.each([
   expect(await listLargeTableScans(read, parameters)).toEqual([]);
 });
 
-test("reading the sync counts scans only the queue, which each push empties", async () => {
-  expect(await listLargeTableScans(readSyncCounts, [])).toEqual(["SCAN pendingChanges"]);
+test("reading the sync counts scans only an index of the queue, which each push empties", async () => {
+  expect(await listLargeTableScans(readSyncCounts, [])).toEqual([
+    expect.stringContaining("SCAN pendingChanges USING COVERING INDEX"),
+  ]);
 });
