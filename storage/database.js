@@ -15,15 +15,17 @@ import { createOperationQueue } from "./operationQueue";
  * @property {boolean} hasLocalChanges Whether the commit added changes that must be pushed.
  */
 
+const ENABLE_AUTOMATIC_CHECKPOINTS = "PRAGMA wal_autocheckpoint = 2000";
+
 // A bulk write touches many index pages. A 16 MB cache and a 16 MB log keep those pages from being
-// read and checkpointed again for every pulled page. `page_size` applies only to a new database; at
+// read and checkpointed again for every batch. `page_size` applies only to a new database; at
 // the default size, a typical note leaves half of its page empty.
 const CONNECTION_PRAGMAS = `
   PRAGMA page_size = 8192;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = NORMAL;
   PRAGMA cache_size = -16000;
-  PRAGMA wal_autocheckpoint = 2000;
+  ${ENABLE_AUTOMATIC_CHECKPOINTS};
   PRAGMA temp_store = MEMORY;`;
 
 function createReader(driver) {
@@ -59,7 +61,34 @@ export async function openDatabase(driver, { migrations, getNow = () => new Date
 
   const reader = createReader(driver);
   const commitListeners = new Set();
-  const enqueueOperation = createOperationQueue();
+  const addToQueue = createOperationQueue();
+  let queuedCount = 0;
+
+  function enqueueOperation(operation) {
+    queuedCount += 1;
+    return addToQueue(operation).finally(() => {
+      queuedCount -= 1;
+    });
+  }
+
+  /** Also waits for the calls that are queued meanwhile, such as the reads that show a write. */
+  async function waitUntilIdle() {
+    while (queuedCount > 0) await addToQueue(() => {});
+  }
+
+  /**
+   * Runs `operation(runCheckpoint)` without automatic checkpoints. One of those is part of the commit
+   * that fills the log, so the next call would wait for both.
+   */
+  async function runWithManualCheckpoints(operation) {
+    const enqueueScript = (sql) => enqueueOperation(() => driver.executeScript(sql));
+    await enqueueScript("PRAGMA wal_autocheckpoint = 0");
+    try {
+      return await operation(() => enqueueScript("PRAGMA wal_checkpoint"));
+    } finally {
+      await enqueueScript(ENABLE_AUTOMATIC_CHECKPOINTS);
+    }
+  }
 
   async function runInTransaction(callback) {
     await driver.executeScript("BEGIN IMMEDIATE");
@@ -92,7 +121,8 @@ export async function openDatabase(driver, { migrations, getNow = () => new Date
   return {
     read: (callback) => enqueueOperation(() => callback(reader)),
     write: (callback) => enqueueOperation(() => runWrite(callback)),
-    waitForQueuedOperations: () => enqueueOperation(() => {}),
+    waitUntilIdle,
+    runWithManualCheckpoints,
     close: () => enqueueOperation(() => driver.close()),
     /** @param {(event: CommitEvent) => void} listener */
     subscribeToCommits(listener) {

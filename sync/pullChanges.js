@@ -3,25 +3,29 @@ import { sumBy } from "es-toolkit/math/sumBy";
 import { applyPulledPage } from "../storage/remoteChanges";
 import { getUser } from "../storage/users";
 
-async function storePage(database, page) {
-  // A local write queues the reads that show it when it commits. They must run before this page.
-  await database.waitForQueuedOperations();
-  await database.write((transaction) => applyPulledPage(transaction, page));
-}
+const PAGES_PER_CHECKPOINT = 8;
 
 /**
- * Pulls every page after the stored cursor, and resolves to the new cursor.
- * The next page downloads while this one is stored.
+ * The next page downloads while this one is stored. Each step starts only when the database is idle,
+ * so a local write and the reads that show it wait for one step at most.
  */
-export async function pullRemoteChanges({ database, apiClient, onProgress }) {
+async function pullPages({ database, apiClient, onProgress }, runCheckpoint) {
   let { lastSyncAt } = await database.read(getUser);
   let doneCount = 0;
 
+  async function storePage(page, pageNumber) {
+    await database.waitUntilIdle();
+    await database.write((transaction) => applyPulledPage(transaction, page));
+    if (pageNumber % PAGES_PER_CHECKPOINT > 0) return;
+    await database.waitUntilIdle();
+    await runCheckpoint();
+  }
+
   let page = await apiClient.pullChanges(lastSyncAt);
-  while (page) {
+  for (let pageNumber = 1; page; pageNumber += 1) {
     const [nextPage] = await Promise.all([
       page.hasMore ? apiClient.pullChanges(page.lastSyncAt) : null,
-      storePage(database, page),
+      storePage(page, pageNumber),
     ]);
     doneCount += sumBy(Object.values(page.records ?? {}), (records) => records.length);
     onProgress?.({ direction: "pull", doneCount, totalCount: null });
@@ -29,4 +33,11 @@ export async function pullRemoteChanges({ database, apiClient, onProgress }) {
     page = nextPage;
   }
   return lastSyncAt;
+}
+
+/** Pulls every page after the stored cursor, and resolves to the new cursor. */
+export function pullRemoteChanges(context) {
+  return context.database.runWithManualCheckpoints((runCheckpoint) =>
+    pullPages(context, runCheckpoint),
+  );
 }

@@ -35,6 +35,18 @@ test("a commit event names the changed tables", async () => {
   ]);
 });
 
+test("the database is idle only after the read that a commit queues", async () => {
+  const database = await createTestDatabase();
+  const read = jest.fn();
+  database.subscribeToCommits(() => database.listRecords("tasks"));
+  database.subscribeToCommits(() => database.read(read));
+  database.saveRecord("tasks", { title: "Dig" });
+
+  await database.waitUntilIdle();
+
+  expect(read).toHaveBeenCalled();
+});
+
 test("opening a database runs only the migrations that it lacks", async () => {
   const driver = await createNodeSqlite().openDriver("test.db");
   const firstMigration = "CREATE TABLE items (name); INSERT INTO items VALUES ('stored')";

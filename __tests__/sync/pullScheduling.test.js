@@ -19,3 +19,13 @@ test("the read that shows a local write runs before the next pulled page is stor
 
   expect(await userAfterWrite).toMatchObject({ lastSyncAt: FIRST_PAGE.lastSyncAt });
 });
+
+test("a failed pull leaves automatic checkpoints on", async () => {
+  const database = await createTestDatabase();
+  const apiClient = { pullChanges: jest.fn().mockRejectedValue(new Error("offline")) };
+
+  await expect(pullRemoteChanges({ database, apiClient })).rejects.toThrow("offline");
+
+  const setting = await database.read((reader) => reader.selectRow("PRAGMA wal_autocheckpoint"));
+  expect(setting).toEqual({ wal_autocheckpoint: 2000 });
+});
