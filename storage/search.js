@@ -11,7 +11,8 @@ import { getSearchTables } from "./searchIndex";
 
 const TITLE_WEIGHT = 10;
 
-function selectMatches(reader, collection, { searchTable, matchQuery, limit, category }) {
+/** `scoreSql` is an SQL expression for a row of `searchTable`. The lowest score is the best. */
+function selectMatches(reader, collection, { searchTable, matchQuery, scoreSql, limit, category }) {
   // The unary plus keeps SQLite from running the FTS5 query once for each note of the category.
   const categoryCondition = `AND +rowid IN (
     SELECT documentId FROM notes CROSS JOIN searchDocuments ON collection = 'notes' AND recordId = id
@@ -20,15 +21,29 @@ function selectMatches(reader, collection, { searchTable, matchQuery, limit, cat
   return selectRecords(
     reader,
     `SELECT record.* FROM (
-       SELECT rowid AS documentId, bm25(${searchTable}, ${TITLE_WEIGHT}, 1) AS score
+       SELECT rowid AS documentId, ${scoreSql} AS score
        FROM ${searchTable} WHERE ${searchTable} MATCH ? ${category ? categoryCondition : ""}
-       ORDER BY score LIMIT ?
+       ORDER BY score, rowid DESC LIMIT ?
      )
      CROSS JOIN searchDocuments USING (documentId)
      CROSS JOIN ${collection} AS record ON record.id = recordId
      ORDER BY score, record.updatedAt DESC`,
     category ? [matchQuery, category, limit] : [matchQuery, limit],
   );
+}
+
+/**
+ * Every match holds every phrase, so the shortest title is the closest. BM25 gives nearly the same
+ * order, in more than twice the time.
+ */
+function selectTitleMatches(reader, collection, { phrases, ...options }) {
+  const searchTable = getSearchTables(collection).titleTable;
+  return selectMatches(reader, collection, {
+    ...options,
+    searchTable,
+    matchQuery: `title : (${buildMatchQuery(phrases)})`,
+    scoreSql: `(SELECT titleLength FROM searchDocuments WHERE documentId = ${searchTable}.rowid)`,
+  });
 }
 
 function isSingleLetter({ tokens }) {
@@ -40,8 +55,14 @@ function isSingleLetter({ tokens }) {
  * word, so the best matches of the other phrases are tested for it first.
  */
 async function selectFullMatches(reader, collection, { phrases, ...options }) {
+  const searchTable = getSearchTables(collection).fullTable;
   const selectPhrases = (selectedPhrases) =>
-    selectMatches(reader, collection, { ...options, matchQuery: buildMatchQuery(selectedPhrases) });
+    selectMatches(reader, collection, {
+      ...options,
+      searchTable,
+      matchQuery: buildMatchQuery(selectedPhrases),
+      scoreSql: `bm25(${searchTable}, ${TITLE_WEIGHT}, 1)`,
+    });
 
   if (phrases.length > 1 && isSingleLetter(phrases.at(-1))) {
     const candidates = await selectPhrases(phrases.slice(0, -1));
@@ -56,18 +77,14 @@ async function selectFullMatches(reader, collection, { phrases, ...options }) {
 
 /**
  * Returns the records of `collection` that match all `phrases`: those that match by title, then the
- * others, each ranked by BM25. A common word fills `limit` with titles, so no body is ranked.
+ * others. A common word fills `limit` with titles, so no body is ranked.
  */
-export async function searchRecords(reader, collection, { phrases, isTitleOnly, ...options }) {
-  if (phrases.length === 0) return [];
-  const { fullTable, titleTable } = getSearchTables(collection);
-  const matchQuery = `title : (${buildMatchQuery(phrases)})`;
-  const titleSearch = { ...options, searchTable: titleTable, matchQuery };
-  const titleMatches = await selectMatches(reader, collection, titleSearch);
+export async function searchRecords(reader, collection, { isTitleOnly, ...options }) {
+  if (options.phrases.length === 0) return [];
+  const titleMatches = await selectTitleMatches(reader, collection, options);
   if (isTitleOnly || titleMatches.length === options.limit) return titleMatches;
 
-  const fullSearch = { ...options, searchTable: fullTable, phrases };
-  const matches = await selectFullMatches(reader, collection, fullSearch);
+  const matches = await selectFullMatches(reader, collection, options);
   return uniqBy([...titleMatches, ...matches], (record) => record.id).slice(0, options.limit);
 }
 
@@ -91,8 +108,10 @@ function listSnippets(reader, collection, records, phrases) {
 }
 
 async function findProjectTitles(reader, records) {
+  const projectIds = records.map((record) => record.projectId).filter(Boolean);
+  if (projectIds.length === 0) return new Map();
   const rows = await reader.selectRows(`SELECT id, title FROM projects WHERE id IN ${JSON_LIST}`, [
-    JSON.stringify(records.map((record) => record.projectId)),
+    JSON.stringify(projectIds),
   ]);
   return new Map(rows.map((row) => [row.id, row.title]));
 }

@@ -17,22 +17,19 @@ export function getSearchTables(collection) {
   return { fullTable, titleTable: collection === "notes" ? "noteTitlesSearch" : fullTable };
 }
 
-async function assignDocumentIds(transaction, collection, recordIds) {
-  if (recordIds.length === 0) return;
+/** Each of `titles` is `[recordId, title]`. A new record also gets its `documentId`. */
+async function storeTitleLengths(transaction, collection, titles) {
+  if (titles.length === 0) return;
+  // `WHERE true` keeps SQLite from parsing `ON CONFLICT` as a join constraint.
   await transaction.runStatement(
-    "INSERT OR IGNORE INTO searchDocuments (collection, recordId) SELECT ?, value FROM json_each(?)",
-    [collection, JSON.stringify(recordIds)],
+    `INSERT INTO searchDocuments (collection, recordId, titleLength)
+     SELECT ?, value ->> 0, length(value ->> 1) FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET titleLength = excluded.titleLength`,
+    [collection, JSON.stringify(titles)],
   );
 }
 
-/** Returns `[recordId, title, body]` for each record whose document is new or has changed. */
-function buildChangedRows(records, previousById, buildDocument) {
-  return listChangedRecords(records, previousById, buildDocument).map((record) => {
-    const { title, body } = buildDocument(record);
-    return [record.id, toIndexText(title), toIndexText(body)];
-  });
-}
-
+/** Each of `rows` is `[recordId, title, body]`. */
 async function storeDocuments(transaction, collection, searchTable, rows) {
   // Bound text is faster than one JSON parameter, which SQLite would parse once for each column.
   for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
@@ -47,14 +44,21 @@ async function storeDocuments(transaction, collection, searchTable, rows) {
 
 export async function indexRecords(transaction, collection, records, previousById) {
   if (!Object.hasOwn(DOCUMENT_BUILDERS, collection)) return;
-  const newIds = records.map((record) => record.id).filter((id) => !previousById.get(id));
-  await assignDocumentIds(transaction, collection, newIds);
+  const buildDocument = DOCUMENT_BUILDERS[collection];
+  const getTitle = (record) => buildDocument(record).title;
+  const changedRecords = listChangedRecords(records, previousById, buildDocument);
+  const retitledRecords = listChangedRecords(changedRecords, previousById, getTitle);
+  const titles = retitledRecords.map((record) => [record.id, getTitle(record)]);
+  await storeTitleLengths(transaction, collection, titles);
 
   const { fullTable, titleTable } = getSearchTables(collection);
-  const rows = buildChangedRows(records, previousById, DOCUMENT_BUILDERS[collection]);
+  const rows = changedRecords.map((record) => {
+    const { title, body } = buildDocument(record);
+    return [record.id, toIndexText(title), toIndexText(body)];
+  });
   await storeDocuments(transaction, collection, fullTable, rows);
   if (titleTable !== fullTable) {
-    const titleRows = buildChangedRows(records, previousById, ({ title }) => ({ title, body: "" }));
+    const titleRows = titles.map(([recordId, title]) => [recordId, toIndexText(title), ""]);
     await storeDocuments(transaction, collection, titleTable, titleRows);
   }
 }

@@ -1,9 +1,11 @@
 import { openDatabase } from "../../storage/database";
 import { countTaskFocusMinutes } from "../../storage/focusSessions";
 import { USER_MIGRATIONS } from "../../storage/migrations";
+import { ADD_SEARCH_TITLE_LENGTH } from "../../storage/migrations/addSearchTitleLength";
 import { CREATE_FOCUS_SESSION_TASK_INDEX } from "../../storage/migrations/createFocusSessionTaskIndex";
 import { CREATE_NOTE_TITLE_SEARCH_TABLE } from "../../storage/migrations/createNoteTitleSearchTable";
 import { listNoteSuggestions } from "../../storage/noteLists";
+import { searchItems } from "../../storage/search";
 import { addTestShortcuts } from "../../test/database";
 import { createNodeSqlite } from "../../test/nodeSqlite";
 
@@ -67,5 +69,59 @@ describe("data that was stored before focus sessions were indexed by task", () =
     const database = await migrateStoredData(CREATE_FOCUS_SESSION_TASK_INDEX, SESSIONS_SCRIPT);
 
     expect(await database.runRead(countTaskFocusMinutes, "task")).toBe(40);
+  });
+});
+
+describe("records that were indexed before titles were ranked by length", () => {
+  const RECORDS_SCRIPT = `
+    INSERT INTO notes (id, createdAt, updatedAt, title, links, blocks)
+      VALUES ('short', '', '', 'Kale', '[]', '[]'), ('long', '', '', 'Kale soup', '[]', '[]');
+    INSERT INTO projects (id, createdAt, updatedAt, title, w5h1, strategy)
+      VALUES ('project', '', '', '花园', '{}', '');
+    INSERT INTO tasks (id, createdAt, updatedAt, title, "order", done, repeat, description)
+      VALUES ('task', '', '', 'Dig', 0, 0, 'none', '');
+    INSERT INTO habits (id, createdAt, updatedAt, name, weekdays, archived, scheduleHistory)
+      VALUES ('habit', '', '', 'Water', '[]', 0, '[]');
+    INSERT INTO reminders (id, createdAt, updatedAt, text, fireAt, repeat)
+      VALUES ('reminder', '', '', 'Call Jo', '', 'none');
+    INSERT INTO calendarBlocks (id, createdAt, updatedAt, title, start, "end", repeatWeekly, excludedDates)
+      VALUES ('block', '', '', 'Sowing', '', '', 0, '[]');
+    INSERT INTO captures (id, createdAt, updatedAt, kind, status, audioLevels, text, url)
+      VALUES ('text', '', '', 'text', 'open', '[]', ' Twine\nand canes', NULL),
+             ('link', '', '', 'link', 'open', '[]', NULL, 'https://example.org'),
+             ('photo', '', '', 'image', 'open', '[]', NULL, NULL);
+    INSERT INTO searchDocuments (recordId, collection)
+      VALUES ('short', 'notes'), ('long', 'notes'), ('project', 'projects'), ('task', 'tasks'),
+             ('habit', 'habits'), ('reminder', 'reminders'), ('block', 'calendarBlocks'),
+             ('text', 'captures'), ('link', 'captures'), ('photo', 'captures');
+    INSERT INTO noteTitlesSearch (rowid, title, body) VALUES (1, 'Kale', ''), (2, 'Kale soup', '');`;
+
+  test("get the length of their titles", async () => {
+    const database = await migrateStoredData(ADD_SEARCH_TITLE_LENGTH, RECORDS_SCRIPT);
+
+    const rows = await database.read((reader) =>
+      reader.selectRows("SELECT * FROM searchDocuments"),
+    );
+
+    expect(Object.fromEntries(rows.map((row) => [row.recordId, row.titleLength]))).toEqual({
+      short: 4,
+      long: 9,
+      project: 2,
+      task: 3,
+      habit: 5,
+      reminder: 7,
+      block: 6,
+      text: 5,
+      link: 19,
+      photo: 0,
+    });
+  });
+
+  test("are found, the shorter title first", async () => {
+    const database = await migrateStoredData(ADD_SEARCH_TITLE_LENGTH, RECORDS_SCRIPT);
+
+    const [{ results }] = await database.runRead(searchItems, { searchText: "kale", limit: 5 });
+
+    expect(results.map((result) => result.id)).toEqual(["short", "long"]);
   });
 });

@@ -6,7 +6,7 @@ import { joinSpanText } from "../../domain/textSpans";
 import { listNotePage, listNoteSuggestions } from "../../storage/noteLists";
 import { deleteNote } from "../../storage/notes";
 import { searchItems } from "../../storage/search";
-import { updateRecord } from "../../storage/writePath";
+import { saveRecords, updateRecord } from "../../storage/writePath";
 import { createTestDatabase } from "../../test/database";
 import { markupText, PROPERTY_OPTIONS } from "../../test/markupText";
 import { createTestNote, editTestNote } from "../../test/noteFactories";
@@ -100,6 +100,32 @@ test("a title ranks first, then the body with more matches", async () => {
     "Twice",
     "Once",
   ]);
+});
+
+test("the shortest matching title ranks first, also after a rename", async () => {
+  const note = await createTestNote(database, "Kale and other greens");
+  await createTestNote(database, "Kaleidoscope");
+  await editTestNote(database, note, { title: "Kale" });
+
+  const results = await listResults("kale");
+
+  expect(results.map((result) => joinSpanText(result.titleSpans))).toEqual([
+    "Kale",
+    "Kaleidoscope",
+  ]);
+});
+
+test("of more equal titles than fit, the oldest is left out", async () => {
+  const oldestTask = await database.saveRecord("tasks", { title: "Water" });
+  await database.runWrite(
+    saveRecords,
+    "tasks",
+    range(6).map(() => ({ title: "Water" })),
+  );
+
+  const results = await listResults("water");
+
+  expect(results.map((result) => result.id)).not.toContain(oldestTask.id);
 });
 
 test.each([1, 10])("a last letter narrows %i better matches of the other words", async (count) => {

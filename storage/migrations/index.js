@@ -1,3 +1,4 @@
+import { ADD_SEARCH_TITLE_LENGTH } from "./addSearchTitleLength";
 import { CREATE_DEVICE_STATE_TABLE } from "./createDeviceStateTable";
 import { CREATE_FOCUS_SESSION_TASK_INDEX } from "./createFocusSessionTaskIndex";
 import { CREATE_MEDIA_FILES_TABLE } from "./createMediaFilesTable";
@@ -24,6 +25,7 @@ export const USER_MIGRATIONS = [
   CREATE_FOCUS_SESSION_TASK_INDEX,
   CREATE_MEDIA_PATH_INDEX,
   CREATE_REJECTED_CHANGE_INDEX,
+  ADD_SEARCH_TITLE_LENGTH,
 ];
 
 export async function applyMigrations(driver, migrations) {
