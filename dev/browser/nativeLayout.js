@@ -5,6 +5,7 @@ const STYLE_SHEET = `
   :where([dir="auto"]) { min-width: 0; }
   textarea { field-sizing: content; }
   [aria-hidden="true"][style*="display: none"] { display: flex !important; content-visibility: hidden; opacity: 0; }
+  [style*="z-index: -1"] > [aria-hidden="true"] { content-visibility: hidden; }
   body { background: ${palettes.light.background}; }
   @media (prefers-color-scheme: dark) { body { background: ${palettes.dark.background}; } }
 `;
@@ -37,6 +38,7 @@ function cancelClicksAfterDrags() {
  * Matches these behaviors of a phone:
  * - a multiline input grows with its text, and text in a row shrinks below its longest word;
  * - a covered screen keeps its layout, so its list does not load every page;
+ * - only the selected tab is drawn;
  * - a view that clips its content does not scroll to reveal a focused input;
  * - a tap on a toolbar leaves an input focused, and a swipe does not end in a press.
  */
