@@ -9,6 +9,7 @@ import { clearFormDraft, setFormDraft } from "./formDrafts";
 /** The open sheets, bottom first. `components/shell/SheetHost.js` renders them. */
 export const useSheetStore = create(() => ({ sheets: [] }));
 
+/** The `{id, name, props}` of the sheet in which the caller is rendered. */
 export const SheetEntryContext = createContext(null);
 
 const dirtySheetIds = new Set();
@@ -52,6 +53,11 @@ export function openMenu({ title, actions }) {
 
 export function isSheetOpen(id) {
   return useSheetStore.getState().sheets.some((sheet) => sheet.id === id && !sheet.isClosing);
+}
+
+export function useIsSheetClosing() {
+  const { id } = use(SheetEntryContext);
+  return useSheetStore((state) => state.sheets.some((sheet) => sheet.id === id && sheet.isClosing));
 }
 
 export function useHasOpenSheet() {

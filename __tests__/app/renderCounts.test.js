@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { Touchable } from "../../components/ui/Touchable";
-import { openSheet } from "../../context/sheets";
+import { openMenu, openSheet } from "../../context/sheets";
 import { EVERY_WEEKDAY } from "../../domain/habits/habitSchedule";
 import { saveConflictCopy } from "../../storage/editorWrites";
 import { setHabitLog } from "../../storage/habitLogs";
@@ -317,6 +317,36 @@ test("opening a form renders its controls once", async () => {
   const labels = await listRenderedLabels(async () => openSheet("task", { taskId: task.id }));
 
   expect(labels.filter((label) => label === "Mark as done")).toEqual(["Mark as done"]);
+});
+
+describe("an open form", () => {
+  async function openBlockForm() {
+    const { renderAt } = await createTestApp();
+    await renderAt("/calendar");
+    await advanceTime(1000);
+    await pressControl("New block");
+    fireEvent.changeText(await screen.findByLabelText("Title"), "Write");
+    await advanceTime(1000);
+    expect(screen.getByLabelText("45m")).toBeOnTheScreen();
+  }
+
+  test("does not render its fields again when it is saved and closes", async () => {
+    await openBlockForm();
+
+    const labels = await listRenderedLabels(async () =>
+      fireEvent.press(screen.getByRole("button", { name: "Add block" })),
+    );
+
+    expect(labels).not.toContain("45m");
+  });
+
+  test("does not render its fields again when a sheet opens over it", async () => {
+    await openBlockForm();
+
+    const labels = await listRenderedLabels(async () => openMenu({ title: "Menu", actions: [] }));
+
+    expect(labels).not.toContain("45m");
+  });
 });
 
 describe("navigation", () => {

@@ -1,13 +1,13 @@
 import Calendar1 from "lucide-react-native/icons/calendar-1";
 import Repeat from "lucide-react-native/icons/repeat";
-import { use, useEffect } from "react";
+import { useEffect } from "react";
 
-import { SheetEntryContext } from "../../context/sheets";
+import { useIsSheetClosing } from "../../context/sheets";
 import { MenuSheet } from "../ui";
 
 /** Asks which occurrences a change applies to. The first call of `onAnswer` has the scope, or null. */
 export function ScopeSheet({ title, isDestructive, onAnswer }) {
-  const { isClosing } = use(SheetEntryContext);
+  const isClosing = useIsSheetClosing();
   useEffect(() => {
     if (isClosing) onAnswer(null);
   }, [isClosing, onAnswer]);

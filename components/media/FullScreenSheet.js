@@ -1,15 +1,14 @@
 import X from "lucide-react-native/icons/x";
-import { use } from "react";
 import { View } from "react-native";
 
-import { SheetEntryContext, useCloseSheet } from "../../context/sheets";
+import { useCloseSheet, useIsSheetClosing } from "../../context/sheets";
 import { useBackButton } from "../../hooks/common/useBackButton";
 import { useToastInset } from "../../hooks/common/useToastClearance";
 import { NavigationHeader, Screen } from "../ui";
 
 /** The frame of a sheet that covers the whole screen, and so can open over other sheets. */
 export function FullScreenSheet({ title, action, footer, children }) {
-  const { isClosing } = use(SheetEntryContext);
+  const isClosing = useIsSheetClosing();
   const closeSheet = useCloseSheet();
   const toastInset = useToastInset();
   useBackButton(closeSheet);

@@ -1,3 +1,4 @@
+import { memo, useMemo } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { StyleSheet, View } from "react-native";
 
@@ -10,13 +11,25 @@ function handleRenderError(error) {
   showErrorToast(error);
 }
 
+/** It does not render again when its sheet closes or another one opens over it. */
+const SheetContent = memo(function SheetContent({ id, name, props }) {
+  const entry = useMemo(() => ({ id, name, props }), [id, name, props]);
+  const SheetComponent = SHEET_COMPONENTS[name];
+  return (
+    <ErrorBoundary fallback={null} onError={handleRenderError}>
+      <SheetEntryContext value={entry}>
+        <SheetComponent {...props} />
+      </SheetEntryContext>
+    </ErrorBoundary>
+  );
+});
+
 /** Renders the sheets that `openSheet` opened. Only the top one can be reached. */
 export function SheetHost() {
   const sheets = useSheetStore((state) => state.sheets);
   const topSheet = sheets.filter((sheet) => !sheet.isClosing).at(-1);
 
   return sheets.map((sheet) => {
-    const SheetComponent = SHEET_COMPONENTS[sheet.name];
     const isActive = sheet === topSheet;
     return (
       <View
@@ -26,11 +39,7 @@ export function SheetHost() {
         role="dialog"
         style={[styles.layer, !isActive && styles.inactiveLayer]}
       >
-        <ErrorBoundary fallback={null} onError={handleRenderError}>
-          <SheetEntryContext value={sheet}>
-            <SheetComponent {...sheet.props} />
-          </SheetEntryContext>
-        </ErrorBoundary>
+        <SheetContent id={sheet.id} name={sheet.name} props={sheet.props} />
       </View>
     );
   });

@@ -1,8 +1,15 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { useFormState } from "react-hook-form";
 
 import { Banner } from "./Banner";
 import { Button } from "./Button";
 import { Sheet } from "./Sheet";
+
+/** Each submit resets the errors, so reading them here keeps the whole form from rendering again. */
+function SaveErrorBanner({ control }) {
+  const message = useFormState({ control }).errors.root?.message;
+  return message ? <Banner icon={CircleAlert} message={message} tone="danger" /> : null;
+}
 
 /** A `Sheet` for a form from `useSaveForm`, with its submit button and its save error. */
 export function FormSheet({ form, submitLabel, submitIcon, submitVariant, ...sheetProps }) {
@@ -11,7 +18,7 @@ export function FormSheet({ form, submitLabel, submitIcon, submitVariant, ...she
 
   const footer = (
     <>
-      {form.saveError ? <Banner icon={CircleAlert} message={form.saveError} tone="danger" /> : null}
+      <SaveErrorBanner control={form.control} />
       <Button
         icon={submitIcon}
         label={submitLabel}

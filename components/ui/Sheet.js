@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { use, useEffect, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { confirmDiscard } from "../../context/dialog";
-import { SheetEntryContext, useCloseSheet, useDirtySheetGuard } from "../../context/sheets";
+import { useCloseSheet, useDirtySheetGuard, useIsSheetClosing } from "../../context/sheets";
 import { layout, motion, spacing } from "../../design";
 import { useBackButton } from "../../hooks/common/useBackButton";
 import { useInputScroll } from "../../hooks/common/useInputScroll";
@@ -37,7 +37,7 @@ export function Sheet({
 }) {
   const insets = useSafeAreaInsets();
   const { pagePadding } = usePageLayout();
-  const { isClosing } = use(SheetEntryContext);
+  const isClosing = useIsSheetClosing();
   const closeSheet = useCloseSheet();
   const sheetRef = useRef(null);
   const [footerHeight, setFooterHeight] = useState(0);

@@ -6,7 +6,7 @@ import { useFormDraft } from "./formDrafts";
 import { useSingleFlight } from "./useSingleFlight";
 
 /**
- * The validated form of a sheet. If `onSave(values)` rejects, the input stays and `saveError` says why.
+ * The validated form of a sheet. If `onSave(values)` rejects, the input stays and `errors.root` says why.
  *
  * Unless `keepsDraft` is false, unsaved input is stored, and the next launch reopens the sheet with
  * it and with the same props, except callbacks. Those props must hold the version of the record that
@@ -25,6 +25,5 @@ export function useSaveForm({ schema, defaultValues, keepsDraft = true, draftShe
   }
 
   const submitForm = useSingleFlight(() => form.handleSubmit(saveValues)());
-  const { isDirty, errors } = form.formState;
-  return { ...form, submitForm, isDirty, saveError: errors.root?.message };
+  return { ...form, submitForm, isDirty: form.formState.isDirty };
 }
