@@ -10,8 +10,8 @@ import { useRecentlyDoneIds } from "../../hooks/projects/useRecentlyDoneIds";
 import { SourceCapture } from "../captures";
 import { ConflictNotice } from "../conflicts";
 import { InteractiveTree, StageCelebration } from "../tree";
-import { Banner, FullTitle, SegmentedControl } from "../ui";
-import { BranchCard } from "./BranchCard";
+import { Banner, BelowFold, FullTitle, SegmentedControl } from "../ui";
+import { BranchCard, FIRST_FRAME_TASK_COUNT } from "./BranchCard";
 import { BranchList } from "./BranchList";
 import { BranchListFooter } from "./BranchListFooter";
 import { CanvasSection, SECTION_OPTIONS } from "./CanvasSection";
@@ -72,7 +72,9 @@ export function ProjectCanvas({ project, section, actions, onSelectSection, onPr
   );
   const footer =
     showsBranches && !isReadOnly ? (
-      <BranchListFooter onAddBranch={actions.branch.addBranch} project={project} />
+      <BelowFold isInView={project.openTaskCount < FIRST_FRAME_TASK_COUNT}>
+        <BranchListFooter onAddBranch={actions.branch.addBranch} project={project} />
+      </BelowFold>
     ) : null;
 
   return (

@@ -10,14 +10,14 @@ import { DAY_STATE_LABELS } from "./dayStateLabels";
 const TEXT_COLORS = { done: "onPrimary", extra: "habit", missed: "textSecondary", open: "text" };
 
 /** One day of the grid. A null `state` is a day before the habit's start, which cannot be changed. */
-export const DayCell = memoizeRow(function DayCell({ date, state, isToday, onPress }) {
+export const DayCell = memoizeRow(function DayCell({ date, state, isToday, onPress, style }) {
   const styles = useStyles();
   return (
     <Touchable
       isDisabled={!state}
       label={`${formatLongDate(date)}, ${DAY_STATE_LABELS[state] ?? "before the start"}`}
       onPress={() => onPress(date)}
-      style={styles.target}
+      style={[styles.target, style]}
     >
       <View style={[styles.cell, styles[state], isToday && styles.today]}>
         {state === "skipped" ? (

@@ -64,14 +64,14 @@ export function DayGridCard({ history, onPressDay }) {
           <View key={index} style={styles.column} />
         ))}
         {dates.map((date) => (
-          <View key={date} style={styles.column}>
-            <DayCell
-              date={date}
-              isToday={date === today}
-              onPress={onPressDay}
-              state={getDayState(history, date)}
-            />
-          </View>
+          <DayCell
+            date={date}
+            isToday={date === today}
+            key={date}
+            onPress={onPressDay}
+            state={getDayState(history, date)}
+            style={styles.column}
+          />
         ))}
       </View>
     </Card>

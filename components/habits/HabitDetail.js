@@ -10,7 +10,7 @@ import { formatRate } from "../../domain/habits/habitStats";
 import { LinkedBlocks } from "../calendar";
 import { ConflictNotice } from "../conflicts";
 import { LinkedReminders } from "../reminders";
-import { Banner, FullTitle, Icon, ScreenScrollView, StatsCard, Text } from "../ui";
+import { Banner, BelowFold, FullTitle, Icon, ScreenScrollView, StatsCard, Text } from "../ui";
 import { DayGridCard } from "./DayGridCard";
 import { LinkedProjectCard } from "./LinkedProjectCard";
 import { WeekdayChartCard } from "./WeekdayChartCard";
@@ -58,9 +58,11 @@ export function HabitDetail({ detail, onPressDay, onRestore }) {
       <DayGridCard history={history} onPressDay={onPressDay} />
       {project && <LinkedProjectCard project={project} />}
       <YearHeatmapCard history={history} />
-      <WeekdayChartCard ratesByWeekday={stats.ratesByWeekday} />
-      <LinkedBlocks itemId={habit.id} />
-      <LinkedReminders itemId={habit.id} />
+      <BelowFold>
+        <WeekdayChartCard ratesByWeekday={stats.ratesByWeekday} />
+        <LinkedBlocks itemId={habit.id} />
+        <LinkedReminders itemId={habit.id} />
+      </BelowFold>
     </ScreenScrollView>
   );
 }

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Search from "lucide-react-native/icons/search";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAccount } from "../../context/account";
@@ -13,7 +14,7 @@ function openSearch() {
   router.navigate("/search");
 }
 
-export function TabHeader({ title, subtitle, action }) {
+export const TabHeader = memo(function TabHeader({ title, subtitle, action }) {
   const { user } = useAccount();
   const isOnline = useIsOnline();
 
@@ -45,7 +46,7 @@ export function TabHeader({ title, subtitle, action }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },

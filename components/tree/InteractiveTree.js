@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
@@ -16,7 +16,10 @@ const ROOTS_LABEL_POSITION = { side: 1, width: 100, y: GROUND.y + 42 };
 
 /** The project's tree with its labels. `onPressPart` gets a result of `findTreePartAt`. */
 export function InteractiveTree({ project, width, animatedTaskId, onPressPart }) {
-  const geometry = useMemo(() => buildTreeGeometry(project), [project]);
+  // Redrawing the tree is slow, so a change is painted in the lists first.
+  const drawnProject = useDeferredValue(project);
+  const drawnTaskId = useDeferredValue(animatedTaskId);
+  const geometry = useMemo(() => buildTreeGeometry(drawnProject), [drawnProject]);
   const scale = width / SCENE.width;
   const isEditable = !geometry.isHarvested;
   const nextQuestion =
@@ -38,7 +41,7 @@ export function InteractiveTree({ project, width, animatedTaskId, onPressPart })
         <View accessible aria-label={describeTree(project)} collapsable={false} role="img">
           <GrowingTree
             geometry={geometry}
-            animatedTaskId={isEditable ? animatedTaskId : null}
+            animatedTaskId={isEditable ? drawnTaskId : null}
             width={width}
           />
         </View>

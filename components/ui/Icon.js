@@ -1,11 +1,11 @@
 import { memo } from "react";
+import { StyleSheet } from "react-native";
 
 import { useFontScale } from "../../context/fontScale";
 import { useColors } from "../../context/theme";
 
 // An icon grows with the text beside it, up to what a 44 pt button holds.
 const MAX_SCALE = 1.3;
-const FIXED_SIZE_STYLE = { flexShrink: 0 };
 
 export function useIconSize(size) {
   return size * Math.min(useFontScale(), MAX_SCALE);
@@ -26,7 +26,9 @@ export const Icon = memo(function Icon({
       color={colors[color]}
       size={scaledSize}
       strokeWidth={strokeWidth}
-      style={FIXED_SIZE_STYLE}
+      style={styles.icon}
     />
   );
 });
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });
