@@ -18,9 +18,9 @@ export const sqlite = {
     return {
       executeScript: (sql) => connection.execAsync(sql),
       runStatement: (sql, parameters) =>
-        runWithStatement(sql, (statement) => statement.executeAsync(parameters)),
+        runWithStatement(sql, parameters, (statement) => statement.executeAsync(parameters)),
       selectRows: (sql, parameters) =>
-        runWithStatement(sql, async (statement) => {
+        runWithStatement(sql, parameters, async (statement) => {
           const result = await statement.executeAsync(parameters);
           return result.getAllAsync();
         }),

@@ -1,4 +1,6 @@
 const MAX_STATEMENT_COUNT = 200;
+// A statement retains its last parameters. One with more is a batch, whose SQL seldom repeats.
+const MAX_PARAMETER_COUNT = 20;
 
 /**
  * Keeps the most recently used prepared statements of one connection. A statement has one cursor,
@@ -14,8 +16,7 @@ export function createStatementCache({ prepareStatement, finalizeStatement }) {
     return statement;
   }
 
-  async function releaseStatement(sql, statement) {
-    if (idleStatements.has(sql)) return finalizeStatement(statement);
+  async function keepStatement(sql, statement) {
     idleStatements.set(sql, statement);
     if (idleStatements.size > MAX_STATEMENT_COUNT) {
       const [oldestSql] = idleStatements.keys();
@@ -25,7 +26,7 @@ export function createStatementCache({ prepareStatement, finalizeStatement }) {
 
   return {
     /** Resolves to the result of `callback(statement)`, which must read all of its rows. */
-    async runWithStatement(sql, callback) {
+    async runWithStatement(sql, parameters, callback) {
       const statement = takeStatement(sql) ?? (await prepareStatement(sql));
       let result;
       try {
@@ -35,7 +36,8 @@ export function createStatementCache({ prepareStatement, finalizeStatement }) {
         await finalizeStatement(statement).catch(() => {});
         throw error;
       }
-      await releaseStatement(sql, statement);
+      const isReusable = parameters.length <= MAX_PARAMETER_COUNT && !idleStatements.has(sql);
+      await (isReusable ? keepStatement(sql, statement) : finalizeStatement(statement));
       return result;
     },
 

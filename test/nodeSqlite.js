@@ -34,9 +34,9 @@ export function createNodeSqlite(directory) {
           connection.exec(sql);
         },
         runStatement: (sql, parameters) =>
-          runWithStatement(sql, (statement) => statement.run(parameters)),
+          runWithStatement(sql, parameters, (statement) => statement.run(parameters)),
         selectRows: (sql, parameters) =>
-          runWithStatement(sql, (statement) => statement.all(parameters)),
+          runWithStatement(sql, parameters, (statement) => statement.all(parameters)),
         async close() {
           await finalizeStatements();
           if (directory) connection.close();

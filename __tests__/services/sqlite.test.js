@@ -62,6 +62,14 @@ test("at most 200 statements stay prepared", async () => {
   expect(openStatements.size).toBe(200);
 });
 
+test("a statement with many parameters does not stay prepared", async () => {
+  const values = range(21);
+
+  await driver.runStatement(`INSERT INTO items VALUES ${values.map(() => "(?)")}`, values);
+
+  expect(openStatements.size).toBe(0);
+});
+
 test("closing finalizes every statement", async () => {
   const queries = ["SELECT 1", "SELECT 1", "SELECT 2"];
   await Promise.all(queries.map((sql) => driver.selectRows(sql, [])));
