@@ -4,7 +4,7 @@ import { createOperationQueue } from "./operationQueue";
 /**
  * @typedef {object} SqlDriver One SQLite connection, from `services.sqlite.openDriver`.
  * @property {(sql: string) => Promise<void>} executeScript
- * @property {(sql: string, parameters: unknown[]) => Promise<void>} runStatement
+ * @property {(sql: string, parameters: unknown[]) => Promise<void>} runStatement For SQL without result rows.
  * @property {(sql: string, parameters: unknown[]) => Promise<object[]>} selectRows
  * @property {() => Promise<void>} close
  */

@@ -43,6 +43,7 @@ import {
 } from "../../storage/taskLists";
 import { listRejectedItems, readSyncCounts } from "../../storage/unsyncedItems";
 import { readWeeklyReview } from "../../storage/weeklyReview";
+import { updateRecord } from "../../storage/writePath";
 import { createTestDatabase } from "../../test/database";
 
 const ID = "0c9f3a52-7d1e-4b6a-8f20-5e4d3c2b1a09";
@@ -184,4 +185,21 @@ test("reading the sync counts scans only an index of the queue, which each push 
   expect(await listLargeTableScans(readSyncCounts, [])).toEqual([
     expect.stringContaining("SCAN pendingChanges USING COVERING INDEX"),
   ]);
+});
+
+test("an edit finds its row by id", async () => {
+  const database = await createFilledDatabase();
+  const runStatement = jest.fn();
+  await database.write((transaction) =>
+    updateRecord({ ...transaction, runStatement }, "tasks", ID, { done: true }),
+  );
+  const [[sql, values]] = runStatement.mock.calls;
+
+  const planSteps = await database.read((reader) =>
+    reader.selectRows(`EXPLAIN QUERY PLAN ${sql}`, values),
+  );
+
+  expect(planSteps.map((step) => step.detail)).toContainEqual(
+    expect.stringMatching(/^SEARCH record .*\(id=\?\)/),
+  );
 });
