@@ -13,6 +13,7 @@ export function countUtf8Bytes(text) {
 
 /** Shortens `text` to at most `maxLength` code points, ending a shortened text with an ellipsis. */
 export function truncateText(text, maxLength) {
+  if (text.length <= maxLength) return text;
   const codePoints = Array.from(text);
   if (codePoints.length <= maxLength) return text;
   return (

@@ -20,6 +20,9 @@ test.each([
 test.each([
   ["**a**", { text: "a", isBold: true }],
   ["_a_", { text: "a", isItalic: true }],
+  ["~~a~~", { text: "a", isStruck: true }],
+  ["\\#", { text: "#" }],
+  ["jo@example.org", { url: "mailto:jo@example.org" }],
   ["`**a**`", { text: "**a**", isCode: true }],
   ["```js\na\n```", { text: "a", isCode: true }],
   ["[a](https://example.org)", { text: "a", url: "https://example.org" }],

@@ -27,6 +27,8 @@ export function tokenizeWikiLink(state, isSilent) {
   return true;
 }
 
+// Each rule of `inlineParser` needs one of these. Most text has none, and is not parsed.
+const INLINE_MARKUP_PATTERN = /[*_~`[\\<:@]|\/\//;
 const inlineParser = new MarkdownIt("zero", { linkify: true })
   .enable(["autolink", "backticks", "emphasis", "escape", "link", "linkify", "strikethrough"])
   // Normalizing line endings would shift the offsets of wiki links.
@@ -38,6 +40,7 @@ const fenceParser = new MarkdownIt("zero").enable("fence").disable(["normalize",
 
 /** Returns markdown-it's inline tokens of `text`, which must hold no fenced code. */
 export function tokenizeInline(text) {
+  if (!INLINE_MARKUP_PATTERN.test(text)) return [{ type: "text", tag: "", content: text }];
   return inlineParser.parseInline(text, {})[0].children;
 }
 

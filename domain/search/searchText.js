@@ -41,7 +41,10 @@ export function toIndexText(text) {
 
 /** Tells whether one of `phrases` matches `text`, without building an object for each token. */
 export function containsPhrase(text, phrases) {
-  const tokenText = ` ${toIndexText(text).toLowerCase()} `.replace(SEPARATOR_PATTERN, " ");
+  const indexText = toIndexText(text).toLowerCase();
+  // Most texts fail this test, which is faster than finding their separators.
+  if (!phrases.some(({ tokens }) => indexText.includes(tokens[0]))) return false;
+  const tokenText = ` ${indexText} `.replace(SEPARATOR_PATTERN, " ");
   return phrases.some(({ tokens, isPrefix }) =>
     tokenText.includes(` ${tokens.join(" ")}${isPrefix ? "" : " "}`),
   );
