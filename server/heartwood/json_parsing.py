@@ -6,6 +6,9 @@ import re
 from decimal import Decimal
 from typing import Any
 
+import orjson
+from fastapi.concurrency import run_in_threadpool
+
 # Deeper than any valid record, and well within the recursion limit of `json.loads`.
 MAX_PARSED_DEPTH = 300
 STRING_OR_BRACKET_PATTERN = re.compile(rb'"(?:[^"\\]++|\\.)*+"?|(?P<open>[\[{])|(?P<close>[\]}])')
@@ -34,9 +37,17 @@ def truncate_nesting(body: bytes) -> bytes:
     return b"".join([*parts, body[kept_start:]])
 
 
-def parse_json(body: bytes) -> Any:  # noqa: ANN401
+def parse_json_leniently(body: bytes) -> Any:  # noqa: ANN401
+    """Accept what orjson refuses: invalid Unicode, NaN, infinities and any depth."""
     decoder = json.JSONDecoder(parse_float=parse_number, parse_constant=parse_number)
     try:
         return decoder.decode(body.decode(errors="surrogateescape"))
     except RecursionError:
         return decoder.decode(truncate_nesting(body).decode(errors="surrogateescape"))
+
+
+async def parse_json(body: bytes) -> Any:  # noqa: ANN401
+    try:
+        return orjson.loads(body)
+    except orjson.JSONDecodeError:
+        return await run_in_threadpool(parse_json_leniently, body)

@@ -8,7 +8,6 @@ from http import HTTPStatus
 from typing import Any
 
 from fastapi import HTTPException, Request, Response
-from fastapi.concurrency import run_in_threadpool
 from fastapi.routing import APIRoute
 
 from heartwood.dependencies import get_settings
@@ -32,10 +31,7 @@ class LimitedRequest(Request):
             yield chunk
 
     async def json(self) -> Any:  # noqa: ANN401
-        body = await self.body()
-        if len(body) <= SMALL_BODY_BYTES:
-            return parse_json(body)
-        return await run_in_threadpool(parse_json, body)
+        return await parse_json(await self.body())
 
     def _check_size(self, byte_count: int) -> None:
         if byte_count > self._max_body_bytes:
