@@ -70,11 +70,6 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def build_connection_uri(database_url: str) -> str:
-    """Return `database_url` without a driver name, for a driver's own `connect`."""
-    return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
-
-
 def create_database_engine(database_url: str) -> Engine:
     """Return the blocking engine of jobs, migrations and startup checks."""
     return create_engine(
@@ -86,7 +81,7 @@ def create_database_engine(database_url: str) -> Engine:
 
 async def open_api_connection(database_url: str) -> asyncpg.Connection:
     # asyncpg accepts options such as `sslmode` only in a URI, and SQLAlchemy would pass keywords.
-    uri = build_connection_uri(database_url)
+    uri = make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
     try:
         connection = await asyncpg.connect(uri, timeout=CONNECT_TIMEOUT_SECONDS)
     except OSError as error:

@@ -6,18 +6,18 @@ A payload is the user's id, followed by a space and the new cursor if records ha
 import asyncio
 import logging
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from uuid import UUID
 
-import psycopg
+import asyncpg
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from heartwood.database import CONNECT_TIMEOUT_SECONDS, build_connection_uri
+from heartwood.database import CONNECT_TIMEOUT_SECONDS, open_api_connection
 
 CHANNEL = "user_changes"
 RECONNECT_DELAY_SECONDS = 1
-KEEPALIVE_IDLE_SECONDS = 30
+PING_INTERVAL_SECONDS = 30
 # An SQL expression that sends the parameter `payload` when the transaction commits.
 NOTIFICATION = func.pg_notify(CHANNEL, bindparam("payload"))
 
@@ -35,11 +35,23 @@ async def publish_session_change(connection: AsyncConnection, user_id: UUID) -> 
     await connection.execute(select(NOTIFICATION), {"payload": str(user_id)})
 
 
+async def raise_on_connection_loss(connection: asyncpg.Connection) -> None:
+    """Ping when `connection` closes, and at intervals, because a dead link can look open."""
+    closed_event = asyncio.Event()
+    connection.add_termination_listener(lambda _connection: closed_event.set())
+    while True:
+        # Repeating `LISTEN` has no effect, and keeps it as the query in `pg_stat_activity`.
+        await connection.execute(f"LISTEN {CHANNEL}", timeout=CONNECT_TIMEOUT_SECONDS)
+        with suppress(TimeoutError):
+            async with asyncio.timeout(PING_INTERVAL_SECONDS):
+                await closed_event.wait()
+
+
 class ChangeListener:
     """One worker's `LISTEN` connection, shared by all of its live connections."""
 
     def __init__(self, database_url: str) -> None:
-        self._connection_uri = build_connection_uri(database_url)
+        self._database_url = database_url
         self._queues_by_user: dict[str, set[CursorQueue]] = {}
 
     @contextmanager
@@ -59,24 +71,26 @@ class ChangeListener:
         while True:
             try:
                 await self._receive_notifications()
-            except psycopg.Error as error:
+            except Exception as error:
                 logger.warning("The LISTEN connection failed: %s", type(error).__name__)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _receive_notifications(self) -> None:
-        async with await psycopg.AsyncConnection.connect(
-            self._connection_uri,
-            autocommit=True,
-            connect_timeout=CONNECT_TIMEOUT_SECONDS,
-            keepalives_idle=KEEPALIVE_IDLE_SECONDS,
-        ) as connection:
-            await connection.execute(f"LISTEN {CHANNEL}")
+        connection = await open_api_connection(self._database_url)
+        try:
+            await connection.add_listener(CHANNEL, self._handle_notification)
             # Notifications from before `LISTEN` are lost, so every subscriber checks for itself.
             for user_id in self._queues_by_user:
                 self._enqueue_cursor(user_id, None)
-            async for notification in connection.notifies():
-                user_id, _, cursor = notification.payload.partition(" ")
-                self._enqueue_cursor(user_id, cursor or None)
+            await raise_on_connection_loss(connection)
+        finally:
+            connection.terminate()
+
+    def _handle_notification(
+        self, _connection: object, _pid: int, _channel: str, payload: object
+    ) -> None:
+        user_id, _, cursor = str(payload).partition(" ")
+        self._enqueue_cursor(user_id, cursor or None)
 
     def _enqueue_cursor(self, user_id: str, cursor: str | None) -> None:
         for queue in self._queues_by_user.get(user_id, ()):
