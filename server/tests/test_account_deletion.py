@@ -73,7 +73,7 @@ def list_tables_containing(engine, value):
 
 
 def test_deletion_retains_only_the_user_id(client, settings, engine):
-    user_id = decode_session_token(settings, get_session_token(client)).user_id
+    user_id = decode_session_token(settings.session_secret, get_session_token(client)).user_id
     fill_account(client)
 
     client.delete("/account").raise_for_status()

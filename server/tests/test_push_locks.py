@@ -13,7 +13,7 @@ def shorten_timeout(monkeypatch):
 
 def hold_push_lock(client):
     state = client.app.state
-    claims = decode_session_token(state.settings, get_session_token(client))
+    claims = decode_session_token(state.settings.session_secret, get_session_token(client))
     return client.portal.wrap_async_context_manager(state.push_locks.hold_lock(claims.user_id))
 
 

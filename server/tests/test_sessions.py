@@ -3,6 +3,7 @@ from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
+from pydantic import SecretStr
 
 from heartwood.auth.session_tokens import decode_session_token, encode_session_token
 from tests.api import create_client, get_session_token, sign_in
@@ -21,8 +22,12 @@ PAST = datetime(2020, 1, 1, tzinfo=UTC)
 
 
 def replace_claims(client, settings, **changes):
-    claims = replace(decode_session_token(settings, get_session_token(client)), **changes)
-    client.headers["Authorization"] = f"Bearer {encode_session_token(settings, claims)}"
+    claims = replace(
+        decode_session_token(settings.session_secret, get_session_token(client)), **changes
+    )
+    client.headers["Authorization"] = (
+        f"Bearer {encode_session_token(settings.session_secret, claims)}"
+    )
 
 
 def get_error(response):
@@ -60,6 +65,14 @@ def test_expired_token_is_refused(client, settings):
     assert get_error(client.post("/auth/refresh")) == (401, "unauthorized")
 
 
+def test_used_token_is_refused_after_the_secret_changes(client, settings):
+    client.get("/sync/pull")
+
+    settings.session_secret = SecretStr("a-different-session-secret-of-this-test")
+
+    assert get_error(client.get("/sync/pull")) == (401, "unauthorized")
+
+
 def test_deletion_is_reported_before_expiry(client, settings):
     client.delete("/account")
     replace_claims(client, settings, expires_at=PAST)
@@ -74,10 +87,12 @@ def test_unknown_user_is_not_reported_as_deleted(client, settings):
 
 
 def test_refresh_extends_the_session_of_the_same_user(client, settings):
-    claims = decode_session_token(settings, get_session_token(client))
+    claims = decode_session_token(settings.session_secret, get_session_token(client))
     settings.session_lifetime_days += 1
 
-    refreshed = decode_session_token(settings, client.post("/auth/refresh").json()["sessionToken"])
+    refreshed = decode_session_token(
+        settings.session_secret, client.post("/auth/refresh").json()["sessionToken"]
+    )
 
     assert (refreshed.user_id, (refreshed.expires_at - claims.expires_at).days) == (
         claims.user_id,

@@ -17,7 +17,7 @@ bearer_scheme = HTTPBearer(auto_error=False)
 async def identify_caller(connection: HTTPConnection, session_token: str) -> SessionClaims:
     """Verify the signature of `session_token`, and count the call toward its user's limit."""
     settings = await get_settings(connection)
-    claims = decode_session_token(settings, session_token)
+    claims = decode_session_token(settings.session_secret, session_token)
     get_rate_limiter(connection).count_request(claims.user_id, settings.max_calls_per_minute)
     return claims
 

@@ -27,7 +27,9 @@ async def sign_in_with_google(
     async with engine.begin() as connection:
         user = await upsert_user(connection, identity)
         claims = await create_session(connection, settings, user.id)
-    return SignInResponse(session_token=encode_session_token(settings, claims), user=user)
+    return SignInResponse(
+        session_token=encode_session_token(settings.session_secret, claims), user=user
+    )
 
 
 @session_router.post("/refresh")
@@ -37,7 +39,7 @@ async def refresh_session(
     """Return a token of the same session with a new expiry."""
     async with engine.begin() as connection:
         claims = await extend_session(connection, settings, session)
-    return RefreshResponse(session_token=encode_session_token(settings, claims))
+    return RefreshResponse(session_token=encode_session_token(settings.session_secret, claims))
 
 
 @session_router.delete("/session", status_code=HTTPStatus.NO_CONTENT)

@@ -2,16 +2,16 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime
-from functools import cache
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
 
 from heartwood.errors import UnauthorizedError
-from heartwood.settings import Settings
 
 ALGORITHM = "HS256"
+MAX_CACHED_TOKENS = 10_000
 
 
 @dataclass(frozen=True)
@@ -21,22 +21,22 @@ class SessionClaims:
     expires_at: datetime
 
 
-@cache
 def load_signing_key(secret: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
 
 
-def encode_session_token(settings: Settings, claims: SessionClaims) -> str:
+def encode_session_token(secret: SecretStr, claims: SessionClaims) -> str:
     payload = {"sub": str(claims.user_id), "sid": str(claims.session_id), "exp": claims.expires_at}
-    return jwt.encode(payload, load_signing_key(settings.session_secret), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(secret), ALGORITHM)
 
 
-def decode_session_token(settings: Settings, session_token: str) -> SessionClaims:
-    """Verify the signature only. The caller checks expiry, after the state of the account."""
+@lru_cache(maxsize=MAX_CACHED_TOKENS)
+def decode_session_token(secret: SecretStr, session_token: str) -> SessionClaims:
+    """Verify the signature only, so the result can be cached. `load_session` checks the rest."""
     try:
         payload = jwt.decode(
             session_token,
-            load_signing_key(settings.session_secret),
+            load_signing_key(secret),
             [ALGORITHM],
             options={"require": ["sub", "sid", "exp"], "verify_exp": False},
         )
