@@ -14,7 +14,7 @@ from heartwood.settings import Settings
 
 async def delete_user(connection: AsyncConnection, settings: Settings, user_id: UUID) -> None:
     """Delete the user's rows, by cascade, and media. The account exists until the commit."""
-    await lock_user(connection, user_id)
+    await connection.run_sync(lock_user, user_id)
     email = await connection.scalar(delete(User).filter_by(id=user_id).returning(User.email))
     await connection.execute(insert(DeletedUser).values(id=user_id))
     if email and settings.smtp_host:

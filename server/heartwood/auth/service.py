@@ -45,16 +45,16 @@ async def upsert_user(connection: AsyncConnection, identity: Identity) -> UserPr
     return UserProfile(id=result.scalar_one(), **details)
 
 
-async def check_not_deleted(connection: AsyncConnection, user_id: UUID) -> None:
-    if await connection.scalar(select(DeletedUser.id).filter_by(id=user_id)):
+def check_not_deleted(connection: Connection, user_id: UUID) -> None:
+    if connection.scalar(select(DeletedUser.id).filter_by(id=user_id)):
         raise AccountDeletedError("The account was deleted")
 
 
-async def lock_user(connection: AsyncConnection, user_id: UUID) -> datetime:
+def lock_user(connection: Connection, user_id: UUID) -> datetime:
     """Serialize this user's writes until the transaction ends, and return `last_change_at`."""
-    last_change_at: datetime | None = await connection.scalar(USER_LOCK_QUERY, {"user_id": user_id})
+    last_change_at: datetime | None = connection.scalar(USER_LOCK_QUERY, {"user_id": user_id})
     if last_change_at is None:
-        await check_not_deleted(connection, user_id)
+        check_not_deleted(connection, user_id)
         raise UnauthorizedError("The session token belongs to an unknown user")
     return last_change_at
 
@@ -66,7 +66,7 @@ async def load_session(engine: AsyncEngine, claims: SessionClaims) -> ActiveSess
         parameters = {"user_id": claims.user_id, "session_id": claims.session_id}
         last_change_at = await connection.scalar(SESSION_QUERY, parameters)
         if last_change_at is None:
-            await check_not_deleted(connection, claims.user_id)
+            await connection.run_sync(check_not_deleted, claims.user_id)
             raise UnauthorizedError("The session has ended")
     if claims.expires_at <= datetime.now(UTC):
         raise UnauthorizedError("The session token has expired")

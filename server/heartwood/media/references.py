@@ -7,7 +7,6 @@ from uuid import UUID
 
 from sqlalchemy import Connection, cast, func, select, union, update
 from sqlalchemy.dialects.postgresql import JSONB, JSONPATH
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from heartwood.database import build_any_id
 from heartwood.media.models import MediaFile
@@ -37,14 +36,14 @@ def iterate_media_paths(record: schemas.Record) -> Iterator[object]:
             yield from (block.get("mediaPath") for block in blocks if isinstance(block, dict))
 
 
-async def mark_referenced_media(
-    connection: AsyncConnection, user_id: UUID, records: Iterable[schemas.Record]
+def mark_referenced_media(
+    connection: Connection, user_id: UUID, records: Iterable[schemas.Record]
 ) -> list[UUID]:
     """Restart the retention of the media that `records` reference, and return the missing ids."""
     media_ids = parse_media_ids(path for record in records for path in iterate_media_paths(record))
     if not media_ids:
         return []
-    stored_ids = await connection.scalars(
+    stored_ids = connection.scalars(
         update(MediaFile)
         .where(MediaFile.user_id == user_id, MediaFile.id == build_any_id(media_ids))
         .values(unreferenced_since=None)

@@ -49,7 +49,7 @@ async def store_upload(
     media_path = get_media_path(settings, upload.user_id, upload.id)
     async with engine.begin() as connection:
         # The lock orders this upload with other uploads, the cleanup and the account's deletion.
-        await lock_user(connection, upload.user_id)
+        await connection.run_sync(lock_user, upload.user_id)
         is_new = await find_content_type(connection, upload.user_id, upload.id) is None
         if is_new:
             await check_quota(connection, settings, upload)

@@ -4,8 +4,19 @@ from functools import cache
 from typing import Any
 
 import orjson
-from sqlalchemy import JSON, Insert, Table, Text, bindparam, cast, column, func, insert, select
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy import (
+    JSON,
+    Connection,
+    Insert,
+    Table,
+    Text,
+    bindparam,
+    cast,
+    column,
+    func,
+    insert,
+    select,
+)
 
 from heartwood.records.wire_json import get_wire_name
 
@@ -21,11 +32,9 @@ def build_insert(table: Table) -> Insert:
     return insert(table).from_select(table.columns.keys(), select(source))
 
 
-async def insert_rows(
-    connection: AsyncConnection, table: Table, rows: list[dict[str, Any]]
-) -> None:
+def insert_rows(connection: Connection, table: Table, rows: list[dict[str, Any]]) -> None:
     """The keys of `rows` are the camelCase column names; other keys are ignored."""
     if rows:
         # asyncpg returns a subclass of `UUID`, which orjson passes to `default`.
         rows_json = orjson.dumps(rows, default=str).decode()
-        await connection.execute(build_insert(table), {"rows": rows_json})
+        connection.execute(build_insert(table), {"rows": rows_json})

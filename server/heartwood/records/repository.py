@@ -9,6 +9,7 @@ from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
+    Connection,
     Executable,
     Text,
     Uuid,
@@ -19,7 +20,6 @@ from sqlalchemy import (
     null,
     select,
 )
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from heartwood.records.bulk_insert import insert_rows
 from heartwood.records.collections import NOTES, Collection
@@ -78,25 +78,23 @@ def build_versions_delete(collection: Collection) -> Executable:
 class RecordRepository:
     """Valid within one transaction that holds the lock on the user's row."""
 
-    connection: AsyncConnection
+    connection: Connection
     user_id: UUID
     last_change_at: datetime
 
-    async def load_versions(
-        self, collection: Collection, ids: Iterable[UUID]
-    ) -> dict[UUID, Version]:
-        rows = await self.connection.execute(build_versions_query(collection), self._bind_ids(ids))
+    def load_versions(self, collection: Collection, ids: Iterable[UUID]) -> dict[UUID, Version]:
+        rows = self.connection.execute(build_versions_query(collection), self._bind_ids(ids))
         versions = {}
         for record_id, updated_at, device_id, byte_count, record_json in rows:
             record = collection.schema.model_validate_json(record_json) if record_json else None
             versions[record_id] = Version(record_id, updated_at, device_id, record, byte_count)
         return versions
 
-    async def store_versions(
+    def store_versions(
         self, collection: Collection, versions: list[Version], replaced: list[Version]
     ) -> None:
         """Store `versions`. `replaced` lists the stored versions that have the same ids."""
-        await self._delete_versions(collection, replaced)
+        self._delete_versions(collection, replaced)
         self.last_change_at = max(self.last_change_at, datetime.now(UTC))
         record_rows, tombstone_rows = [], []
         for version in versions:
@@ -114,23 +112,23 @@ class RecordRepository:
             else:
                 record_rows.append(row | version.record.model_dump(by_alias=True))
 
-        await insert_rows(self.connection, Tombstone.__table__, tombstone_rows)
-        await insert_rows(self.connection, collection.table, record_rows)
+        insert_rows(self.connection, Tombstone.__table__, tombstone_rows)
+        insert_rows(self.connection, collection.table, record_rows)
         if collection is NOTES:
-            await self._insert_note_links(record_rows)
+            self._insert_note_links(record_rows)
 
-    async def _delete_versions(self, collection: Collection, versions: list[Version]) -> None:
+    def _delete_versions(self, collection: Collection, versions: list[Version]) -> None:
         if versions:
             ids = [version.id for version in versions]
-            await self.connection.execute(build_versions_delete(collection), self._bind_ids(ids))
+            self.connection.execute(build_versions_delete(collection), self._bind_ids(ids))
 
-    async def _insert_note_links(self, note_rows: list[dict[str, Any]]) -> None:
+    def _insert_note_links(self, note_rows: list[dict[str, Any]]) -> None:
         link_rows = [
             {"userId": self.user_id, "fromNoteId": note["id"], "linkIndex": index, **link}
             for note in note_rows
             for index, link in enumerate(note["links"])
         ]
-        await insert_rows(self.connection, NoteLink.__table__, link_rows)
+        insert_rows(self.connection, NoteLink.__table__, link_rows)
 
     def _bind_ids(self, ids: Iterable[UUID]) -> dict[str, Any]:
         return {"owner_id": self.user_id, "record_ids": list(ids)}

@@ -4,8 +4,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, update
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy import Connection, bindparam, update
 
 from heartwood.auth.models import User
 from heartwood.auth.service import lock_user
@@ -59,48 +58,42 @@ def resolve_versions(
     return resolution
 
 
-async def store_new_conflict_copies(
-    repository: RecordRepository, copies: dict[UUID, Version]
-) -> None:
-    existing = await repository.load_versions(CONFLICT_COPIES, copies)
+def store_new_conflict_copies(repository: RecordRepository, copies: dict[UUID, Version]) -> None:
+    existing = repository.load_versions(CONFLICT_COPIES, copies)
     if new_copies := [copy for copy in copies.values() if copy.id not in existing]:
-        await repository.store_versions(CONFLICT_COPIES, new_copies, replaced=[])
+        repository.store_versions(CONFLICT_COPIES, new_copies, replaced=[])
 
 
-async def push_collection(
+def push_collection(
     repository: RecordRepository, collection: Collection, versions: list[Version]
 ) -> Resolution:
     """Store the `versions` that win, and the conflict copies of the losers."""
-    stored_versions = await repository.load_versions(
-        collection, [version.id for version in versions]
-    )
+    stored_versions = repository.load_versions(collection, [version.id for version in versions])
     resolution = resolve_versions(collection, versions, stored_versions)
     if winners := resolution.pushed_winners:
         replaced = [stored for stored in stored_versions.values() if stored.id in winners]
-        await repository.store_versions(collection, list(winners.values()), replaced)
+        repository.store_versions(collection, list(winners.values()), replaced)
     if resolution.conflict_copies:
-        await store_new_conflict_copies(repository, resolution.conflict_copies)
+        store_new_conflict_copies(repository, resolution.conflict_copies)
     return resolution
 
 
-async def publish_change(connection: AsyncConnection, user_id: UUID, change_at: datetime) -> None:
+def publish_change(connection: Connection, user_id: UUID, change_at: datetime) -> None:
     payload = build_cursor_payload(user_id, format_cursor(change_at))
     parameters = {"user_id": user_id, "change_at": change_at, "payload": payload}
-    await connection.execute(PUBLISH_CHANGE, parameters)
+    connection.execute(PUBLISH_CHANGE, parameters)
 
 
-async def apply_push(
-    connection: AsyncConnection, user_id: UUID, push: ValidatedPush
-) -> PushResponse:
+def apply_push(connection: Connection, user_id: UUID, push: ValidatedPush) -> PushResponse:
     # The lock makes one user's pushes commit in the order of their `server_updated_at` values.
-    last_change_at = await lock_user(connection, user_id)
+    last_change_at = lock_user(connection, user_id)
     repository = RecordRepository(connection, user_id, last_change_at)
 
     records: dict[str, list[Record]] = {}
     tombstones: list[Tombstone] = []
     has_conflict_copies = False
     for collection, versions in push.versions.items():
-        resolution = await push_collection(repository, collection, versions)
+        resolution = push_collection(repository, collection, versions)
         has_conflict_copies |= bool(resolution.conflict_copies)
         winners = resolution.stored_winners.values()
         records[collection.name] = [winner.record for winner in winners if winner.record]
@@ -111,7 +104,7 @@ async def apply_push(
         ]
 
     if repository.last_change_at != last_change_at:
-        await publish_change(connection, user_id, repository.last_change_at)
+        publish_change(connection, user_id, repository.last_change_at)
     cursor_range = CursorRange(
         since=format_cursor(last_change_at), until=format_cursor(repository.last_change_at)
     )
@@ -119,6 +112,6 @@ async def apply_push(
         rejected_records=push.rejected_records,
         records=RecordSet.model_validate(records),
         tombstones=tombstones,
-        missing_media_ids=await mark_referenced_media(connection, user_id, push.list_records()),
+        missing_media_ids=mark_referenced_media(connection, user_id, push.list_records()),
         cursor_range=None if has_conflict_copies else cursor_range,
     )

@@ -38,7 +38,8 @@ async def push_changes(
     """Store a device's pending changes in one transaction."""
     push = await validate_push(body, settings)
     async with push_locks.hold_lock(session.user_id), engine.begin() as connection:
-        return await apply_push(connection, session.user_id, push)
+        # `run_sync` starts one greenlet for all statements, which still yield to the event loop.
+        return await connection.run_sync(apply_push, session.user_id, push)
 
 
 @router.get("/pull", response_model=PullResponse)
