@@ -141,6 +141,8 @@ function parseRepeatPhrase(text, today) {
  * @returns {{dueDate: string, dueTime: string | null, repeat: string, matchedText: string, remainingText: string} | null}
  */
 export function parseDueDate(text, { now, timeZone }) {
+  // The first parse compiles all of chrono's patterns, which would delay opening an empty form.
+  if (text === "") return null;
   const today = toLocalDate(now, timeZone);
   const {
     phrase,
