@@ -9,10 +9,6 @@ jest.mock("react-native-keyboard-controller", () =>
 
 // Jest has no layout, so the components that wait for one are replaced. Playwright runs the real ones.
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
-jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () => ({
-  __esModule: true,
-  default: require("react-native").View,
-}));
 jest.mock("react-native-reorderable-list", () => ({
   __esModule: true,
   default: require("react-native").FlatList,
