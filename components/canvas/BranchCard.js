@@ -11,7 +11,7 @@ import { Card, DisclosureRow, Divider, IconButton, MenuButton, Text, TextButton 
 const INITIAL_TASK_COUNT = 15;
 const TASK_PAGE_SIZE = 30;
 // The most rows that a phone shows under the tree.
-export const FIRST_FRAME_TASK_COUNT = 5;
+export const FIRST_FRAME_TASK_COUNT = 4;
 
 function TaskRows({ tasks, isFirstFrame, ...rowProps }) {
   const { limit, raiseLimit } = usePageLimit(TASK_PAGE_SIZE, INITIAL_TASK_COUNT);

@@ -37,7 +37,7 @@ export function BranchList({ branches, header, footer, ...cardProps }) {
     <ReorderableList
       contentContainerStyle={{ paddingBottom: spacing.lg, paddingHorizontal: pagePadding }}
       data={orderedBranches}
-      initialNumToRender={3}
+      initialNumToRender={2}
       keyExtractor={(branch) => branch.id}
       ListFooterComponent={footer}
       ListHeaderComponent={header}
