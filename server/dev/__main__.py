@@ -40,6 +40,7 @@ def main() -> None:
         log_level=arguments.log_level,
         access_log=False,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        ws_per_message_deflate=False,
     )
 
 
