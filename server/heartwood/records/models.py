@@ -4,7 +4,7 @@ from datetime import date, datetime
 from typing import Annotated, Any
 from uuid import UUID
 
-from sqlalchemy import JSON, Index
+from sqlalchemy import JSON, Index, text
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
 from heartwood.database import Base, OwnerId
@@ -27,7 +27,10 @@ class ChangeRow(Base):
     @declared_attr.directive
     @classmethod
     def __table_args__(cls) -> tuple[Index]:
-        return (Index(None, "user_id", "server_updated_at"),)
+        # Every row meets the predicate, but only a pull's conditions imply it. Otherwise PostgreSQL
+        # can choose this index to find an id, and then reads all of the user's rows.
+        predicate = text("server_updated_at IS NOT NULL")
+        return (Index(None, "user_id", "server_updated_at", postgresql_where=predicate),)
 
 
 class Tombstone(ChangeRow):

@@ -13,12 +13,14 @@ from sqlalchemy import (
     Executable,
     Text,
     Uuid,
-    any_,
     bindparam,
     cast,
     delete,
+    func,
     null,
     select,
+    true,
+    union_all,
 )
 
 from heartwood.records.bulk_insert import insert_rows
@@ -29,7 +31,8 @@ from heartwood.records.wire_json import build_record_json
 
 MICROSECOND = timedelta(microseconds=1)
 USER_ID = bindparam("owner_id", type_=Uuid())
-ANY_RECORD_ID = any_(bindparam("record_ids", type_=ARRAY(Uuid())))
+RECORD_ID = bindparam("record_id", type_=Uuid())
+RECORD_IDS = bindparam("record_ids", type_=ARRAY(Uuid()))
 
 
 @dataclass(slots=True)
@@ -46,30 +49,30 @@ class Version:
 
 @cache
 def build_versions_query(collection: Collection) -> Executable:
+    """Look each id up separately. For `id = ANY(...)`, PostgreSQL can read all the user's rows."""
+    ids = func.unnest(RECORD_IDS).table_valued("id").render_derived()
     columns = collection.table.c
     record_json = cast(build_record_json(collection), Text)
-    records = select(
+    record = select(
         columns.id, columns.updated_at, columns.device_id, columns.byte_count, record_json
-    ).where(columns.user_id == USER_ID, columns.id == ANY_RECORD_ID)
-    tombstones = select(
+    ).where(columns.user_id == USER_ID, columns.id == ids.c.id)
+    tombstone = select(
         Tombstone.id, Tombstone.updated_at, Tombstone.device_id, Tombstone.byte_count, null()
-    ).where(
-        Tombstone.user_id == USER_ID,
-        Tombstone.id == ANY_RECORD_ID,
-        Tombstone.collection == collection.name,
-    )
-    return records.union_all(tombstones)
+    ).filter_by(user_id=USER_ID, id=ids.c.id, collection=collection.name)
+    # The limit keeps PostgreSQL from rewriting the lookups as a join.
+    version = union_all(record.correlate(ids), tombstone.correlate(ids)).limit(1).lateral()
+    return select(version).join_from(ids, version, true())
 
 
 @cache
 def build_versions_delete(collection: Collection) -> Executable:
-    """Delete the records with the bound ids, their tombstones and their links in one statement."""
+    """Delete the record with the bound id, its tombstone and its links in one statement."""
     tombstones = delete(Tombstone.__table__).filter_by(
-        user_id=USER_ID, id=ANY_RECORD_ID, collection=collection.name
+        user_id=USER_ID, id=RECORD_ID, collection=collection.name
     )
-    statement = delete(collection.table).filter_by(user_id=USER_ID, id=ANY_RECORD_ID)
+    statement = delete(collection.table).filter_by(user_id=USER_ID, id=RECORD_ID)
     if collection is NOTES:
-        links = delete(NoteLink.__table__).filter_by(user_id=USER_ID, from_note_id=ANY_RECORD_ID)
+        links = delete(NoteLink.__table__).filter_by(user_id=USER_ID, from_note_id=RECORD_ID)
         statement = statement.add_cte(links.cte())
     return statement.add_cte(tombstones.cte())
 
@@ -83,7 +86,8 @@ class RecordRepository:
     last_change_at: datetime
 
     def load_versions(self, collection: Collection, ids: Iterable[UUID]) -> dict[UUID, Version]:
-        rows = self.connection.execute(build_versions_query(collection), self._bind_ids(ids))
+        parameters = {"owner_id": self.user_id, "record_ids": list(ids)}
+        rows = self.connection.execute(build_versions_query(collection), parameters)
         versions = {}
         for record_id, updated_at, device_id, byte_count, record_json in rows:
             record = collection.schema.model_validate_json(record_json) if record_json else None
@@ -119,8 +123,8 @@ class RecordRepository:
 
     def _delete_versions(self, collection: Collection, versions: list[Version]) -> None:
         if versions:
-            ids = [version.id for version in versions]
-            self.connection.execute(build_versions_delete(collection), self._bind_ids(ids))
+            keys = [{"owner_id": self.user_id, "record_id": version.id} for version in versions]
+            self.connection.execute(build_versions_delete(collection), keys)
 
     def _insert_note_links(self, note_rows: list[dict[str, Any]]) -> None:
         link_rows = [
@@ -129,6 +133,3 @@ class RecordRepository:
             for index, link in enumerate(note["links"])
         ]
         insert_rows(self.connection, NoteLink.__table__, link_rows)
-
-    def _bind_ids(self, ids: Iterable[UUID]) -> dict[str, Any]:
-        return {"owner_id": self.user_id, "record_ids": list(ids)}

@@ -59,15 +59,19 @@ def build_page_end() -> CTE:
 
 
 def build_json_array(source_name: str, until: ColumnElement[Any]) -> ColumnElement[str]:
+    """Ordering the rows makes PostgreSQL read them through the cursor index."""
     table = SOURCE_TABLES[source_name]
     collection = COLLECTIONS.get(source_name)
     row_json = build_record_json(collection) if collection else build_tombstone_json()
-    return (
-        select(cast(func.json_agg(row_json), Text))
+    rows = (
+        select(row_json.label("json"))
         .where(table.c.user_id == USER_ID)
         .where(table.c.server_updated_at > SINCE, table.c.server_updated_at <= until)
-        .label(source_name)
+        .order_by(table.c.server_updated_at)
+        .correlate_except(table)
+        .subquery()
     )
+    return select(cast(func.json_agg(rows.c.json), Text)).label(source_name)
 
 
 def build_page_query() -> Executable:
