@@ -23,6 +23,14 @@ async function createDevice(user, clockOffsetMs = 0) {
   return { sqlite, database, clockOffsetMs, lastChanges: [], editorTask: null };
 }
 
+/**
+ * Two devices can restore the same title. The older version then loses without a conflict copy
+ * (docs/sync.md, S3), so a device that knowingly replaced the newer one has replaced both.
+ */
+function isReplaced(history, { title, updatedAt }) {
+  return history.replacedTasks.some((task) => task.title === title && task.updatedAt >= updatedAt);
+}
+
 /** Runs `write` and notes what it saved, deleted and knowingly replaced. */
 async function writeLocally(history, device, write, shownTask) {
   device.database.setNow(history.time + device.clockOffsetMs);
@@ -32,9 +40,12 @@ async function writeLocally(history, device, write, shownTask) {
   });
   for (const { before, after } of changes) {
     const wasSeen = before && (!shownTask || shownTask.title === before.title);
-    if (wasSeen) history.expectedTitles.delete(before.title);
-    if (after) history.expectedTitles.add(after.title);
-    else history.deletions.push(await findTombstone(device, before.id));
+    if (wasSeen) {
+      history.expectedTitles.delete(before.title);
+      history.replacedTasks.push(before);
+    }
+    if (!after) history.deletions.push(await findTombstone(device, before.id));
+    else if (!isReplaced(history, after)) history.expectedTitles.add(after.title);
   }
   device.lastChanges = changes;
 }
@@ -156,6 +167,7 @@ export async function replayHistory({ clockOffsets, steps }) {
     time: START_TIME,
     titleCount: 0,
     expectedTitles: new Set(),
+    replacedTasks: [],
     deletions: [],
   };
 
