@@ -1,3 +1,6 @@
+from sqlalchemy import delete
+
+from heartwood.records.models import Task
 from tests.api import pull_page, pull_records, push_records
 from tests.factories import build_edit, build_record, build_task, build_tombstone
 
@@ -71,3 +74,12 @@ def test_delete_stores_a_tombstone_without_content(client):
     assert page["tombstones"] == [
         {"collection": "tasks", "id": task["id"], "updatedAt": "2027-01-04T10:01:00.000Z"}
     ]
+
+
+def test_pull_ends_when_the_newest_row_is_missing(client, engine):
+    task = build_task()
+    push_records(client, tasks=[task])
+    with engine.begin() as connection:
+        connection.execute(delete(Task).filter_by(id=task["id"]))
+
+    assert pull_page(client)["hasMore"] is False

@@ -11,6 +11,7 @@ from sqlalchemy import (
     Executable,
     Integer,
     Text,
+    and_,
     bindparam,
     cast,
     func,
@@ -77,7 +78,9 @@ def build_json_array(source_name: str, until: ColumnElement[Any]) -> ColumnEleme
 def build_page_query() -> Executable:
     """One statement has one snapshot, so a concurrent push cannot move a row out of the page."""
     until = build_page_end().c.until
-    has_more = select(User.last_change_at > until).where(User.id == USER_ID).label("has_more")
+    last_change_at = select(User.last_change_at).where(User.id == USER_ID).scalar_subquery()
+    # An empty page is the last one, even if an operator has deleted the user's newest row.
+    has_more = and_(until > SINCE, until < last_change_at).label("has_more")
     return select(until, has_more, *(build_json_array(name, until) for name in SOURCE_TABLES))
 
 
