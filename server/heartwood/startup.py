@@ -10,6 +10,30 @@ from heartwood.database import create_database_engine
 from heartwood.settings import DatabaseSettings
 
 GC_ALLOCATION_THRESHOLD = 50_000
+# psycopg knows more options, but asyncpg would send those to PostgreSQL, which refuses them.
+DATABASE_URL_OPTIONS = {
+    "host",
+    "port",
+    "dbname",
+    "user",
+    "password",
+    "passfile",
+    "service",
+    "krbsrvname",
+    "gsslib",
+    "sslmode",
+    "sslrootcert",
+    "sslcrl",
+    "sslcert",
+    "sslkey",
+    "sslpassword",
+    "sslnegotiation",
+    "ssl_min_protocol_version",
+    "ssl_max_protocol_version",
+    "application_name",
+    "options",
+    "target_session_attrs",
+}
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
@@ -33,6 +57,8 @@ def require_database(database_url: str) -> None:
         engine = create_database_engine(database_url)
     except (ArgumentError, ValueError):
         raise SystemExit("DATABASE_URL must have the form postgresql://USER@HOST/NAME") from None
+    if unsupported_options := sorted(engine.url.query.keys() - DATABASE_URL_OPTIONS):
+        raise SystemExit(f"DATABASE_URL has unsupported options: {', '.join(unsupported_options)}")
     try:
         engine.connect().close()
     except OperationalError as error:

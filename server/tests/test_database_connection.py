@@ -24,8 +24,12 @@ def get_health_status(settings):
         return client.get("/health").status_code
 
 
-def test_database_url_accepts_sslmode(settings):
-    url = parse_database_url(settings.database_url).update_query_dict({"sslmode": "prefer"})
+@pytest.mark.parametrize(
+    "option",
+    [{"sslmode": "prefer"}, {"application_name": "heartwood"}, {"options": "-cwork_mem=8MB"}],
+)
+def test_database_url_accepts_option(settings, option):
+    url = parse_database_url(settings.database_url).update_query_dict(option)
     settings.database_url = url.render_as_string(hide_password=False)
 
     assert get_health_status(settings) == 204

@@ -56,6 +56,13 @@ def test_unreachable_database_gives_one_line(monkeypatch, tmp_path):
         load_production_app()
 
 
+def test_unsupported_database_option_is_named(monkeypatch, tmp_path):
+    monkeypatch.setenv("DATABASE_URL", f"postgresql:///heartwood?host={tmp_path}&connect_timeout=3")
+
+    with pytest.raises(SystemExit, match=r"DATABASE_URL has unsupported options: connect_timeout$"):
+        load_production_app()
+
+
 def test_migrations_match_the_models(database_url, capsys):
     config = build_alembic_config(database_url)
     config.stdout = sys.stdout
