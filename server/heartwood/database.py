@@ -94,7 +94,12 @@ async def open_api_connection(database_url: str) -> asyncpg.Connection:
         connection = await asyncpg.connect(uri, timeout=CONNECT_TIMEOUT_SECONDS)
     except OSError as error:
         raise DatabaseUnreachableError from error
-    await connection.execute(API_PLANNER_SETTINGS)
+    try:
+        await connection.execute(API_PLANNER_SETTINGS)
+    except BaseException:
+        # This includes a cancellation at shutdown, after which no caller holds the connection.
+        connection.terminate()
+        raise
     return connection
 
 
