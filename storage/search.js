@@ -11,7 +11,10 @@ import { getSearchTables } from "./searchIndex";
 
 const TITLE_WEIGHT = 10;
 
-/** `scoreSql` is an SQL expression for a row of `searchTable`. The lowest score is the best. */
+/**
+ * `scoreSql` is an SQL expression for a row of `searchTable`. The lowest score ranks first, and
+ * among equal scores the record that was added last.
+ */
 function selectMatches(reader, collection, { searchTable, matchQuery, scoreSql, limit, category }) {
   // The unary plus keeps SQLite from running the FTS5 query once for each note of the category.
   const categoryCondition = `AND +rowid IN (
@@ -23,11 +26,11 @@ function selectMatches(reader, collection, { searchTable, matchQuery, scoreSql, 
     `SELECT record.* FROM (
        SELECT rowid AS documentId, ${scoreSql} AS score
        FROM ${searchTable} WHERE ${searchTable} MATCH ? ${category ? categoryCondition : ""}
-       ORDER BY score, rowid DESC LIMIT ?
+       ORDER BY score, documentId DESC LIMIT ?
      )
      CROSS JOIN searchDocuments USING (documentId)
      CROSS JOIN ${collection} AS record ON record.id = recordId
-     ORDER BY score, record.updatedAt DESC`,
+     ORDER BY score, documentId DESC`,
     category ? [matchQuery, category, limit] : [matchQuery, limit],
   );
 }

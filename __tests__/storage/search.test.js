@@ -6,6 +6,7 @@ import { joinSpanText } from "../../domain/textSpans";
 import { listNotePage, listNoteSuggestions } from "../../storage/noteLists";
 import { deleteNote } from "../../storage/notes";
 import { searchItems } from "../../storage/search";
+import { getNextInstanceId, setTaskDone } from "../../storage/tasks";
 import { saveRecords, updateRecord } from "../../storage/writePath";
 import { createTestDatabase } from "../../test/database";
 import { markupText, PROPERTY_OPTIONS } from "../../test/markupText";
@@ -126,6 +127,30 @@ test("of more equal titles than fit, the oldest is left out", async () => {
   const results = await listResults("water");
 
   expect(results.map((result) => result.id)).not.toContain(oldestTask.id);
+});
+
+test("the open instance of a repeating task ranks above the done ones", async () => {
+  const draft = { title: "Water", dueDate: "2027-01-04", repeat: "daily" };
+  let { id } = await database.saveRecord("tasks", draft);
+  for (let doneCount = 0; doneCount < 6; doneCount += 1) {
+    await database.runWrite(setTaskDone, { id, done: true, timeZone: "UTC" });
+    id = getNextInstanceId(id);
+  }
+
+  const [firstResult] = await listResults("water");
+
+  expect(firstResult).toMatchObject({ id, isDone: false });
+});
+
+test("a higher limit keeps the order of the results already shown", async () => {
+  const oldestNote = await createTestNote(database, "Kale 1");
+  for (const number of [2, 3, 4]) await createTestNote(database, `Kale ${number}`);
+  await editTestNote(database, oldestNote, { title: "Kale 5" });
+
+  const shortPage = await database.runRead(listNotePage, { searchText: "kale", limit: 2 });
+  const longPage = await database.runRead(listNotePage, { searchText: "kale", limit: 4 });
+
+  expect(longPage.notes.slice(0, 2)).toEqual(shortPage.notes);
 });
 
 test.each([1, 10])("a last letter narrows %i better matches of the other words", async (count) => {
