@@ -8,7 +8,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic_core import ErrorDetails
-from sqlalchemy.exc import InterfaceError, OperationalError
+from sqlalchemy.exc import InterfaceError, InternalError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
@@ -78,8 +78,9 @@ class DatabaseUnreachableError(Exception):
     """Replaces the `OSError` of a failed connection attempt, which SQLAlchemy does not wrap."""
 
 
-# asyncpg raises `InterfaceError` for a connection that PostgreSQL closed while it was in the pool.
-DATABASE_OUTAGE_ERRORS = (DatabaseUnreachableError, InterfaceError, OperationalError)
+# asyncpg raises `InterfaceError` for a connection that PostgreSQL closed while it was in the pool,
+# and `InternalError` if it has read PostgreSQL's shutdown message and the socket is still open.
+DATABASE_OUTAGE_ERRORS = (DatabaseUnreachableError, InterfaceError, InternalError, OperationalError)
 
 
 def format_validation_errors(errors: Sequence[ErrorDetails]) -> str:
