@@ -92,7 +92,7 @@ async def open_api_connection(database_url: str) -> asyncpg.Connection:
     uri = make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
     try:
         connection = await asyncpg.connect(uri, timeout=CONNECT_TIMEOUT_SECONDS)
-    except OSError as error:
+    except (OSError, asyncpg.PostgresError) as error:
         raise DatabaseUnreachableError from error
     try:
         await connection.execute(API_PLANNER_SETTINGS)

@@ -75,7 +75,7 @@ class ServiceUnavailableError(ApiError):
 
 
 class DatabaseUnreachableError(Exception):
-    """Replaces the `OSError` of a failed connection attempt, which SQLAlchemy does not wrap."""
+    """Replaces the error of a failed connection attempt, which SQLAlchemy does not wrap."""
 
 
 # asyncpg raises `InterfaceError` for a connection that PostgreSQL closed while it was in the pool,

@@ -41,6 +41,14 @@ def test_request_gets_503_while_the_database_is_unreachable(settings, tmp_path):
     assert get_health_status(settings) == 503
 
 
+def test_request_gets_503_while_the_database_is_missing(settings):
+    url = parse_database_url(settings.database_url)
+    missing_url = url.set(database=f"{url.database}_missing")
+    settings.database_url = missing_url.render_as_string(hide_password=False)
+
+    assert get_health_status(settings) == 503
+
+
 def test_terminated_connection_fails_one_request_with_503(client, engine):
     terminate_connections(engine)
 
