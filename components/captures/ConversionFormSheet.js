@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { confirmDiscard } from "../../context/dialog";
@@ -14,7 +13,7 @@ const SUBMIT_LABELS = { note: "Add note", task: "Add task", project: "Plant proj
 // The title field shows about this many characters, so a shorter text needs no preview above it.
 const VISIBLE_TITLE_LENGTH = 50;
 
-export const ConversionFormSheet = memo(function ConversionFormSheet({ queue, onConverted }) {
+export function ConversionFormSheet({ queue, onConverted }) {
   const { capture, resumeProps, stepNumber, stepCount, skipCapture } = queue;
   const { form, targetType, duePhrase, selectTargetType } = useConversionForm({
     capture,
@@ -54,7 +53,7 @@ export const ConversionFormSheet = memo(function ConversionFormSheet({ queue, on
       <TargetFields duePhrase={duePhrase} form={form} targetType={targetType} />
     </FormSheet>
   );
-});
+}
 
 const styles = StyleSheet.create({
   progress: { alignItems: "center", flexDirection: "row", gap: spacing.sm },

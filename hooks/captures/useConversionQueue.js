@@ -39,15 +39,12 @@ export function useConversionQueue(captureIds, startIndex = 0) {
     if (isPastStart) clearFormDraft(sheetId);
   }, [isPastStart, sheetId]);
 
-  return useMemo(
-    () => ({
-      capture,
-      /** The props of a sheet that continues from the current capture. */
-      resumeProps: { captureIds, startIndex: captureIndex },
-      stepNumber: captureIndex + 1,
-      stepCount: captureIds.length,
-      skipCapture: () => setSkippedIds(new Set(skippedIds).add(capture.id)),
-    }),
-    [capture, captureIds, captureIndex, skippedIds],
-  );
+  return {
+    capture,
+    /** The props of a sheet that continues from the current capture. */
+    resumeProps: { captureIds, startIndex: captureIndex },
+    stepNumber: captureIndex + 1,
+    stepCount: captureIds.length,
+    skipCapture: () => setSkippedIds(new Set(skippedIds).add(capture.id)),
+  };
 }
