@@ -1,6 +1,6 @@
 // Writes every note as a zipped Obsidian vault (docs/data-formats.md), a page of notes at a time.
 import { chunk } from "es-toolkit/array/chunk";
-import { strToU8, ZipDeflate, ZipPassThrough } from "fflate";
+import { strToU8 } from "fflate";
 
 import { parsePath } from "../domain/import/paths";
 import { rewriteLinkTitles } from "../domain/notes/wikiLinks";
@@ -47,10 +47,10 @@ export async function writeMarkdownExport({ database, mediaStore, appendChunk })
   const { addEntry, flushChunks, endArchive } = createZipWriter(appendChunk);
   const mediaPaths = new Set();
 
-  addEntry(new ZipPassThrough(".obsidian/app.json"), strToU8(VAULT_SETTINGS));
+  addEntry(".obsidian/app.json", strToU8(VAULT_SETTINGS));
   for (const ids of chunk([...pathsById.keys()], PAGE_SIZE)) {
     for (const file of await database.read((reader) => readNoteFiles(reader, ids, pathsById))) {
-      addEntry(new ZipDeflate(file.path), strToU8(file.text));
+      addEntry(file.path, strToU8(file.text));
       file.mediaPaths.forEach((mediaPath) => mediaPaths.add(mediaPath));
     }
     await flushChunks();
@@ -60,7 +60,7 @@ export async function writeMarkdownExport({ database, mediaStore, appendChunk })
   for (const mediaPath of mediaPaths) {
     const bytes = await mediaStore.readFile(mediaPath);
     if (bytes) {
-      addEntry(new ZipPassThrough(getAttachmentPath(mediaPath)), bytes);
+      addEntry(getAttachmentPath(mediaPath), bytes);
       await flushChunks();
     } else {
       missingImageCount += 1;

@@ -50,6 +50,7 @@ function getParagraphRunLines(tokens, index) {
 
 /** Returns the indexes of the lines of `text` that Markdown reads as indented code. */
 export function listIndentedCodeLines(text) {
+  if (!/^[ \t]/m.test(text)) return [];
   return blockParser
     .parse(text, {})
     .filter((token) => token.type === "code_block" && token.level === 0)

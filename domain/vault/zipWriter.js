@@ -1,5 +1,5 @@
 import { sumBy } from "es-toolkit/math/sumBy";
-import { Zip } from "fflate";
+import { Zip, ZipPassThrough } from "fflate";
 
 function concatenateChunks(chunks) {
   const bytes = new Uint8Array(sumBy(chunks, ({ length }) => length));
@@ -11,7 +11,10 @@ function concatenateChunks(chunks) {
   return bytes;
 }
 
-/** Uses fflate's synchronous streams, since Hermes has no workers. */
+/**
+ * Uses fflate's synchronous streams, since Hermes has no workers. Entries are not compressed:
+ * deflating allocates about 270 KB for each, and takes longer than the rest of an export.
+ */
 export function createZipWriter(appendChunk) {
   const chunks = [];
   const zip = new Zip((error, bytes) => {
@@ -22,7 +25,8 @@ export function createZipWriter(appendChunk) {
 
   return {
     flushChunks,
-    addEntry(stream, bytes) {
+    addEntry(path, bytes) {
+      const stream = new ZipPassThrough(path);
       zip.add(stream);
       stream.push(bytes, true);
     },
