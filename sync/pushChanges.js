@@ -4,7 +4,7 @@ import { countPendingChanges, listPendingChanges } from "../storage/pendingChang
 import { applyPushResponse } from "../storage/remoteChanges";
 import { advanceCursor, getUser } from "../storage/users";
 
-const MAX_BATCH_RECORDS = 2000;
+const MAX_BATCH_RECORDS = 1000;
 // A UTF-16 code unit takes at most 3 bytes, so a batch stays far below the server's 16 MB limit.
 const MAX_BATCH_CODE_UNITS = 500_000;
 // The app reads one batch while the server validates a second and its database stores a third.
@@ -42,7 +42,7 @@ function buildPushRequest(deviceId, changes) {
   for (const { collection, id, updatedAt, baseUpdatedAt, record } of changes) {
     if (record) {
       request.records[collection] ??= [];
-      request.records[collection].push({ ...record, baseUpdatedAt });
+      request.records[collection].push({ baseUpdatedAt, ...record });
     } else {
       request.tombstones.push({ collection, id, updatedAt, baseUpdatedAt });
     }
