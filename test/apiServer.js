@@ -60,6 +60,7 @@ export async function startApiServer({ environment = {}, isSilent = false } = {}
   return {
     url,
     databaseName,
+    getProcessId: () => serverProcess.pid,
     killProcess,
     startProcess,
     waitUntilHealthy: () => waitUntilHealthy(url, serverProcess),
