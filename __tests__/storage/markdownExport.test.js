@@ -1,3 +1,5 @@
+import { Buffer } from "node:buffer";
+
 import { sortBy } from "es-toolkit/array/sortBy";
 import * as fc from "fast-check";
 import { strFromU8, unzipSync } from "fflate";
@@ -155,6 +157,18 @@ test.each([
 
   expect(Object.keys(entries)).toContain(`${expectedName}.md`);
   expect(strFromU8(entries["Index.md"])).toBe(`[[${expectedName}]]\n`);
+});
+
+test("an entry is marked as a readable Unix file, whose name unzip decodes as UTF-8", async () => {
+  const device = await createImportDevice();
+  await createTestNote(device, "Käse");
+
+  const bytes = Buffer.from((await device.exportMarkdown()).bytes);
+
+  const directoryHeader = bytes.subarray(bytes.lastIndexOf("PK\x01\x02"));
+  const systemId = directoryHeader.readUInt8(5);
+  const fileMode = directoryHeader.readUInt16LE(40);
+  expect({ systemId, fileMode }).toEqual({ systemId: 3, fileMode: 0o644 });
 });
 
 test("an account's own Markdown export adds nothing to it", async () => {

@@ -1,6 +1,10 @@
 import { sumBy } from "es-toolkit/math/sumBy";
 import { Zip, ZipPassThrough } from "fflate";
 
+// `unzip` garbles the UTF-8 name of an entry from MS-DOS, which is fflate's default system.
+const UNIX_SYSTEM_ID = 3;
+const UNIX_FILE_ATTRIBUTES = 0o644 << 16;
+
 function concatenateChunks(chunks) {
   const bytes = new Uint8Array(sumBy(chunks, ({ length }) => length));
   let offset = 0;
@@ -27,6 +31,8 @@ export function createZipWriter(appendChunk) {
     flushChunks,
     addEntry(path, bytes) {
       const stream = new ZipPassThrough(path);
+      stream.os = UNIX_SYSTEM_ID;
+      stream.attrs = UNIX_FILE_ATTRIBUTES;
       zip.add(stream);
       stream.push(bytes, true);
     },
