@@ -15,6 +15,17 @@ test("records of several batches and pages reach the second device", async () =>
   expect(await deviceB.listRecords("tasks")).toEqual(await deviceA.listRecords("tasks"));
 });
 
+test("a few large notes are pushed in several requests", async () => {
+  const [device] = await createSyncDevices(1);
+  const blocks = [{ type: "paragraph", text: "a".repeat(300_000) }];
+  for (const title of ["A", "B", "C"]) await device.saveRecord("notes", { title, blocks });
+  const pushChanges = jest.spyOn(device.apiClient, "pushChanges");
+
+  await device.pushChanges();
+
+  expect(pushChanges.mock.calls.map(([request]) => request.records.notes.length)).toEqual([2, 1]);
+});
+
 test("a sync leaves nothing pending", async () => {
   const [device] = await createSyncDevices(1);
   await device.saveRecord("projects", { title: "Garden" });
