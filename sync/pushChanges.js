@@ -42,6 +42,7 @@ function buildPushRequest(deviceId, changes) {
   for (const { collection, id, updatedAt, baseUpdatedAt, record } of changes) {
     if (record) {
       request.records[collection] ??= [];
+      // With a property after the spread, V8 would allocate a hidden class for each record.
       request.records[collection].push({ baseUpdatedAt, ...record });
     } else {
       request.tombstones.push({ collection, id, updatedAt, baseUpdatedAt });

@@ -3,6 +3,7 @@ import MarkdownIt from "markdown-it";
 
 const CHECKLIST_PATTERN = /^\s*(?:[-*+]|\d+[.)])\s+\[([ xX])\](?:\s|$)/;
 const QUOTE_MARKER_PATTERN = /^ {0,3}> ?/gm;
+const INDENTED_LINE_PATTERN = /^[ \t]/m;
 const ENCODED_INDENT_PATTERN = /^&#(9|32);/gm;
 const LIST_TOKEN_TYPES = ["bullet_list_open", "ordered_list_open"];
 const PARAGRAPH_TOKEN_COUNT = 3;
@@ -50,7 +51,7 @@ function getParagraphRunLines(tokens, index) {
 
 /** Returns the indexes of the lines of `text` that Markdown reads as indented code. */
 export function listIndentedCodeLines(text) {
-  if (!/^[ \t]/m.test(text)) return [];
+  if (!INDENTED_LINE_PATTERN.test(text)) return [];
   return blockParser
     .parse(text, {})
     .filter((token) => token.type === "code_block" && token.level === 0)
