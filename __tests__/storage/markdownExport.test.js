@@ -159,7 +159,7 @@ test.each([
   expect(strFromU8(entries["Index.md"])).toBe(`[[${expectedName}]]\n`);
 });
 
-test("an entry is marked as a readable Unix file, whose name unzip decodes as UTF-8", async () => {
+test("an entry is marked as a readable Unix file", async () => {
   const device = await createImportDevice();
   await createTestNote(device, "Käse");
 
